@@ -1,0 +1,5 @@
+module.exports = {
+  bracketSameLine: true,
+  singleQuote: true,
+  trailingComma: 'es5',
+};

@@ -1,0 +1,7 @@
+const alias = require('./scripts/aliases');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [['module-resolver', { alias }], 'react-native-worklets/plugin'],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

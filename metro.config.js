@@ -1,0 +1,7 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+require('./scripts/buildMapPage')();
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [/[/\\]scripts[/\\]\w+[/\\]node_modules[/\\]/] },
+});
