@@ -1,0 +1,5 @@
+import './maps.mjs';
+import './symbols.mjs';
+import './typeface.mjs';
+import './timeZone.mjs';
+import './appIcon.mjs';
