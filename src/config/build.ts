@@ -1,0 +1,9 @@
+export interface BuildSettings {
+  /** Runs on the stand-in, with storage of its own. */
+  demo: boolean;
+  /** Stand-in variations, comma separated: see network/standIn. */
+  demoScenario: string;
+  summaryUrl: string | null;
+  /** Replaces "https://" in LHMT's URLs, for the browser's loopback proxy. */
+  proxyPrefix: string | null;
+}

@@ -1,0 +1,50 @@
+import countyTable from '@assets/data/counties.json';
+import municipalityTable from '@assets/data/municipalities.json';
+import seatTable from '@assets/data/seats.json';
+import { foldedWords } from '@utils/text';
+import { isLithuanian, type Place } from '../model';
+
+export const COUNTIES = countyTable;
+export const MUNICIPALITIES = municipalityTable;
+export type Municipality = (typeof MUNICIPALITIES)[number];
+
+/** The 55 seats of the 60 municipalities, roughly largest first. */
+export const SEATS: Place[] = seatTable.map((seat) => ({
+  ...seat,
+  countryCode: 'LT',
+}));
+
+const ABBREVIATIONS = new Map([
+  ['miesto', 'm'],
+  ['rajono', 'r'],
+  ['raj', 'r'],
+  ['savivaldybe', 'sav'],
+  ['apskritis', 'apskr'],
+]);
+
+/** The same for "Kauno m. sav." and "Kauno miesto savivaldybė". */
+export const areaNameKey = (name: string) =>
+  foldedWords(name)
+    .map((word) => ABBREVIATIONS.get(word) ?? word)
+    .join(' ');
+
+const BY_NAME = new Map(
+  MUNICIPALITIES.flatMap((municipality) =>
+    [
+      municipality.name,
+      areaNameKey(municipality.name),
+      areaNameKey(municipality.shortName),
+    ].map((key) => [key, municipality] as const)
+  )
+);
+
+export const municipalityNamed = (name: string) =>
+  BY_NAME.get(name) ?? BY_NAME.get(areaNameKey(name));
+
+export const municipalityOf = (place: Place) =>
+  isLithuanian(place) ? municipalityNamed(place.municipality) : undefined;
+
+export const seatOf = (place: Place) => {
+  const seatCode = municipalityOf(place)?.seat;
+  return SEATS.find(({ code }) => code === seatCode);
+};

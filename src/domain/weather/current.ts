@@ -1,0 +1,103 @@
+import { HOUR } from '@config/durations';
+import { OBSERVATION_OLD_AFTER } from '@config/limits';
+import { isPresent, sortBy } from '@utils/lists';
+import type { StationReadings, WeatherPoint } from '../model';
+import { conditionOf } from './conditions';
+import type { Extra } from './stations';
+
+/** The hour of one station that a value is taken from. */
+export interface Source extends StationReadings {
+  point: WeatherPoint;
+}
+
+type Measure = Extra | 'temperature' | 'humidity';
+
+export type CurrentWeather = Record<Measure, Source | null> & {
+  temperature: Source;
+  old: boolean;
+};
+
+const HAS: Record<Measure, (point: WeatherPoint) => boolean> = {
+  temperature: (point) => point.airTemp !== null,
+  humidity: (point) => point.humidity !== null,
+  wind: (point) => point.windSpeed !== null,
+  pressure: (point) => point.pressure !== null,
+  condition: (point) => conditionOf(point.conditionCode) !== null,
+};
+
+// The device's clock may run a little behind the station's.
+const CLOCK_SLACK = HOUR;
+
+const latestOfEach = (all: StationReadings[], measure: Measure, now: number) =>
+  sortBy(all, ({ km }) => km)
+    .map((readings) => {
+      const point = readings.points
+        .filter((each) => each.time < now + CLOCK_SLACK && HAS[measure](each))
+        .pop();
+      return point && { ...readings, point };
+    })
+    .filter(isPresent);
+
+const isRecent = ({ point }: Source, at: number) =>
+  at - point.time <= OBSERVATION_OLD_AFTER;
+
+export const hasRecent = (
+  all: StationReadings[],
+  measure: Measure,
+  now: number
+) => latestOfEach(all, measure, now).some((source) => isRecent(source, now));
+
+/** Each value from the nearest station that has it; null with no temperature. */
+export const currentWeather = (
+  all: StationReadings[],
+  now: number
+): CurrentWeather | null => {
+  const temperatures = latestOfEach(all, 'temperature', now);
+  const recent = temperatures.find((source) => isRecent(source, now));
+  const temperature =
+    recent ?? sortBy(temperatures, ({ point }) => -point.time)[0];
+  if (!temperature) return null;
+
+  // Beside an old temperature, other values must be as recent as it is.
+  const reference = recent ? now : temperature.point.time;
+  const pick = (measure: Measure) =>
+    latestOfEach(all, measure, now).find((source) =>
+      isRecent(source, reference)
+    ) ?? null;
+  return {
+    temperature,
+    humidity: pick('humidity'),
+    wind: pick('wind'),
+    pressure: pick('pressure'),
+    condition: pick('condition'),
+    old: !recent,
+  };
+};
+
+/** Feels-like needs wind, so it may come from the station that gives the wind. */
+export const feelsLikeSource = ({ temperature, wind }: CurrentWeather) =>
+  [temperature, wind].find((source) => isPresent(source?.point.feelsLike)) ??
+  null;
+
+export type Borrowed = Exclude<Measure, 'temperature'> | 'feelsLike';
+
+/** The values that come from another station or hour than the temperature. */
+export const borrowedValues = (weather: CurrentWeather) => {
+  const sources: [Borrowed, Source | null][] = [
+    ['condition', weather.condition],
+    ['wind', weather.wind],
+    ['feelsLike', feelsLikeSource(weather)],
+    ['humidity', weather.humidity],
+    ['pressure', weather.pressure],
+  ];
+  const groups = new Map<
+    WeatherPoint,
+    { source: Source; values: Borrowed[] }
+  >();
+  for (const [value, source] of sources) {
+    if (!source || source.point === weather.temperature.point) continue;
+    const values = groups.get(source.point)?.values ?? [];
+    groups.set(source.point, { source, values: [...values, value] });
+  }
+  return [...groups.values()];
+};
