@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import { inLanguage } from '@domain/wording/language';
+import { forecastDays } from '@domain/weather/days';
+import { upcomingSteps } from '@domain/weather/steps';
+import { round } from '@utils/numbers';
+import { requestJson } from '../http';
+import { readEnvelope } from '../lhmt/rows';
+import type { SummaryService } from './summaryService';
+
+const Reply = v.object({
+  text: v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty(),
+    v.maxLength(1500),
+    v.check((text) => text.split(/\s+/).length <= 120)
+  ),
+});
+
+const iso = (time: number) => new Date(time).toISOString();
+
+/** Sends no place, area or position: see docs/summary-endpoint.md. */
+export const createHttpSummaryService = (url: string): SummaryService => ({
+  summarise: async ({ issuedAt, points }, warnings, language) => {
+    const now = Date.now();
+    const reply = await requestJson(url, {
+      language,
+      forecast: {
+        issuedAt: iso(issuedAt),
+        hours: upcomingSteps(points, now).map((step) => ({
+          time: iso(step.time),
+          airTemp: step.airTemp,
+          feelsLike: step.feelsLike,
+          windSpeed: step.windSpeed,
+          windGust: step.windGust,
+          precip: step.precip,
+          conditionCode: step.conditionCode,
+        })),
+        days: forecastDays(points, [], now).map((day) => ({
+          date: day.date,
+          min: day.min,
+          max: day.max,
+          precip: day.precip === null ? null : round(day.precip, 1),
+          conditionCode: day.condition,
+        })),
+      },
+      warnings: warnings.map((warning) => ({
+        phenomenon: warning.phenomenon,
+        level: warning.level,
+        startsAt: iso(warning.startsAt),
+        endsAt: iso(warning.endsAt),
+        text: warning.parts
+          .map(({ description }) => inLanguage(description, language))
+          .join('\n'),
+      })),
+    });
+    return readEnvelope(Reply, reply).text;
+  },
+});
