@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Config from 'react-native-config';
+import { getVersion } from 'react-native-device-info';
+import { getLocales } from 'react-native-localize';
+import type { Platform } from '../types';
+import { createConnectivity } from './connectivity';
+import { location } from './location';
+import { createNotifier } from './notifier';
+import { publishWidget } from './widget/widgets';
+
+export const createPhonePlatform = (): Platform => ({
+  build: {
+    demo: Config.DEMO === 'true',
+    demoScenario: Config.DEMO_SCENARIO ?? '',
+    summaryUrl: Config.SUMMARY_URL || null,
+    proxyPrefix: null,
+  },
+  // The default instance, which iOS leaves out of iCloud backups.
+  storage: AsyncStorage,
+  location,
+  notifier: createNotifier(),
+  connectivity: createConnectivity(),
+  publishWidget,
+  languageTag: () => getLocales()[0]?.languageTag,
+  version: getVersion(),
+  ownFontScale: 1,
+  loadChartEngine: async () => {},
+});

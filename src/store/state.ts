@@ -1,0 +1,40 @@
+import {
+  combineSlices,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { deviceSlice } from './device/deviceSlice';
+import { historySlice } from './places/historySlice';
+import { placesSlice } from './places/placesSlice';
+import { locatingSlice } from './location/locatingSlice';
+import { myLocationSlice } from './location/myLocationSlice';
+import { seenStormsSlice } from './notifications/seenStormsSlice';
+import { resourceApi } from './resources/resourceApi';
+import type { Services } from './services';
+import { settingsSlice } from './settings/settingsSlice';
+
+export const rootReducer = combineSlices(
+  deviceSlice,
+  historySlice,
+  locatingSlice,
+  myLocationSlice,
+  placesSlice,
+  resourceApi,
+  seenStormsSlice,
+  settingsSlice
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type Thunk<T = Promise<void>> = ThunkAction<
+  T,
+  RootState,
+  Services,
+  UnknownAction
+>;
+
+export interface AppStore {
+  dispatch: AppDispatch;
+  getState(): RootState;
+}
