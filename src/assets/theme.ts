@@ -85,6 +85,8 @@ export const fixed = {
   },
   onLevel: { yellow: '#000000', orange: '#000000', red: '#FFFFFF' },
   onSoftLevel: '#000000',
+  recordHigh: '#FFCB5F',
+  recordLow: '#ACF2FA',
   moonLit: '#F4E9B8',
   moonDark: '#434752',
 };

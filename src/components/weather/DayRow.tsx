@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import type { Day } from '@domain/weather/days';
+import { spokenDay } from '@domain/wording/spoken';
+import { useFormat, useNow } from '@hooks/runtime';
+import { useRoomForText } from '@hooks/useRoomForText';
+import { dateOf } from '@utils/clock';
+import { capitalise } from '@utils/text';
+import { AppText, Caption } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/layout';
+import { Touchable } from '../common/Touchable';
+import { PrecipBar } from './PrecipBar';
+import { WeatherSymbol } from './WeatherSymbol';
+
+export const DayRow = ({ day, onPress }: { day: Day; onPress(): void }) => {
+  const format = useFormat();
+  const { t } = format;
+  const { colours, fontScale } = useTheme();
+  const room = useRoomForText();
+  const isToday = day.date === dateOf(useNow());
+  return (
+    <Touchable
+      testID={`day-${day.date}`}
+      aria-label={spokenDay(day, format)}
+      onPress={onPress}
+      style={[styles.row, { borderBottomColor: colours.hairline }]}>
+      <View style={{ width: 76 * fontScale }}>
+        <AppText weight="bold" tone="title">
+          {isToday
+            ? capitalise(t('dates.today'))
+            : format.weekdayShort(day.date)}
+        </AppText>
+        <Caption>{format.dayMonth(day.date, 'monthsShort')}</Caption>
+      </View>
+      <WeatherSymbol
+        condition={day.condition}
+        daylight={day.daytime}
+        size={44}
+      />
+      <View style={[styles.range, { flexBasis: 80 * fontScale }]}>
+        <AppText weight="bold" size={room < 360 ? 16 : 18}>
+          {format.range(day)}
+        </AppText>
+        {day.coverage !== 'whole' && (
+          <Caption size={12} align="center">
+            {t(`forecast.${day.coverage}`)}
+          </Caption>
+        )}
+      </View>
+      {room > 500 && (
+        <Row style={{ width: 110 * fontScale }}>
+          <Icon name="wind" size={18} />
+          <AppText>{format.wind(day.maxWind)}</AppText>
+        </Row>
+      )}
+      <View style={styles.precip}>
+        <Caption tone={day.precip ? 'text' : 'secondary'}>
+          {format.precip(day.precip)}
+        </Caption>
+        <PrecipBar hours={day.hourlyPrecip} />
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+    minHeight: 72,
+    paddingVertical: 8,
+    borderBottomWidth: 1,
+  },
+  range: { flexGrow: 1, alignItems: 'center' },
+  precip: { alignItems: 'flex-end', gap: 4 },
+});

@@ -1,0 +1,19 @@
+import { OLD_SKY, SKIES } from '@assets/theme';
+import type { Place } from '@domain/model';
+import { isDaylight } from '@domain/sky';
+import { conditionOf, skyOf } from '@domain/weather/conditions';
+import { currentStep } from '@domain/weather/steps';
+import type { PlaceWeather } from '@hooks/usePlaceWeather';
+
+/** The backdrop alone may follow the forecast, where no station reports the sky. */
+export const heroSky = (
+  { current, forecast }: PlaceWeather,
+  place: Place,
+  now: number
+) => {
+  if (current?.old) return OLD_SKY;
+  const point =
+    current?.condition?.point ?? currentStep(forecast.value?.points ?? [], now);
+  const sky = SKIES[skyOf(conditionOf(point?.conditionCode ?? null))];
+  return isDaylight(now, place) ? sky.day : sky.night;
+};

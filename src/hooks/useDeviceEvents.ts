@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { CLOCK_TICK } from '@config/limits';
+import { MINUTE } from '@config/durations';
+import { deviceChanged } from '@store/device/deviceSlice';
+import { readDevice } from '@store/device/deviceThunks';
+import { relocate } from '@store/location/locationThunks';
+import { useRuntime } from './runtime';
+
+const minuteOf = (time: number) => Math.floor(time / MINUTE);
+
+/** Feeds the store the clock, connectivity and the app's comings and goings. */
+export const useDeviceEvents = () => {
+  const { store, platform, syncRecords } = useRuntime();
+
+  useEffect(() => {
+    const resume = async () => {
+      await store.dispatch(readDevice());
+      store.dispatch(deviceChanged({ active: true }));
+      await syncRecords();
+      await store.dispatch(relocate());
+    };
+    void resume();
+
+    const ticker = setInterval(() => {
+      const { now, active } = store.getState().device;
+      if (active && minuteOf(Date.now()) !== minuteOf(now)) {
+        store.dispatch(deviceChanged({ now: Date.now() }));
+      }
+    }, CLOCK_TICK);
+    const appState = AppState.addEventListener('change', (status) => {
+      if (status === 'active') void resume();
+      if (status === 'background')
+        store.dispatch(deviceChanged({ active: false }));
+    });
+    const stopListening = platform.connectivity.onChange((online) =>
+      store.dispatch(deviceChanged({ online }))
+    );
+    return () => {
+      clearInterval(ticker);
+      appState.remove();
+      stopListening();
+    };
+  }, [store, platform, syncRecords]);
+};

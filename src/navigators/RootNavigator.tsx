@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, type ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { Guard } from '@components/common/Guard';
+import { useAppSelector } from '@hooks/runtime';
+import { PlacesScreen } from '@screens/PlacesScreen';
+import { FirstSearchScreen, SearchScreen } from '@screens/SearchScreen';
+import { WelcomeScreen } from '@screens/WelcomeScreen';
+import { selectShownWatch } from '@store/places/selectors';
+import type { RootRoutes } from './routes';
+import { STACK_OPTIONS } from './stacks';
+import { Tabs } from './Tabs';
+
+const Root = createStackNavigator<RootRoutes>();
+const guarded = ({ children }: { children: ReactElement }) => (
+  <Guard>{children}</Guard>
+);
+
+/** Which screens exist follows from the store, so there is no Home without a place. */
+export const RootNavigator = () => {
+  const { dark, colours } = useTheme();
+  const hasPlace = useAppSelector((state) => selectShownWatch(state) !== null);
+  const introduced = useAppSelector((state) => state.places.introduced);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        ...DefaultTheme.colors,
+        background: colours.page,
+        card: colours.bar,
+      },
+    }),
+    [dark, colours]
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Root.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
+        {hasPlace && (
+          <>
+            <Root.Screen name="Tabs" component={Tabs} />
+            <Root.Screen name="Places" component={PlacesScreen} />
+            <Root.Screen name="Search" component={SearchScreen} />
+          </>
+        )}
+        {!hasPlace && introduced && (
+          <Root.Screen name="FirstSearch" component={FirstSearchScreen} />
+        )}
+        {!hasPlace && !introduced && (
+          <Root.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,42 @@
+import {
+  createStackNavigator,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
+import { layout } from '@components/common/layout';
+import { AboutScreen } from '@screens/AboutScreen';
+import { CalendarScreen } from '@screens/CalendarScreen';
+import { DayScreen } from '@screens/DayScreen';
+import { HomeScreen } from '@screens/HomeScreen';
+import { MoreScreen } from '@screens/MoreScreen';
+import { OnThisDayScreen } from '@screens/OnThisDayScreen';
+import { SettingsScreen } from '@screens/SettingsScreen';
+import { WaterScreen } from '@screens/WaterScreen';
+import type { MoreRoutes, WeatherRoutes } from './routes';
+
+// In a browser a card would otherwise grow with its content, and not scroll.
+export const STACK_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: layout.fill,
+};
+
+const Weather = createStackNavigator<WeatherRoutes>();
+const More = createStackNavigator<MoreRoutes>();
+
+export const WeatherStack = () => (
+  <Weather.Navigator screenOptions={STACK_OPTIONS}>
+    <Weather.Screen name="Home" component={HomeScreen} />
+    <Weather.Screen name="Day" component={DayScreen} />
+    <Weather.Screen name="OnThisDay" component={OnThisDayScreen} />
+    <Weather.Screen name="Calendar" component={CalendarScreen} />
+  </Weather.Navigator>
+);
+
+export const MoreStack = () => (
+  <More.Navigator screenOptions={STACK_OPTIONS}>
+    <More.Screen name="Menu" component={MoreScreen} />
+    <More.Screen name="Water" component={WaterScreen} />
+    <More.Screen name="Calendar" component={CalendarScreen} />
+    <More.Screen name="Settings" component={SettingsScreen} />
+    <More.Screen name="About" component={AboutScreen} />
+  </More.Navigator>
+);
