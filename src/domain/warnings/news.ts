@@ -4,7 +4,12 @@ import * as v from 'valibot';
 import { DAY, HOUR } from '@config/durations';
 import { groupBy, unique } from '@utils/lists';
 import { LEVELS, period, type Warning } from '../model';
-import { municipalitiesUnder, watchesIn, type Watch } from './areas';
+import {
+  municipalitiesUnder,
+  watchesIn,
+  watchesUnder,
+  type Watch,
+} from './areas';
 import { gapBetween, spanning, touches, touchingRuns } from './merge';
 import { severityOf, warningsFor } from './status';
 
@@ -18,6 +23,8 @@ export type SeenStorm = v.InferOutput<typeof SeenStorm>;
 
 // A storm still to come may be put off this far and stay the same storm.
 const MAX_POSTPONEMENT = 12 * HOUR;
+// A reissue starts at its issue time, which may be just past the old end.
+const MAX_LAPSE = HOUR;
 // An ended storm is remembered a while, in case it is extended.
 const KEPT_AFTER_END = DAY;
 
@@ -36,17 +43,29 @@ export const stormsFor = (warnings: Warning[], watches: Watch[], now: number) =>
       areas: run.flatMap(({ areas }) => areas),
     }));
 
+interface Context {
+  seen: SeenStorm[];
+  storms: Warning[];
+  watches: Watch[];
+  now: number;
+}
+
 const earlierSightings = (
   storm: Warning,
-  seen: SeenStorm[],
-  storms: Warning[],
-  now: number
+  { seen, storms, watches, now }: Context
 ) => {
-  const alike = storms.filter((each) => each.phenomenon === storm.phenomenon);
+  const covered = watchesUnder(storm, watches);
+  const separate = storms.filter(
+    (each) =>
+      each.phenomenon === storm.phenomenon &&
+      !touches(each, storm) &&
+      watchesUnder(each, covered).length > 0
+  );
+  // A record has not moved while a separate storm still fills its hours.
   const wasMoved = (record: SeenStorm) =>
-    record.endsAt > now &&
-    gapBetween(record, storm) <= MAX_POSTPONEMENT &&
-    !alike.some((each) => touches(each, record));
+    gapBetween(record, storm) <=
+      (record.endsAt > now ? MAX_POSTPONEMENT : MAX_LAPSE) &&
+    !separate.some((each) => touches(each, record));
   return seen.filter(
     (record) =>
       record.phenomenon === storm.phenomenon &&
@@ -61,18 +80,10 @@ export interface Sighting {
   seen: SeenStorm[];
 }
 
-export const sight = (
-  storm: Warning,
-  context: {
-    seen: SeenStorm[];
-    storms: Warning[];
-    watches: Watch[];
-    now: number;
-  }
-): Sighting => {
-  const { seen, storms, watches, now } = context;
+export const sight = (storm: Warning, context: Context): Sighting => {
+  const { seen, watches } = context;
   const municipalities = municipalitiesUnder(storm);
-  const earlier = earlierSightings(storm, seen, storms, now);
+  const earlier = earlierSightings(storm, context);
   const told = earlier
     .filter(({ level }) => severityOf(level) >= severityOf(storm.level))
     .flatMap((record) => watchesIn(record.municipalities, watches));

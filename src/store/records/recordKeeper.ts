@@ -53,6 +53,12 @@ export const createRecordKeeper = (
   );
   const keyOf = (name: Name) => `${namespace}:user:${name}`;
 
+  const write = async (key: string, text: string) => {
+    const save = () => storage.setItem(key, text);
+    // On a full disk, weather that can be fetched again makes way.
+    await save().catch(() => freeSpace().then(save));
+  };
+
   const read = async (store: AppStore, name: Name, ledger: Ledger) => {
     const text = await storage.getItem(keyOf(name));
     const { fields, condition } = decodeRecord(text, SCHEMAS[name].entries);
@@ -61,7 +67,7 @@ export const createRecordKeeper = (
       condition === 'whole' ||
       (condition === 'damaged' && ledger.unreplayed.length > 0);
     if (condition === 'damaged' && settled) {
-      await storage.setItem(`${keyOf(name)}:damaged`, text ?? '');
+      await write(`${keyOf(name)}:damaged`, text ?? '');
     }
     const stored = { ...blank, [name]: { ...blank[name], ...fields } };
     const replayed = ledger.unreplayed.reduce<RootState>(rootReducer, stored);
@@ -71,12 +77,6 @@ export const createRecordKeeper = (
     }
     store.dispatch(recordRestored({ [name]: replayed[name] }));
     return condition === 'newer' ? 'newer' : undefined;
-  };
-
-  const write = async (name: Name, state: object) => {
-    const save = () => storage.setItem(keyOf(name), encodeRecord(state));
-    // On a full disk, weather that can be fetched again makes way.
-    await save().catch(() => freeSpace().then(save));
   };
 
   const reconcile = async (store: AppStore, name: Name, ledger: Ledger) => {
@@ -89,7 +89,7 @@ export const createRecordKeeper = (
     const state = store.getState()[name];
     if (ledger.onDisk === undefined || ledger.onDisk === state) return;
     try {
-      await write(name, state);
+      await write(keyOf(name), encodeRecord(state));
       Object.assign(ledger, { onDisk: state, problem: undefined });
     } catch {
       ledger.problem = 'unsaved';

@@ -23,9 +23,11 @@ export const createDiskCache = (
     const keys = await keysUnder(`${prefix}${kind}:`);
     if (keys.length <= limit) return;
     const entries = await storage.getMany(keys);
+    const now = Date.now();
     const newestFirst = sortBy(keys, (key) => {
       const entry = parseJson(entries[key] ?? null);
-      return v.is(Stamped, entry) ? -entry.fetchedAt : 0;
+      // After the clock is set back, an entry from the future is old too.
+      return v.is(Stamped, entry) ? Math.abs(now - entry.fetchedAt) : Infinity;
     });
     // Going well under the limit keeps this from running at every write.
     await storage.removeMany(newestFirst.slice(Math.ceil(limit * 0.8)));

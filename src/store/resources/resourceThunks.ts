@@ -23,8 +23,13 @@ export const restoreResource =
   };
 
 const isDue = <K extends Kind>(state: RootState, kind: K, arg: ArgOf<K>) => {
-  const { fetchedAt, failure, fetching } = selectResource(state, kind, arg);
-  const { maxAge } = SOURCES[kind];
+  const { value, fetchedAt, failure, fetching } = selectResource(
+    state,
+    kind,
+    arg
+  );
+  const source = SOURCES[kind];
+  const maxAge = (value === null && source.maxAgeOfNull) || source.maxAge;
   if (fetching) return true;
   if (failure === 'offline') return state.device.online;
   if (failure) {

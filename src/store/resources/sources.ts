@@ -19,6 +19,8 @@ export interface Source<Arg, Value> {
   schema: v.GenericSchema<unknown, Value>;
   /** Older than this, it is fetched again. It stays on screen meanwhile. */
   maxAge: number;
+  /** Takes the place of `maxAge` while the value is null. */
+  maxAgeOfNull?: number;
   /** The most entries kept on disk. */
   limit: number;
   fetch(arg: Arg, context: Context<Value>): Promise<Value>;
@@ -47,26 +49,30 @@ export interface SummaryRequest {
   language: model.Language;
 }
 
-const MONTH = 30 * DAY;
+const directory = <Row>(
+  row: v.GenericSchema<unknown, Row>,
+  load: (client: Providers['client']) => Promise<Row[]>
+) =>
+  single<Row[]>({
+    schema: v.array(row),
+    maxAge: 30 * DAY,
+    fetch: async (_, { client, previous = [] }) => {
+      const rows = await load(client);
+      // Half the towns or stations do not vanish: such a list is a broken one.
+      if (rows.length < previous.length / 2)
+        throw new RequestFailure('unreadable');
+      return rows;
+    },
+  });
 
 const definitions = {
-  places: single({
-    schema: v.array(model.Place),
-    maxAge: MONTH,
-    fetch: async (_, { client, previous }): Promise<model.Place[]> => {
-      const places = await client.places();
-      // Towns do not vanish by the thousand: such a list is a broken one.
-      const isShrunk = places.length < (previous?.length ?? 0) / 2;
-      if (isShrunk || !places.some(model.isLithuanian))
-        throw new RequestFailure('unreadable');
-      return places;
-    },
+  places: directory(model.Place, async (client) => {
+    const places = await client.places();
+    if (!places.some(model.isLithuanian))
+      throw new RequestFailure('unreadable');
+    return places;
   }),
-  stations: single({
-    schema: v.array(model.Station),
-    maxAge: MONTH,
-    fetch: (_, { client }) => client.stations(),
-  }),
+  stations: directory(model.Station, (client) => client.stations()),
   forecast: perCode({
     schema: model.ForecastSnapshot,
     maxAge: 30 * MINUTE,
@@ -102,27 +108,23 @@ const definitions = {
       id: ({ station, date }) => `${station}:${date}`,
       schema: v.nullable(model.ClimateDay),
       maxAge: Infinity,
+      // A gap may be the provider's passing fault, and not the station's.
+      maxAgeOfNull: 6 * HOUR,
       limit: 500,
       fetch: ({ station, date }, { client }) =>
         client.climateDay(station, date),
     }
   ),
-  waterStations: single({
-    schema: v.array(model.WaterStation),
-    maxAge: MONTH,
-    fetch: (_, { client }) => client.waterStations(),
-  }),
+  waterStations: directory(model.WaterStation, (client) =>
+    client.waterStations()
+  ),
   waterReading: perCode({
     schema: v.nullable(model.WaterReading),
     maxAge: 30 * MINUTE,
     limit: 150,
     fetch: (code, { client }) => client.waterReading(code),
   }),
-  roadStations: single({
-    schema: v.array(model.Station),
-    maxAge: MONTH,
-    fetch: (_, { client }) => client.roadStations(),
-  }),
+  roadStations: directory(model.Station, (client) => client.roadStations()),
   roadReading: perCode({
     schema: v.nullable(model.RoadReading),
     maxAge: 10 * MINUTE,

@@ -1,3 +1,4 @@
+import type { Place } from '@domain/model';
 import { widgetSnapshot } from '@domain/widgetSnapshot';
 import type { Platform } from '@platform/types';
 import { selectWidgetPlace } from '../places/selectors';
@@ -25,6 +26,13 @@ const snapshotOf = (state: RootState, demo: boolean) => {
     : snapshot;
 };
 
+/** False where Clear cache took the answer from under a fetch. */
+const hasAnswers = (state: RootState, place: Place) =>
+  [
+    selectResource(state, 'forecast', place.code),
+    selectResource(state, 'readings', place),
+  ].every(({ value, failure }) => value !== undefined || failure !== undefined);
+
 /** Gives a function that refreshes the widget's place and publishes any change. */
 export const createWidgetUpdater = (store: AppStore, platform: Platform) => {
   let published: string | undefined;
@@ -38,6 +46,7 @@ export const createWidgetUpdater = (store: AppStore, platform: Platform) => {
     }
     // The place changed meanwhile; the update that this set off will publish.
     if (selectWidgetPlace(store.getState())?.code !== place?.code) return;
+    if (place && !hasAnswers(store.getState(), place)) return;
 
     const snapshot = snapshotOf(store.getState(), platform.build.demo);
     const json = JSON.stringify(snapshot);

@@ -1,0 +1,61 @@
+// The store on a fake phone and a fake provider, without any screen.
+import axios from 'axios';
+import { pickPlace } from '@store/places/placeThunks';
+import { loadResource, refreshResource } from '@store/resources/resourceThunks';
+import { selectResource } from '@store/resources/selectors';
+import { startRuntime } from '@store/runtime';
+import seats from '@assets/data/seats.json';
+import { adapterFor, createFakeLhmt } from '../support/fakeLhmt';
+import { createFakePlatform } from '../support/fakePlatform';
+
+/** Wednesday, 12:20 in Vilnius. */
+export const NOW = Date.parse('2027-01-06T10:20:00Z');
+
+export const town = (code) => ({
+  ...seats.find((seat) => seat.code === code),
+  countryCode: 'LT',
+});
+
+export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+/** A new phone at `NOW`. `launch` starts the app on it, as often as wanted. */
+export const createPhone = (options) => {
+  jest.useFakeTimers({ now: NOW });
+  const lhmt = createFakeLhmt();
+  axios.defaults.adapter = adapterFor(lhmt);
+  const { platform, device } = createFakePlatform(options);
+
+  const launch = async () => {
+    const runtime = startRuntime(platform);
+    const { dispatch, getState } = runtime.store;
+    await runtime.ready;
+    const refresh = (kind, arg = null, force = false) =>
+      dispatch(refreshResource(kind, arg, force));
+    return {
+      ...runtime,
+      dispatch,
+      getState,
+      refresh,
+      resource: (kind, arg = null) => selectResource(getState(), kind, arg),
+      savedCodes: () => getState().places.saved.map(({ place }) => place.code),
+      placeList: () => dispatch(loadResource('places', null)),
+      pick: async (...codes) => {
+        codes.forEach((code) => dispatch(pickPlace(town(code), code)));
+        await pass();
+      },
+      /** What Home and the upkeep beside it ask for. */
+      openHome: (code) =>
+        Promise.all([
+          refresh('forecast', code),
+          refresh('readings', town(code)),
+          refresh('warnings'),
+          runtime.keepUp(),
+        ]),
+    };
+  };
+
+  const stored = (part) =>
+    Object.fromEntries([...device.disk].filter(([key]) => key.includes(part)));
+
+  return { lhmt, platform, device, launch, stored };
+};
