@@ -5,7 +5,11 @@ import { BACKGROUND_INTERVAL } from '@config/limits';
 /** Has the system run `refresh` while the app is closed, also after a reboot. */
 export const registerBackgroundTask = (refresh: () => Promise<void>) => {
   const run = (taskId: string) =>
-    refresh().finally(() => BackgroundFetch.finish(taskId));
+    refresh()
+      .catch(() => {
+        // There is nobody to tell; the next run tries again.
+      })
+      .then(() => BackgroundFetch.finish(taskId));
 
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
     timeout ? BackgroundFetch.finish(taskId) : run(taskId)

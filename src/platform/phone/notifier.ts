@@ -29,12 +29,23 @@ const asPlainText = (text: string) =>
 export const createNotifier = (): Notifier => {
   let tapHandler: (() => void) | null = null;
   let tapWaiting = false;
+  let lastTappedId: string | undefined;
   const tapped = () => {
     tapWaiting = tapHandler === null;
     tapHandler?.();
   };
-  const onEvent = async ({ type }: Event) => {
-    if (type === EventType.PRESS) tapped();
+  const onEvent = async ({ type, detail }: Event) => {
+    if (type !== EventType.PRESS) return;
+    lastTappedId = detail.notification?.id;
+    tapped();
+  };
+  const askForStartingTap = async () => {
+    const initial = await notifee.getInitialNotification().catch(() => null);
+    // The library repeats a tap that came as an event, and whenever the
+    // activity is made anew, as after a change of text size.
+    if (!initial || initial.notification.id === lastTappedId) return;
+    lastTappedId = initial.notification.id;
+    tapped();
   };
   notifee.onBackgroundEvent(onEvent);
   notifee.onForegroundEvent(onEvent);
@@ -70,11 +81,7 @@ export const createNotifier = (): Notifier => {
       tapHandler = handler;
       if (tapWaiting) tapped();
       // iOS sends the tap that started the app as an event; Android must be asked.
-      if (Platform.OS === 'android') {
-        void notifee
-          .getInitialNotification()
-          .then((initial) => initial && tapped());
-      }
+      if (Platform.OS === 'android') void askForStartingTap();
       return () => {
         tapHandler = null;
       };

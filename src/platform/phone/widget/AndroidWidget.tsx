@@ -42,6 +42,7 @@ const layout = {
   },
   row: { flexDirection: 'row', alignItems: 'center', flexGap: 4 },
   symbol: { width: 44, height: 44 },
+  text: { textAlign: 'center' },
 } as const;
 
 /** The library calls this as a plain function, so it may use no hooks. */
@@ -66,7 +67,9 @@ export const AndroidWidget = ({
       text={text}
       maxLines={maxLines}
       truncate="END"
-      style={{ color, fontSize, fontFamily }}
+      // The widget's size is fixed, so larger text would push its time out.
+      allowFontScaling={false}
+      style={{ color, fontSize, fontFamily, ...layout.text }}
     />
   );
 

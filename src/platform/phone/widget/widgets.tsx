@@ -40,10 +40,12 @@ export const publishWidget = async (snapshot: WidgetSnapshot | null) => {
 };
 
 /** Redraws from the stored snapshot when Android asks, so that it ages. */
-export const registerAndroidWidget = () =>
+export const registerAndroidWidget = () => {
+  if (Platform.OS !== 'android') return;
   registerWidgetTaskHandler(async ({ renderWidget }) => {
     const stored = parseJson(
       await AsyncStorage.getItem(SNAPSHOT_KEY).catch(() => null)
     );
     renderWidget(bothSchemes(v.is(WidgetSnapshot, stored) ? stored : null));
   });
+};

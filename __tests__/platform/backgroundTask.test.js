@@ -1,0 +1,61 @@
+import BackgroundFetch from 'react-native-background-fetch';
+import { registerBackgroundTask } from '@platform/phone/backgroundTask';
+
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(async () => {}),
+  registerHeadlessTask: jest.fn(),
+  finish: jest.fn(),
+}));
+
+const register = (refresh) => {
+  registerBackgroundTask(refresh);
+  const [options, onEvent, onTimeout] = BackgroundFetch.configure.mock.lastCall;
+  const [headless] = BackgroundFetch.registerHeadlessTask.mock.lastCall;
+  return {
+    options,
+    running: { start: onEvent, timeOut: onTimeout },
+    closed: {
+      start: (taskId) => headless({ taskId, timeout: false }),
+      timeOut: (taskId) => headless({ taskId, timeout: true }),
+    },
+  };
+};
+
+beforeEach(() => jest.clearAllMocks());
+
+test('is asked for every 30 minutes, also when closed and after a reboot', () => {
+  expect(register(jest.fn()).options).toMatchObject({
+    minimumFetchInterval: 30,
+    stopOnTerminate: false,
+    startOnBoot: true,
+    enableHeadless: true,
+  });
+});
+
+describe.each(['running', 'closed'])('with the app %s', (state) => {
+  test('finishes only once the refresh is done', async () => {
+    let done;
+    const refresh = () => new Promise((resolve) => (done = resolve));
+    const task = register(refresh)[state].start('task');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(BackgroundFetch.finish).not.toHaveBeenCalled();
+
+    done();
+    await task;
+    expect(BackgroundFetch.finish.mock.calls).toEqual([['task']]);
+  });
+
+  test('finishes after a failed refresh', async () => {
+    await register(() => Promise.reject(new Error('failed')))[state].start(
+      'task'
+    );
+    expect(BackgroundFetch.finish.mock.calls).toEqual([['task']]);
+  });
+
+  test('finishes at once when time is up', async () => {
+    const refresh = jest.fn();
+    await register(refresh)[state].timeOut('task');
+    expect(refresh).not.toHaveBeenCalled();
+    expect(BackgroundFetch.finish.mock.calls).toEqual([['task']]);
+  });
+});
