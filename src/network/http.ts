@@ -46,7 +46,8 @@ export const requestJson = async (
 ): Promise<unknown> => {
   const { status, headers, data } = await send(url, body);
   if (status === 429 || status === 403) {
-    throw new Throttled(Number(headers['retry-after']) * SECOND || null);
+    const seconds = Number(headers['retry-after']);
+    throw new Throttled(seconds > 0 ? seconds * SECOND : null);
   }
   if (status === 404) throw new RequestFailure('notFound');
   if (status !== 200) throw new RequestFailure('unavailable');

@@ -35,15 +35,18 @@ const NotAWarning = v.union([
   v.object({ phenomenon: v.nullish(v.literal('')) }),
 ]);
 
-const AlertRow = v.object({
-  phenomenon: v.string(),
-  severity: optionalText,
-  t_from: instant,
-  t_to: instant,
-  headline: texts,
-  description: texts,
-  instruction: texts,
-});
+const AlertRow = v.pipe(
+  v.object({
+    phenomenon: v.string(),
+    severity: optionalText,
+    t_from: instant,
+    t_to: instant,
+    headline: texts,
+    description: texts,
+    instruction: texts,
+  }),
+  v.check((row) => row.t_from <= row.t_to)
+);
 
 const Area = v.pipe(
   v.object({ id: optionalText, name: optionalText }),
@@ -102,12 +105,11 @@ export const mapWarnings = (body: unknown): WarningReport => {
         AlertRow,
         group.single_alerts.filter((row) => !v.is(NotAWarning, row))
       );
-      if (rows.length === 0) return [];
       const areas = read(Area, group.areas).map(({ id, name }) => {
         const code = areaCode(id, name);
         return { code, name: name || (areaName(code) ?? id) };
       });
-      if (areas.length === 0) complete = false;
+      if (rows.length > 0 && areas.length === 0) complete = false;
       return rows.map((row) =>
         toAlert(
           row,
