@@ -3,7 +3,8 @@ import { DAY } from '@config/durations';
 import { noonOf } from '@utils/clock';
 import type { Coordinates } from '@utils/geo';
 
-const HORIZON_DEGREES = -0.833;
+// Sunrise is at -0.833°, and suncalc's altitude has 0.484° of refraction added.
+const HORIZON_DEGREES = -0.833 + 0.484;
 
 /** suncalc is given local noon: at midnight it answers for the day before. */
 export const sunTimes = (date: string, { lat, lon }: Coordinates) => {
@@ -32,7 +33,8 @@ const PHASES = [
 ] as const;
 
 export const moonAt = (time: number) => {
-  const cycle = ((time - REFERENCE_NEW_MOON) / DAY / LUNATION_DAYS) % 1;
+  const lunations = (time - REFERENCE_NEW_MOON) / DAY / LUNATION_DAYS;
+  const cycle = lunations - Math.floor(lunations);
   return {
     /** 0 at new moon, 0.5 at full. */
     cycle,

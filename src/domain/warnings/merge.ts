@@ -61,10 +61,10 @@ export const keepIds = (warnings: Warning[], known: Warning[]) => {
     return index < 0 ? undefined : earlier.splice(index, 1)[0]?.id;
   });
   const taken = new Set(inherited);
+  const unused = (id: string): string =>
+    taken.has(id) ? unused(`${id}+`) : id;
   return warnings.map((warning, index) => ({
     ...warning,
-    id:
-      inherited[index] ??
-      (taken.has(warning.id) ? `${warning.id}+` : warning.id),
+    id: inherited[index] ?? unused(warning.id),
   }));
 };

@@ -46,7 +46,7 @@ const conditionsOf = (steps: Step[]) =>
 
 const daySymbol = (allSteps: Step[]) => {
   // A station that reports no sky leaves today's symbol to the forecast.
-  const steps = allSteps.filter((step) => step.conditionCode !== null);
+  const steps = allSteps.filter((step) => conditionOf(step.conditionCode));
   const daytimeSteps = steps.filter(({ time }) => {
     const hour = hourOf(time);
     return hour >= DAYTIME.from && hour <= DAYTIME.to;

@@ -14,7 +14,10 @@ const LONGEST_STEP_HOURS = 6;
 export const forecastSteps = (points: WeatherPoint[]): Step[] =>
   points.map((point, index) => {
     const previous = points[index - 1]?.time ?? point.time - HOUR;
-    const hours = Math.round((point.time - previous) / HOUR);
+    const next = points[index + 1]?.time ?? Infinity;
+    // Steps only grow, so a gap longer than the next one is a missing row.
+    const gap = Math.min(point.time - previous, next - point.time);
+    const hours = Math.round(gap / HOUR);
     return {
       ...point,
       hours: Math.max(1, Math.min(hours, LONGEST_STEP_HOURS)),

@@ -77,7 +77,7 @@ export const createFormatter = (language: Language, windUnit: WindUnit) => {
       const count = Math.abs(round(value, digits));
       const degrees = t('units.degrees', {
         count,
-        value: number(count, digits),
+        value: number(count, Number.isInteger(count) ? 0 : digits),
       });
       return round(value, digits) < 0 ? t('units.minus', { degrees }) : degrees;
     },

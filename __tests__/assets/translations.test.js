@@ -1,0 +1,44 @@
+import en from '../../i18n/en.json';
+import lt from '../../i18n/lt.json';
+
+const PLURAL = /_(one|few|many|other)$/;
+
+const flatten = (texts, prefix = '') =>
+  Object.entries(texts).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flatten(value, `${prefix}${key}.`)
+  );
+
+/** Each key without its plural form, with the values that its text takes. */
+const outline = (texts) =>
+  new Set(
+    flatten(texts).map(([key, text]) =>
+      [key.replace(PLURAL, ''), ...(text.match(/{{\w+}}/g) ?? []).sort()].join()
+    )
+  );
+
+test('both languages have the same keys and placeholders', () => {
+  expect([...outline(lt)].sort()).toEqual([...outline(en)].sort());
+});
+
+describe.each([
+  ['en', en],
+  ['lt', lt],
+])('%s', (language, texts) => {
+  test('has no empty text', () => {
+    expect(flatten(texts).filter(([, text]) => !text.trim())).toEqual([]);
+  });
+
+  test('has every plural form', () => {
+    const keys = flatten(texts).map(([key]) => key);
+    const forms = new Intl.PluralRules(language).resolvedOptions();
+    const missing = keys
+      .filter((key) => PLURAL.test(key))
+      .flatMap((key) =>
+        forms.pluralCategories.map((form) => key.replace(PLURAL, `_${form}`))
+      )
+      .filter((key) => !keys.includes(key));
+    expect(missing).toEqual([]);
+  });
+});
