@@ -2,6 +2,12 @@ const alias = require('./scripts/aliases');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [['module-resolver', { alias }], 'react-native-worklets/plugin'],
+  plugins: [
+    [
+      'module-resolver',
+      { alias, cwd: __dirname, extensions: ['.ts', '.tsx', '.js', '.json'] },
+    ],
+    'react-native-worklets/plugin',
+  ],
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

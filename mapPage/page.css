@@ -8,7 +8,8 @@ body,
   background: var(--sea, transparent);
   font:
     12px/1.25 Roboto,
-    system-ui,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 .marker > div {
@@ -20,17 +21,14 @@ body,
   text-align: center;
   white-space: pre;
 }
-.town > div {
-  text-shadow:
-    0 0 3px var(--home),
-    0 0 3px var(--home);
+.town > div,
+.weather > div {
+  paint-order: stroke;
+  -webkit-text-stroke: 3px var(--card);
 }
 .weather > div {
-  padding: 2px 6px;
-  border: 1px solid var(--border);
-  border-radius: 8px;
-  background: var(--card);
-  font-size: 11px;
+  font-size: 10px;
+  line-height: 1.1;
 }
 .weather > div::first-line {
   font-size: 15px;

@@ -7,11 +7,14 @@ const VIEWS = {
     start: L.latLngBounds([53.8, 20.7], [56.5, 27]),
     limit: L.latLngBounds([50, 15.5], [60.5, 32.5]),
     minZoom: 5.5,
+    minStartZoom: 5.5,
   },
   europe: {
-    start: L.latLngBounds([50.6, 17.5], [60, 30]),
+    start: L.latLngBounds([50.8, 18.4], [59.8, 29.4]),
     limit: L.latLngBounds([31, -24], [74, 59]),
     minZoom: 3,
+    // Further out than this, the towns' labels would cover each other.
+    minStartZoom: 4.75,
   },
 };
 const TARGET_PX = 44;
@@ -78,10 +81,10 @@ export const createSceneDrawer = (map: L.Map, onPin: (id: string) => void) => {
       document.documentElement.style.setProperty(`--${name}`, colour);
     }
     if (drawn?.base !== scene.base) {
-      const { start, limit, minZoom } = VIEWS[scene.base];
+      const { start, limit, minZoom, minStartZoom } = VIEWS[scene.base];
+      map.setMinZoom(minZoom).fitBounds(start, { animate: false });
       map
-        .setMinZoom(minZoom)
-        .fitBounds(start, { animate: false })
+        .setZoom(Math.max(map.getZoom(), minStartZoom), { animate: false })
         .setMaxBounds(limit);
     }
     drawn?.zoom.remove();

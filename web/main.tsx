@@ -1,8 +1,12 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { languageFor } from '@domain/wording/language';
 import { createBrowserPlatform } from '@platform/browser';
 import { startRuntime } from '@store/runtime';
 import { App } from '../App';
+
+// Takes the tabs that are not shown out of the page, and so out of the tab order.
+enableScreens();
 
 const platform = createBrowserPlatform();
 document.documentElement.lang = languageFor(platform.languageTag());

@@ -59,7 +59,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
   return (
     <Page>
       <HomeHeader watch={watch} sky={sky[0]} />
-      <StatusBars updatedAt={updatedAt ?? undefined} />
+      <StatusBars sky={sky[0]} updatedAt={updatedAt ?? undefined} />
       <View style={layout.fill}>
         <View style={[styles.overscroll, { backgroundColor: sky[0] }]} />
         <ScrollView

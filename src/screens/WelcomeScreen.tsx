@@ -23,11 +23,16 @@ export const WelcomeScreen = () => {
       contentContainerStyle={[styles.content, { paddingTop: top }]}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <StatusBars />
+      <Heading
+        size={40}
+        weight="light"
+        align="center"
+        maxScale={1.2}
+        style={styles.name}>
+        {t('common.appName')}
+      </Heading>
       <View style={styles.scene}>
         <TownIllustration />
-        <Heading size={40} weight="light" align="center" maxScale={1.2}>
-          {t('common.appName')}
-        </Heading>
       </View>
       <View
         style={[
@@ -63,7 +68,8 @@ export const WelcomeScreen = () => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  scene: { flexGrow: 1, minHeight: 200, paddingTop: 40 },
+  scene: { flexGrow: 1, minHeight: 220 },
+  name: { paddingTop: 32 },
   ground: { marginTop: -1, paddingHorizontal: 20 },
   card: {
     width: '100%',
@@ -71,7 +77,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     gap: 12,
-    paddingHorizontal: 20,
   },
   disc: { width: 80, height: 80, borderRadius: 40, marginTop: -56 },
 });

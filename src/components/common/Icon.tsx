@@ -8,17 +8,10 @@ interface Props {
   size?: number;
   tone?: Colour;
   color?: string;
-  fill?: string;
 }
 
 /** Decorative: whatever holds it carries the label. It grows with the text. */
-export const Icon = ({
-  name,
-  size = 22,
-  tone = 'title',
-  color,
-  fill = 'none',
-}: Props) => {
+export const Icon = ({ name, size = 22, tone = 'title', color }: Props) => {
   const { colours, fontScale } = useTheme();
   const Shape = ICONS[name];
   return (
@@ -26,7 +19,6 @@ export const Icon = ({
       <Shape
         size={size * Math.min(fontScale, 1.3)}
         color={color ?? colours[tone]}
-        fill={fill}
       />
     </View>
   );

@@ -1,9 +1,35 @@
+import type { ReactNode } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
+import { Touchable } from './Touchable';
 
-// Browsers read a label in place of the content only on an image.
-const role = Platform.OS === 'web' ? 'img' : undefined;
+const inBrowser = Platform.OS === 'web';
+
+interface Props extends ViewProps {
+  as: string;
+  children: ReactNode;
+}
 
 /** Several visible pieces that a screen reader reads as one sentence. */
-export const Spoken = ({ as: label, ...props }: ViewProps & { as: string }) => (
-  <View accessible role={role} aria-label={label} {...props} />
+export const Spoken = ({ as: label, ...props }: Props) => (
+  // Browsers read a label in place of the content only on an image.
+  <View
+    accessible
+    role={inBrowser ? 'img' : undefined}
+    aria-label={label}
+    {...props}
+  />
+);
+
+/** The same, pressable. Phones want the label on the button, browsers inside it. */
+export const SpokenButton = ({
+  onPress,
+  testID,
+  ...props
+}: Props & { onPress(): void }) => (
+  <Touchable
+    testID={testID}
+    aria-label={inBrowser ? undefined : props.as}
+    onPress={onPress}>
+    <Spoken accessible={false} {...props} />
+  </Touchable>
 );

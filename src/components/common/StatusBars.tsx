@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { GUTTER } from '@assets/theme';
+import { fixed, GUTTER } from '@assets/theme';
 import {
   useAppSelector,
   useFormat,
@@ -40,7 +40,13 @@ const OfflineBar = ({ updatedAt }: { updatedAt?: number }) => {
 };
 
 /** What holds for a whole screen: demo data, no connection, a storage fault. */
-export const StatusBars = ({ updatedAt }: { updatedAt?: number }) => {
+export const StatusBars = ({
+  updatedAt,
+  sky,
+}: {
+  updatedAt?: number;
+  sky?: string;
+}) => {
   const { t } = useFormat();
   const { platform, syncRecords } = useRuntime();
   const online = useOnline();
@@ -49,8 +55,13 @@ export const StatusBars = ({ updatedAt }: { updatedAt?: number }) => {
   return (
     <View>
       {platform.build.demo && (
-        <Bar testID="demo-mark">
-          <Caption tone="title" weight="medium">
+        <Bar
+          testID="demo-mark"
+          style={sky !== undefined && { backgroundColor: sky }}>
+          <Caption
+            tone="title"
+            weight="medium"
+            color={sky && fixed.skySymbol.sun}>
             {t('common.demo')}
           </Caption>
         </Bar>

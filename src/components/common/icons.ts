@@ -14,7 +14,6 @@ import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CloudSnow from 'lucide-react-native/icons/cloud-snow';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
-import Droplet from 'lucide-react-native/icons/droplet';
 import Flame from 'lucide-react-native/icons/flame';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Info from 'lucide-react-native/icons/info';
@@ -22,11 +21,9 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Menu from 'lucide-react-native/icons/menu';
-import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Search from 'lucide-react-native/icons/search';
@@ -45,7 +42,6 @@ import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
-  add: Plus,
   back: ArrowLeft,
   cake: Cake,
   calendar: CalendarDays,
@@ -56,7 +52,6 @@ export const ICONS = {
   delete: Trash,
   down: ArrowDown,
   drag: GripVertical,
-  droplet: Droplet,
   edit: Pencil,
   fire: Flame,
   fog: CloudFog,
@@ -88,7 +83,6 @@ export const ICONS = {
   water: WavesHorizontal,
   weather: CloudSun,
   wind: Wind,
-  windArrow: Navigation2,
 };
 
 export type IconName = keyof typeof ICONS;

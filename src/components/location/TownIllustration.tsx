@@ -8,7 +8,7 @@ const FAR_TOWN =
 const NEAR_TOWN =
   'M0 400V318c50-6 78-42 112-46v-62h8v8h9v-8h9v8h9v-8h9v8h9v-8h8v62c34 6 50 34 80 40v-24l18-18 18 18v18h10v-30l20-20 20 20v30h12v-16l19-17 20 17v110z';
 const FLAG = 'M142 210v-34h2v2h20v13h-20v19z';
-const CLOUD = 'M52 132a16 16 0 0 1 4-31 24 24 0 0 1 46-6 19 19 0 0 1 10 37z';
+const CLOUD = 'M36 200a16 16 0 0 1 4-31 24 24 0 0 1 46-6 19 19 0 0 1 10 37z';
 
 export const TownIllustration = () => {
   const { colours } = useTheme();
@@ -19,7 +19,7 @@ export const TownIllustration = () => {
         height="100%"
         viewBox="0 40 390 360"
         preserveAspectRatio="xMidYMax slice">
-        <Circle cx={292} cy={130} r={38} fill={colours.sun} />
+        <Circle cx={300} cy={205} r={42} fill={colours.sun} />
         <Path d={CLOUD} fill={colours.townCloud} />
         <Path d={FAR_TOWN} fill={colours.townFar} />
         <Path d={`${NEAR_TOWN}${FLAG}`} fill={colours.townNear} />

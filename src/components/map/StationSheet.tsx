@@ -21,7 +21,7 @@ export const StationSheet = ({
   onClose(): void;
 }) => {
   const { t, temperature, moment } = useFormat();
-  const theme = useTheme();
+  const { colours } = useTheme();
   const now = useNow();
   const visible = useVisible();
   const reading = useResource('roadReading', station.code);
@@ -50,7 +50,10 @@ export const StationSheet = ({
       handleComponent={null}
       backgroundComponent={null}>
       <BottomSheetScrollView
-        style={[styles.sheet, { backgroundColor: theme.colours.card }]}>
+        style={[
+          styles.sheet,
+          { backgroundColor: colours.bar, borderColor: colours.mapBorder },
+        ]}>
         <Stack
           testID="station-sheet"
           $gap={10}
@@ -105,6 +108,10 @@ export const StationSheet = ({
 };
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: 10, borderTopRightRadius: 10 },
+  sheet: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: 10,
+    borderTopRightRadius: 10,
+  },
   content: { paddingVertical: 16 },
 });

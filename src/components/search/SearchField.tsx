@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: 0,
     fontFamily: FONTS.regular,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import type { Warning } from '@domain/model';
 import { watchesUnder, type Watch } from '@domain/warnings/areas';
 import { statusOf } from '@domain/warnings/status';
@@ -7,7 +8,7 @@ import { watchName } from '@domain/wording/warnings';
 import { useFormat, useNow } from '@hooks/runtime';
 import { unique } from '@utils/lists';
 import { AppText, Caption } from '../common/AppText';
-import { Card, Stack } from '../common/layout';
+import { Stack } from '../common/layout';
 import { LevelBand } from './LevelBand';
 
 export const WarningCard = ({
@@ -20,6 +21,7 @@ export const WarningCard = ({
   const format = useFormat();
   const { t, language } = format;
   const now = useNow();
+  const fill = { backgroundColor: useTheme().colours.card };
   const places = watchesUnder(warning, watches).map((watch) =>
     watchName(watch, format)
   );
@@ -33,7 +35,7 @@ export const WarningCard = ({
   const isActive = statusOf(warning, now) === 'active';
 
   return (
-    <Card testID="warning" style={styles.card}>
+    <View testID="warning" style={[styles.card, fill]}>
       <LevelBand
         warning={warning}
         when={t(isActive ? 'warnings.active' : 'warnings.upcoming')}
@@ -63,11 +65,11 @@ export const WarningCard = ({
           </AppText>
         ))}
       </Stack>
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  card: { borderRadius: 10, overflow: 'hidden' },
   body: { padding: 12 },
 });

@@ -9,7 +9,7 @@ import { capitalise } from '@utils/text';
 import { AppText, Caption } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/layout';
-import { Touchable } from '../common/Touchable';
+import { SpokenButton } from '../common/Spoken';
 import { PrecipBar } from './PrecipBar';
 import { WeatherSymbol } from './WeatherSymbol';
 
@@ -20,9 +20,9 @@ export const DayRow = ({ day, onPress }: { day: Day; onPress(): void }) => {
   const room = useRoomForText();
   const isToday = day.date === dateOf(useNow());
   return (
-    <Touchable
+    <SpokenButton
       testID={`day-${day.date}`}
-      aria-label={spokenDay(day, format)}
+      as={spokenDay(day, format)}
       onPress={onPress}
       style={[styles.row, { borderBottomColor: colours.hairline }]}>
       <View style={{ width: 76 * fontScale }}>
@@ -60,7 +60,7 @@ export const DayRow = ({ day, onPress }: { day: Day; onPress(): void }) => {
         </Caption>
         <PrecipBar hours={day.hourlyPrecip} />
       </View>
-    </Touchable>
+    </SpokenButton>
   );
 };
 

@@ -29,7 +29,7 @@ export const ObservedFacts = ({ current }: { current: CurrentWeather }) => {
   const { t } = format;
   const now = useNow();
   const room = {
-    minWidth: 56 * Math.min(useTheme().fontScale, HERO_MAX_SCALE),
+    minWidth: 44 * Math.min(useTheme().fontScale, HERO_MAX_SCALE),
   };
   const color = current.old ? fixed.onSkyOld : fixed.onSky;
   const ink = { color, maxScale: HERO_MAX_SCALE, align: 'center' } as const;

@@ -32,7 +32,7 @@ const MoonDisc = ({ cycle }: { cycle: number }) => {
 
 export const SunAndMoon = ({ place, date }: { place: Place; date: string }) => {
   const { t, percent } = useFormat();
-  const tile = [styles.tile, { flexBasis: 150 * useTheme().fontScale }];
+  const tile = [styles.tile, { flexBasis: 136 * useTheme().fontScale }];
   const sun = sunTimes(date, place);
   const moon = moonAt(noonOf(date));
   return (

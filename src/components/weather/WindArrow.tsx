@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useTheme } from 'styled-components/native';
 import { Icon } from '../common/Icon';
 
 /** Points the way the wind blows; LHMT gives where it comes from. */
@@ -10,11 +9,9 @@ export const WindArrow = ({
   from: number | null;
   color?: string;
 }) => {
-  const { colours } = useTheme();
-  const ink = color ?? colours.title;
   return from === null ? null : (
     <View style={{ transform: [{ rotate: `${from + 180}deg` }] }}>
-      <Icon name="windArrow" size={13} color={ink} fill={ink} />
+      <Icon name="up" size={15} color={color} />
     </View>
   );
 };

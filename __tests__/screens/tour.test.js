@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { id, launchAt, maybe, pass, tap } from '../support/renderApp';
+
+const fromMap = async (message) => {
+  fireEvent(id('map-page'), 'message', {
+    nativeEvent: { data: JSON.stringify(message) },
+  });
+  await pass();
+};
+
+test('every screen draws, in Lithuanian', async () => {
+  const errors = jest.spyOn(console, 'error');
+  await launchAt('kaunas', {
+    language: 'lt-LT',
+    build: { demo: true, demoScenario: 'storm' },
+  });
+  expect(id('warning-banner')).toHaveTextContent(/Oranžinis įspėjimas/);
+  expect(id('summary')).toHaveTextContent(/Sukurta dirbtinio intelekto/);
+
+  await tap('day-2027-01-08');
+  act(() =>
+    id('chart-area').props.onLayout({ nativeEvent: { layout: { width: 350 } } })
+  );
+  await pass();
+  expect(screen.getAllByTestId('hour-row')).toHaveLength(25);
+  expect(screen.getByText('Sausio 8 d., penktadienis')).toBeTruthy();
+  expect(maybe('broken')).toBeNull();
+  await tap('back');
+  await tap('open-on-this-day');
+  expect(screen.getAllByTestId(/^year-/)).toHaveLength(10);
+  await tap('back');
+  await tap('open-places');
+  expect(id('place-kaunas')).toHaveTextContent('KaunasKauno m. sav.');
+  await tap('back');
+
+  await tap('tab-warnings');
+  expect(id('warnings-mine')).toHaveTextContent(/Vėjo gūsiai 24–28 m\/s/);
+  await tap('tab-maps');
+  const mayLoad = (url) =>
+    id('map-page').props.onShouldStartLoadWithRequest({ url });
+  expect([mayLoad('about:blank'), mayLoad('https://example.com/')]).toEqual([
+    true,
+    false,
+  ]);
+  await fromMap({ type: 'radar', times: [Date.now()], done: true });
+  expect(id('radar-time')).toHaveTextContent('12:20');
+  await tap('map-europe');
+  expect(screen.getByText(/Latvijai, Estijai/)).toBeTruthy();
+  await tap('map-roads');
+  await fromMap({ type: 'pin', id: 'a2-ukmerge' });
+  expect(id('station-sheet')).toHaveTextContent(/Dangos temperatūra-?\d+,\d°/);
+
+  await tap('tab-more');
+  await tap('open-water');
+  await tap('sort-byName');
+  expect(
+    screen
+      .getAllByText(/ VMS$/)
+      .map((row) => row.props.children[0])
+      .join('')
+  ).toBe('AJKPTVŽ');
+  await tap('back');
+  for (const [name, text] of [
+    ['calendar', /Rūtenis/],
+    ['settings', 'Valdiklio vieta'],
+    ['about', 'Versija 1.0.0'],
+  ]) {
+    await tap(`open-${name}`);
+    expect(screen.getByText(text)).toBeTruthy();
+    await tap('back');
+  }
+  expect(errors).not.toHaveBeenCalled();
+});

@@ -1,0 +1,3 @@
+const { build } = require('./build');
+
+module.exports = () => process.env.SKIP_BUILD || build();
