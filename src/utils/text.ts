@@ -21,16 +21,25 @@ export const fold = (text: string) =>
 export const foldedWords = (text: string): string[] =>
   fold(text).match(/[a-z0-9]+/g) ?? [];
 
-const ALPHABET = ' aąbcčdeęėfghiįyjklmnopqrsštuųūvwxzž';
+// Letters of one group sort as one, and their own order only breaks ties.
+const ALPHABET =
+  'aą b c č d eęė f g h iįy j k l m n o p q r s š t uųū v w x z ž'.split(' ');
+
+const sortKey = (text: string) => {
+  let [groups, ties] = ['', ''];
+  for (const letter of text.toLowerCase()) {
+    const group = ALPHABET.findIndex((letters) => letters.includes(letter));
+    // Past ASCII, so that spaces, digits and punctuation come before letters.
+    groups += group < 0 ? letter : String.fromCharCode(128 + group);
+    ties += ALPHABET[group]?.indexOf(letter) ?? 0;
+  }
+  return `${groups}\0${ties}`;
+};
 
 /** Lithuanian alphabetical order; Hermes' `localeCompare` ignores the locale. */
 export const compareLithuanian = (first: string, second: string) => {
-  const [a, b] = [first.toLowerCase(), second.toLowerCase()];
-  for (let i = 0; i < Math.min(a.length, b.length); i++) {
-    const order = ALPHABET.indexOf(a.charAt(i)) - ALPHABET.indexOf(b.charAt(i));
-    if (order !== 0) return order;
-  }
-  return a.length - b.length;
+  const [a, b] = [sortKey(first), sortKey(second)];
+  return Number(a > b) - Number(a < b);
 };
 
 export const capitalise = (text: string) =>

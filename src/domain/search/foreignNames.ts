@@ -1,11 +1,12 @@
 import { fold } from '@utils/text';
+import { stemOfName, stemsOfTyped } from './grammar';
 
 // Names in other languages that no spelling rule leads to, by place code.
 const NAMES: Record<string, string> = {
   vilnius: 'Wilno Wilna Vilna Viļņa Вильно Вильна Вільня',
   kaunas: 'Kowno Kovno Kauen Kauņa Ковно',
   klaipeda: 'Memel Kłajpeda Мемель',
-  siauliai: 'Szawle Schaulen Šauļi Шавли',
+  siauliai: 'Szawle Schaulen Šauļi Шавли Шауляй',
   panevezys: 'Poniewież Ponewiesch Поневеж',
   alytus: 'Olita',
   marijampole: 'Mariampol',
@@ -15,7 +16,7 @@ const NAMES: Record<string, string> = {
   telsiai: 'Telsze',
   silute: 'Heydekrug',
   palanga: 'Połąga Polangen',
-  druskininkai: 'Druskieniki',
+  druskininkai: 'Druskieniki Друскеники',
   salcininkai: 'Soleczniki',
   svencionys: 'Święciany',
   trakai: 'Troki',
@@ -38,4 +39,14 @@ const CODES = new Map(
   )
 );
 
+const CODES_BY_STEM = new Map(
+  [...CODES].map(([name, code]) => [stemOfName(name), code])
+);
+
 export const codeOfForeignName = (foldedName: string) => CODES.get(foldedName);
+
+/** "Rygoje", "Varšuvos". */
+export const codeOfInflectedForeignName = (foldedName: string) =>
+  stemsOfTyped(foldedName)
+    .map((stem) => CODES_BY_STEM.get(stem))
+    .find(Boolean);

@@ -53,7 +53,9 @@ const mistyped = (typed: string) => {
   const asRespelled = respelled(typed);
   if (typed.length < MIN_LETTERS_FOR_TYPO) return asRespelled;
   const isNear = oneEditFrom(typed);
-  const soundsNear = oneEditFrom(sound(typed));
+  const spoken = sound(typed);
+  const soundsNear =
+    spoken.length < MIN_LETTERS_FOR_TYPO ? () => false : oneEditFrom(spoken);
   return (word: Word): Fit => {
     if (isNear(word.text) || soundsNear(word.spoken)) return WHOLE;
     const unfinished =

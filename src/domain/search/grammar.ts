@@ -1,15 +1,19 @@
 // Lithuanian declension and spelling, on folded words.
+import { unique } from '@utils/lists';
 
 const NOMINATIVE =
   /(iai|iei|ieji|oji|asis|ysis|osios|ius|ios|ai|as|is|ys|us|os|es|ia|a|e|i|o|u)$/;
 
 // Genitive, dative, accusative, instrumental, locative and the spoken illative.
-const ENDINGS = (
-  'a e i o u y ai as ei es ia ie io is iu on os oj ej yj ui uj us ys an in en ' +
-  'ais ams ems iai ias iui iuj ius ios ioj oje eje yje uje oms ose ese yse omis emis uos ' +
-  'iais iams iose ioje iuje uose uosna iuos iuose ' +
-  'ojo aja aji oji ojoje ojoj osios ajai ajame uju iuju uosiuose iuosiuose osiose'
-).split(' ');
+const ENDINGS = new Set(
+  (
+    'a e i o u y ai as ei es ia ie io is iu on os oj ej yj ui uj us ys an in en ion ' +
+    'ais ams aus ems ims umi iai ias iui iuj ius ios ioj oje eje yje uje oms ose ese yse omis emis uos ' +
+    'iais iams iaus imis iumi iose ioje iuje uose uosna iuos iuose ' +
+    'ojo aja aji oji ojoje ojoj osios ajai ajame uju iuju uosiuose iuosiuose osiose'
+  ).split(' ')
+);
+const ENDING_LENGTHS = unique([...ENDINGS].map(({ length }) => length));
 
 const MIN_STEM_LENGTH = 3;
 
@@ -23,10 +27,11 @@ export const stemOfName = (word: string) => {
 
 /** Every stem that a typed word could be an inflection of. */
 export const stemsOfTyped = (word: string) =>
-  ENDINGS.filter(
-    (ending) =>
-      word.length - ending.length >= MIN_STEM_LENGTH && word.endsWith(ending)
-  ).map((ending) => harden(word.slice(0, -ending.length)));
+  ENDING_LENGTHS.filter(
+    (length) =>
+      word.length - length >= MIN_STEM_LENGTH &&
+      ENDINGS.has(word.slice(-length))
+  ).map((length) => harden(word.slice(0, -length)));
 
 /** One spelling for the ways a name's sounds are written in other alphabets. */
 export const sound = (word: string) =>
@@ -34,4 +39,6 @@ export const sound = (word: string) =>
     .replace(/([scz])h|([sc])z/g, '$1$2')
     .replace(/w/g, 'v')
     .replace(/[yj]/g, 'i')
+    // Cyrillic writes "e" as "я" and "ie" as "е": Утяна, Пренай.
+    .replace(/e/g, 'ia')
     .replace(/(.)\1+/g, '$1');

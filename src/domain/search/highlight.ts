@@ -1,5 +1,7 @@
-import { fold, foldedWords } from '@utils/text';
+import { sortBy } from '@utils/lists';
+import { fold } from '@utils/text';
 import { sound } from './grammar';
+import { queryWords } from './query';
 
 export interface Segment {
   text: string;
@@ -18,16 +20,26 @@ const agreeingLetters = (word: string, typed: string) => {
 
 /** Splits texts into the parts that the query matched; each word is used once. */
 export const highlight = (texts: string[], query: string): Segment[][] => {
-  const unused = foldedWords(query);
-  return texts.map((text) =>
-    text.split(/([\s(),.-]+)/).flatMap((piece) => {
-      const counts = unused.map((typed) => agreeingLetters(fold(piece), typed));
-      const count = Math.max(0, ...counts);
-      if (count > 0) unused.splice(counts.indexOf(count), 1);
-      return [
-        { text: piece.slice(0, count), matched: true },
-        { text: piece.slice(count), matched: false },
-      ].filter((segment) => segment.text !== '');
-    })
-  );
+  let unused = sortBy(queryWords(query), (typed) => -typed.length);
+  return texts.map((text) => {
+    const pieces = text.split(/([\s(),.-]+)/);
+    const marked = new Map<number, number>();
+    unused = unused.filter((typed) => {
+      const counts = pieces.map((piece, index) =>
+        marked.has(index) ? 0 : agreeingLetters(fold(piece), typed)
+      );
+      const best = Math.max(...counts);
+      if (best > 0) marked.set(counts.indexOf(best), best);
+      return best === 0;
+    });
+    return pieces
+      .flatMap((piece, index) => {
+        const count = marked.get(index) ?? 0;
+        return [
+          { text: piece.slice(0, count), matched: true },
+          { text: piece.slice(count), matched: false },
+        ];
+      })
+      .filter((segment) => segment.text !== '');
+  });
 };

@@ -17,7 +17,7 @@ export interface Entry {
 }
 
 const COUNTRY_WORDS: Record<string, string> = {
-  LT: 'lietuva lithuania rajonas miestas kaimas',
+  LT: 'lietuva lithuania kaimas',
   LV: 'latvija latvia',
   EE: 'estija estonia eesti',
   PL: 'lenkija poland polska',
@@ -73,11 +73,10 @@ export const searchIndexOf = memoizeWeakly((places: Place[]) => {
       return { place, words, joined, region, kind: kindOf(place), order };
     });
   });
-  const seats = entries.filter(({ kind }) => kind === 'seat');
   return {
     entries,
     buckets: indexBy(entries, ({ words }) => words.map(bucketKey)),
-    seatsByStem: indexBy(seats, ({ words }) => words.map(stemOfName)),
+    byStem: indexBy(entries, ({ words }) => words.map(stemOfName)),
   };
 });
 

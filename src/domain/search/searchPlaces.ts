@@ -1,13 +1,8 @@
-import {
-  MAX_QUERY_LENGTH,
-  MAX_SEARCH_RESULTS,
-  MIN_QUERY_LETTERS,
-} from '@config/limits';
+import { MAX_SEARCH_RESULTS, MIN_QUERY_LETTERS } from '@config/limits';
 import { distanceKm, type Coordinates } from '@utils/geo';
 import { sortBy, unique } from '@utils/lists';
-import { foldedWords } from '@utils/text';
 import type { Place } from '../model';
-import { codeOfForeignName } from './foreignNames';
+import { codeOfForeignName, codeOfInflectedForeignName } from './foreignNames';
 import { forgiveSpelling, forgiveTypo } from './forgiving';
 import { stemsOfTyped } from './grammar';
 import {
@@ -17,6 +12,7 @@ import {
   type Match,
   type Term,
 } from './match';
+import { queryWords, withoutQualifiers } from './query';
 import {
   bucketKey,
   searchIndexOf,
@@ -27,15 +23,16 @@ import {
 /** Best first. */
 const TIERS = [
   'wholeName',
-  'wholeNameNarrowed',
   'seatStart',
   'seatWord',
+  'wholeNameNarrowed',
   'seatInflected',
   'foreignWholeName',
   'district',
   'villageStart',
   'villageWord',
   'narrowed',
+  'inflected',
   'foreign',
 ] as const;
 type Tier = (typeof TIERS)[number];
@@ -58,7 +55,7 @@ const tierOf = ({ kind }: Entry, { whole, leading, narrowed }: Match): Tier => {
 };
 
 const findHits = (candidates: Entry[], terms: Term[], joined: Term) => {
-  const hits: Hit[] = [];
+  const hits: (Hit & { whole: boolean })[] = [];
   for (const entry of candidates) {
     const spaced = matchTerms(entry, terms);
     const unspaced =
@@ -66,53 +63,72 @@ const findHits = (candidates: Entry[], terms: Term[], joined: Term) => {
         ? matchJoined(entry, joined)
         : null;
     const match = unspaced && (unspaced.whole || !spaced) ? unspaced : spaced;
-    if (match) hits.push({ entry, rank: TIERS.indexOf(tierOf(entry, match)) });
+    if (!match) continue;
+    const rank = TIERS.indexOf(tierOf(entry, match));
+    hits.push({ entry, rank, whole: match.whole });
   }
   return hits;
 };
 
-const asTyped = (index: SearchIndex, words: string[], joined: string) => {
+const longestFirst = (words: string[]) => sortBy(words, (word) => -word.length);
+
+const asTyped = (index: SearchIndex, words: string[]) => {
+  const joined = words.join('');
   const candidates = unique([joined, ...words].map(bucketKey)).flatMap(
     (key) => index.buckets.get(key) ?? []
   );
-  return findHits(candidates, words.map(exactTerm), exactTerm(joined));
+  const terms = longestFirst(words).map(exactTerm);
+  return findHits(candidates, terms, exactTerm(joined));
 };
 
-/** "Alytaus" means the town, though a village's name starts with it. */
-const inflectedSeats = (index: SearchIndex, word: string): Hit[] =>
+/** "Alytaus" also means Alytus, though another place's name starts with it. */
+const inflected = (index: SearchIndex, word: string): Hit[] =>
   stemsOfTyped(word)
-    .flatMap((stem) => index.seatsByStem.get(stem) ?? [])
-    .map((entry) => ({ entry, rank: TIERS.indexOf('seatInflected') }));
+    .flatMap((stem) => index.byStem.get(stem) ?? [])
+    .map((entry) => ({
+      entry,
+      rank: TIERS.indexOf(
+        entry.kind === 'seat' ? 'seatInflected' : 'inflected'
+      ),
+    }));
 
-const forgiven = (index: SearchIndex, words: string[], joined: string) =>
-  [forgiveSpelling, forgiveTypo].flatMap((forgive, looseness) => {
-    const each = words.map((word) => forgive(index, word));
-    const whole = (words.length === 1 && each[0]) || forgive(index, joined);
+const forgiven = (index: SearchIndex, words: string[]): Hit[] => {
+  if (words.length > MAX_FORGIVEN_WORDS) return [];
+  return [forgiveSpelling, forgiveTypo].flatMap((forgive, looseness) => {
+    const each = longestFirst(words).map((word) => forgive(index, word));
+    const joined =
+      (words.length === 1 && each[0]) || forgive(index, words.join(''));
     return findHits(
-      unique([whole, ...each].flatMap(({ entries }) => entries)),
+      unique([joined, ...each].flatMap(({ entries }) => entries)),
       each.map(({ term }) => term),
-      whole.term
-    ).map(({ entry, rank }) => {
+      joined.term
+    ).map(({ entry, rank, whole }) => {
       // A town that is one slip away is likelier than any village.
-      const isTown = entry.kind === 'seat' && rank <= TIERS.indexOf('seatWord');
-      const isWhole = rank <= TIERS.indexOf('wholeNameNarrowed');
-      const group = (isWhole ? 0 : 4) + (isTown ? 0 : 2) + looseness;
+      const isTown = entry.kind === 'seat' && rank < TIERS.indexOf('narrowed');
+      const group = (whole ? 0 : 4) + (isTown ? 0 : 2) + looseness;
       return { entry, rank: group * TIERS.length + rank };
     });
   });
+};
+
+const byCode = (index: SearchIndex, code: string | undefined, rank: number) => {
+  const entry = code && index.entries.find(({ place }) => place.code === code);
+  return entry ? [{ entry, rank }] : [];
+};
 
 const ordered = (hits: Hit[], position: Coordinates | undefined) => {
   const byNearness = (a: Entry, b: Entry) =>
     position
       ? distanceKm(position, a.place) - distanceKm(position, b.place)
       : 0;
-  const byCode = (a: Entry, b: Entry) => (a.place.code < b.place.code ? -1 : 1);
+  const codeOrder = (a: Entry, b: Entry) =>
+    a.place.code < b.place.code ? -1 : 1;
   hits.sort(
     ({ entry: a, rank: aRank }, { entry: b, rank: bRank }) =>
       aRank - bRank ||
       a.order - b.order ||
       (a.joined === b.joined
-        ? byNearness(a, b) || byCode(a, b)
+        ? byNearness(a, b) || codeOrder(a, b)
         : Number(a.joined > b.joined) - 0.5)
   );
   return unique(hits.map(({ entry }) => entry.place)).slice(
@@ -120,9 +136,6 @@ const ordered = (hits: Hit[], position: Coordinates | undefined) => {
     MAX_SEARCH_RESULTS
   );
 };
-
-const queryWords = (query: string) =>
-  foldedWords(query.slice(0, MAX_QUERY_LENGTH));
 
 export const isSearchable = (query: string) =>
   queryWords(query).join('').length >= MIN_QUERY_LETTERS;
@@ -137,21 +150,20 @@ export const searchPlaces = (
   query: string,
   position?: Coordinates
 ): Place[] => {
-  const typed = queryWords(query);
-  const joined = typed.join('');
-  if (joined.length < MIN_QUERY_LETTERS) return [];
+  const words = queryWords(query);
+  if (words.join('').length < MIN_QUERY_LETTERS) return [];
 
   const index = searchIndexOf(places);
-  const words = sortBy(typed, (word) => -word.length);
-  const exact = asTyped(index, words, joined);
+  const names = withoutQualifiers(words);
+  const name = names.join('');
+  const exact = asTyped(index, words);
+  const foreignName = codeOfForeignName(name);
+  // A foreign name comes ahead of all but a place that really has this name.
   const hits =
-    exact.length > 0 || words.length > MAX_FORGIVEN_WORDS
-      ? [...exact, ...inflectedSeats(index, joined)]
-      : forgiven(index, words, joined);
-
-  const code = codeOfForeignName(joined);
-  const entry = code && index.entries.find(({ place }) => place.code === code);
-  // Ahead of all but a place that really has this name.
-  if (entry) hits.push({ entry, rank: exact.length > 0 ? 0.5 : -1 });
+    exact.length > 0
+      ? inflected(index, name).concat(exact, byCode(index, foreignName, 0.5))
+      : forgiven(index, names).concat(
+          byCode(index, foreignName ?? codeOfInflectedForeignName(name), -1)
+        );
   return ordered(hits, position);
 };
