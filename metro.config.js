@@ -3,5 +3,10 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 require('./scripts/buildMapPage')();
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  resolver: { blockList: [/[/\\]scripts[/\\]\w+[/\\]node_modules[/\\]/] },
+  resolver: {
+    blockList: [
+      /[/\\]\.cache[/\\]ktlint[/\\]/,
+      /[/\\]scripts[/\\]\w+[/\\]node_modules[/\\]/,
+    ],
+  },
 });

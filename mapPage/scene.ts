@@ -89,7 +89,7 @@ export const createSceneDrawer = (map: L.Map, onPin: (id: string) => void) => {
     }
     drawn?.zoom.remove();
     const zoom = L.control.zoom({
-      position: 'topright',
+      position: 'bottomright',
       zoomInTitle: scene.zoomLabels.in,
       zoomOutTitle: scene.zoomLabels.out,
     });

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import {
   addPlace,
   HOUR,
@@ -191,4 +192,13 @@ test('abroad: one notice with the distance, but none while the circle crosses th
   device.fix = { ...sovetsk, accuracy: 5000 };
   await resume();
   expect(maybe('outside-notice')).toBeNull();
+});
+
+test('an app started in the background takes no fix until it is opened', async () => {
+  const { device, restart, resume } = await locate({ fix: KAUNAS });
+  AppState.currentState = 'background';
+  await restart();
+  expect(device.fixesTaken).toBe(1);
+  await resume();
+  expect(device.fixesTaken).toBe(2);
 });

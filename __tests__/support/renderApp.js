@@ -53,6 +53,7 @@ export const launch = async ({
   axios.defaults.adapter = adapterFor(lhmt);
   const { platform, device } = createFakePlatform(phone);
   const listeners = new Set();
+  AppState.currentState = 'active';
   AppState.addEventListener = (_, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };

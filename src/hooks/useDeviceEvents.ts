@@ -20,7 +20,10 @@ export const useDeviceEvents = () => {
       await syncRecords();
       await store.dispatch(relocate());
     };
-    void resume();
+    const suspend = () => store.dispatch(deviceChanged({ active: false }));
+    // iOS mounts the screens for a background refresh too, which must take no fix.
+    if (AppState.currentState === 'background') suspend();
+    else void resume();
 
     const ticker = setInterval(() => {
       const { now, active } = store.getState().device;
@@ -30,8 +33,7 @@ export const useDeviceEvents = () => {
     }, CLOCK_TICK);
     const appState = AppState.addEventListener('change', (status) => {
       if (status === 'active') void resume();
-      if (status === 'background')
-        store.dispatch(deviceChanged({ active: false }));
+      if (status === 'background') suspend();
     });
     const stopListening = platform.connectivity.onChange((online) =>
       store.dispatch(deviceChanged({ online }))

@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Heading } from '@components/common/AppText';
 import { layout, Stack } from '@components/common/layout';
@@ -94,25 +100,30 @@ export const SearchScreen = ({ first }: { first?: boolean }) => {
           />
         )}
       </View>
-      <FlatList
-        data={results}
-        keyExtractor={({ code }) => code}
-        renderItem={({ item }) => (
-          <PlaceRow
-            testID={`search-result-${item.code}`}
-            place={item}
-            listed={results}
-            query={query}
-            onPick={pick}
-          />
-        )}
-        ListEmptyComponent={instead()}
-        initialNumToRender={12}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={[layout.column, { paddingBottom: bottom + 16 }]}
-      />
+      {/* Edge to edge, Android no longer resizes the window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <FlatList
+          data={results}
+          keyExtractor={({ code }) => code}
+          renderItem={({ item }) => (
+            <PlaceRow
+              testID={`search-result-${item.code}`}
+              place={item}
+              listed={results}
+              query={query}
+              onPick={pick}
+            />
+          )}
+          ListEmptyComponent={instead()}
+          initialNumToRender={12}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            layout.column,
+            { paddingBottom: bottom + 16 },
+          ]}
+        />
+      </KeyboardAvoidingView>
     </Screen>
   );
 };

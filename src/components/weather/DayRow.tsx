@@ -31,7 +31,7 @@ export const DayRow = ({ day, onPress }: { day: Day; onPress(): void }) => {
             ? capitalise(t('dates.today'))
             : format.weekdayShort(day.date)}
         </AppText>
-        <Caption>{format.dayMonth(day.date, 'monthsShort')}</Caption>
+        <Caption size={13}>{format.dayMonth(day.date, 'monthsShort')}</Caption>
       </View>
       <WeatherSymbol
         condition={day.condition}
