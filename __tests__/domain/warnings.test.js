@@ -137,8 +137,8 @@ describe('an id', () => {
       size: 'medium',
       maxLength: 12,
     });
-    const expectDistinctIds = (all) =>
-      void all.reduce((before, spans) => {
+    const expectDistinctIds = (all) => {
+      all.reduce((before, spans) => {
         const alerts = spans.map(([from, hours]) => alert(from, from + hours));
         const warnings = keepIds(mergeAlerts(alerts), before);
         expect(new Set(warnings.map(({ id }) => id)).size).toBe(
@@ -146,6 +146,7 @@ describe('an id', () => {
         );
         return warnings;
       }, []);
+    };
     // Two storms in turn drift away from one start, and a third takes it.
     const drifting = [
       [[0, 9]],
