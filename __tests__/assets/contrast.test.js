@@ -21,7 +21,15 @@ const tooFaint = (ink, grounds) =>
       (ground) => `${ink} on ${ground}: ${contrast(ink, ground).toFixed(2)}`
     );
 
-const INKS = ['title', 'text', 'secondary', 'accent', 'idleTab', 'alert'];
+const INKS = [
+  'old',
+  'title',
+  'text',
+  'secondary',
+  'accent',
+  'idleTab',
+  'alert',
+];
 const GROUNDS = ['page', 'tinted', 'bar', 'card', 'band', 'input', 'selected'];
 
 describe.each(Object.entries(PALETTES))('the %s palette', (_, { colours }) => {

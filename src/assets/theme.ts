@@ -19,7 +19,7 @@ const light = {
   grid: '#E6E6E6',
   dryCell: '#E8EFF5',
   unknownCell: '#B9BEC8',
-  old: '#6B7080',
+  old: '#666B7B',
   sun: '#FFBD00',
   water: '#0765B5',
   cloud: '#303193',

@@ -1,13 +1,10 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { CLOCK_TICK } from '@config/limits';
-import { MINUTE } from '@config/durations';
 import { deviceChanged } from '@store/device/deviceSlice';
 import { readDevice } from '@store/device/deviceThunks';
 import { relocate } from '@store/location/locationThunks';
 import { useRuntime } from './runtime';
-
-const minuteOf = (time: number) => Math.floor(time / MINUTE);
 
 /** Feeds the store the clock, connectivity and the app's comings and goings. */
 export const useDeviceEvents = () => {
@@ -26,8 +23,7 @@ export const useDeviceEvents = () => {
     else void resume();
 
     const ticker = setInterval(() => {
-      const { now, active } = store.getState().device;
-      if (active && minuteOf(Date.now()) !== minuteOf(now)) {
+      if (store.getState().device.active) {
         store.dispatch(deviceChanged({ now: Date.now() }));
       }
     }, CLOCK_TICK);

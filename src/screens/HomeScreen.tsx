@@ -77,7 +77,11 @@ export const HomeScreen = withShownPlace(({ watch }) => {
             <LocationNotice following={isMyLocation} />
             {isMyLocation && <OutsideNotice />}
             <Guard>
-              <DailyForecast weather={weather} onRefresh={pull.onRefresh} />
+              <DailyForecast
+                key={place.code}
+                weather={weather}
+                onRefresh={pull.onRefresh}
+              />
             </Guard>
             <HomeCards watch={watch} snapshot={forecast.value} />
             <Caption size={13} align="center">

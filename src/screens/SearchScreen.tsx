@@ -115,7 +115,7 @@ export const SearchScreen = ({ first }: { first?: boolean }) => {
             />
           )}
           ListEmptyComponent={instead()}
-          initialNumToRender={12}
+          initialNumToRender={10}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

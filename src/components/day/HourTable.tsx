@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import type { Place } from '@domain/model';
 import { isDaylight } from '@domain/sky';
@@ -17,6 +18,7 @@ const GROW = {
   wind: 1.6,
   precip: 1.1,
 };
+const FIRST_ROWS = 5;
 const END_OF_DAY = '24:00';
 
 const HourRow = ({
@@ -93,8 +95,10 @@ const HourRow = ({
   );
 };
 
-export const HourTable = ({ day, place }: { day: Day; place: Place }) => {
+export const HourTable = memo(({ day, place }: { day: Day; place: Place }) => {
   const { t, windUnitLabel } = useFormat();
+  // The chart fills the screen at first, so most rows can follow a frame later.
+  const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
   const heads = [
     [GROW.time, t('measures.time')],
     [GROW.symbol, ''],
@@ -111,9 +115,11 @@ export const HourTable = ({ day, place }: { day: Day; place: Place }) => {
           </Cell>
         ))}
       </TableHead>
-      {dayRows(day).map((row, index) => (
-        <HourRow key={row.time} row={row} index={index} place={place} />
-      ))}
+      {dayRows(day)
+        .slice(0, rowCount)
+        .map((row, index) => (
+          <HourRow key={row.time} row={row} index={index} place={place} />
+        ))}
     </View>
   );
-};
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import type { MapMarker } from '@domain/mapMessages';
 import { useFormat } from '@hooks/runtime';
 import { useResource } from '@hooks/useResource';
@@ -6,7 +6,8 @@ import { Caption } from '../common/AppText';
 import { FailureNotice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 import { MapFrame, TOWN_LABELS } from './MapFrame';
-import { StationSheet } from './StationSheet';
+
+const StationSheet = lazy(() => import('./StationSheet'));
 
 export const RoadsMap = () => {
   const { t } = useFormat();
@@ -39,9 +40,11 @@ export const RoadsMap = () => {
           </Caption>
         )}
       </MapFrame>
-      {open && (
-        <StationSheet station={open} onClose={() => setOpenCode(undefined)} />
-      )}
+      <Suspense>
+        {open && (
+          <StationSheet station={open} onClose={() => setOpenCode(undefined)} />
+        )}
+      </Suspense>
     </>
   );
 };

@@ -13,7 +13,7 @@ import { ValueRow } from '../common/ListRow';
 import { FailureNotice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 
-export const StationSheet = ({
+const StationSheet = ({
   station,
   onClose,
 }: {
@@ -115,3 +115,5 @@ const styles = StyleSheet.create({
   },
   content: { paddingVertical: 16 },
 });
+
+export default StationSheet;

@@ -88,6 +88,7 @@ export const SavedPlaceRow = ({
           }}
           onPress={({ nativeEvent: { pageX, pageY } }) => {
             const from = touchStart.current;
+            touchStart.current = null;
             const moved =
               from &&
               Math.hypot(pageX - from.pageX, pageY - from.pageY) > TAP_SLOP;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@hooks/runtime';
 import type { PlaceWeather } from '@hooks/usePlaceWeather';
@@ -8,6 +8,8 @@ import { FailureNotice, Notice } from '../common/Notice';
 import { SectionHead } from '../common/SectionHead';
 import { Skeleton } from '../common/Skeleton';
 import { DayRow } from './DayRow';
+
+const FIRST_ROWS = 3;
 
 interface Props {
   weather: PlaceWeather;
@@ -19,8 +21,9 @@ export const DailyForecast = ({
   onRefresh,
 }: Props) => {
   const { t, dayMonth } = useFormat();
-  const navigation = useNavigation();
   const { value, fetchedAt, failure } = forecast;
+  // The rows below the fold are drawn just after the first frame.
+  const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
   const last = days[days.length - 1];
   return (
     <Stack>
@@ -34,12 +37,8 @@ export const DailyForecast = ({
       {!value && !failure && <Skeleton height={7 * 72} />}
       {value && !last && <Notice text={t('common.noData')} />}
       <View>
-        {days.map((day) => (
-          <DayRow
-            key={day.date}
-            day={day}
-            onPress={() => navigation.navigate('Day', { date: day.date })}
-          />
+        {days.slice(0, rowCount).map((day) => (
+          <DayRow key={day.date} day={day} />
         ))}
       </View>
       {last && (

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Day } from '@domain/weather/days';
@@ -13,17 +15,18 @@ import { SpokenButton } from '../common/Spoken';
 import { PrecipBar } from './PrecipBar';
 import { WeatherSymbol } from './WeatherSymbol';
 
-export const DayRow = ({ day, onPress }: { day: Day; onPress(): void }) => {
+export const DayRow = memo(({ day }: { day: Day }) => {
   const format = useFormat();
   const { t } = format;
   const { colours, fontScale } = useTheme();
+  const navigation = useNavigation();
   const room = useRoomForText();
   const isToday = day.date === dateOf(useNow());
   return (
     <SpokenButton
       testID={`day-${day.date}`}
       as={spokenDay(day, format)}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Day', { date: day.date })}
       style={[styles.row, { borderBottomColor: colours.hairline }]}>
       <View style={{ width: 76 * fontScale }}>
         <AppText weight="bold" tone="title">
@@ -62,7 +65,7 @@ export const DayRow = ({ day, onPress }: { day: Day; onPress(): void }) => {
       </View>
     </SpokenButton>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {

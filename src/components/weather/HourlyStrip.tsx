@@ -66,49 +66,45 @@ const Hour = memo(({ step, place, startsDay, width }: HourProps) => {
   );
 });
 
-export const HourlyStrip = ({
-  points,
-  place,
-}: {
-  points: WeatherPoint[];
-  place: Place;
-}) => {
-  const { t } = useFormat();
-  const hour = startOfHour(useNow());
-  const steps = useMemo(() => upcomingSteps(points, hour), [points, hour]);
-  const width = COLUMN_WIDTH * Math.min(useTheme().fontScale, HERO_MAX_SCALE);
-  const inView = Math.ceil(useWindowDimensions().width / width);
-  return (
-    <FlatList
-      horizontal
-      testID="hourly-strip"
-      role="group"
-      aria-label={t('home.next48')}
-      tabIndex={0}
-      data={steps}
-      // What is in view is drawn first, and the rest right after.
-      initialNumToRender={inView}
-      maxToRenderPerBatch={steps.length}
-      getItemLayout={(_, index) => ({
-        length: width,
-        offset: width * index,
-        index,
-      })}
-      keyExtractor={({ time }) => String(time)}
-      showsHorizontalScrollIndicator={false}
-      renderItem={({ item, index }) => (
-        <Hour
-          step={item}
-          place={place}
-          width={width}
-          startsDay={
-            dateOf(item.time) !== dateOf(steps[index - 1]?.time ?? hour)
-          }
-        />
-      )}
-    />
-  );
-};
+export const HourlyStrip = memo(
+  ({ points, place }: { points: WeatherPoint[]; place: Place }) => {
+    const { t } = useFormat();
+    const hour = startOfHour(useNow());
+    const steps = useMemo(() => upcomingSteps(points, hour), [points, hour]);
+    const width = COLUMN_WIDTH * Math.min(useTheme().fontScale, HERO_MAX_SCALE);
+    const inView = Math.ceil(useWindowDimensions().width / width);
+    return (
+      <FlatList
+        horizontal
+        testID="hourly-strip"
+        role="group"
+        aria-label={t('home.next48')}
+        tabIndex={0}
+        data={steps}
+        // What is in view is drawn first, and the rest in small batches after it.
+        initialNumToRender={inView}
+        maxToRenderPerBatch={inView}
+        getItemLayout={(_, index) => ({
+          length: width,
+          offset: width * index,
+          index,
+        })}
+        keyExtractor={({ time }) => String(time)}
+        showsHorizontalScrollIndicator={false}
+        renderItem={({ item, index }) => (
+          <Hour
+            step={item}
+            place={place}
+            width={width}
+            startsDay={
+              dateOf(item.time) !== dateOf(steps[index - 1]?.time ?? hour)
+            }
+          />
+        )}
+      />
+    );
+  }
+);
 
 const styles = StyleSheet.create({
   hour: { alignItems: 'center', marginVertical: 6 },

@@ -20,10 +20,12 @@ const ifPresent =
 
 export const createFormatter = (language: Language, windUnit: WindUnit) => {
   const t = translatorFor(language);
+  // Read once: i18next translates a whole list at each look-up.
+  const names = t('dates', { returnObjects: true });
   const nameIn = (
     list: 'weekdays' | 'weekdaysShort' | 'months' | 'monthsShort',
     number: number
-  ) => t(`dates.${list}`, { returnObjects: true })[number - 1] ?? '';
+  ) => names[list][number - 1] ?? '';
 
   const number = ifPresent((value, digits) =>
     round(value, digits)

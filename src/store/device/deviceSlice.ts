@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { MINUTE } from '@config/durations';
 import type { Language } from '@domain/model';
 
 export type StorageProblem = 'unreadable' | 'newer' | 'unsaved';
@@ -31,7 +32,11 @@ export const deviceSlice = createSlice({
       state,
       { payload }: PayloadAction<Partial<DeviceState>>
     ) => {
-      Object.assign(state, payload);
+      const { now = state.now, ...rest } = payload;
+      Object.assign(state, rest);
+      // Nothing shown is finer than a minute, and most of the screen depends on it.
+      if (Math.floor(now / MINUTE) !== Math.floor(state.now / MINUTE))
+        state.now = now;
     },
   },
 });
