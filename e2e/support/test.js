@@ -3,9 +3,9 @@ const { openApp } = require('./app');
 
 /** Every journey also proves that nothing threw and only LHMT was contacted. */
 const test = base.extend({
-  open: async ({ page }, use) => {
+  open: async ({ page }, provide) => {
     let app;
-    await use(async (options) => (app = await openApp(page, options)));
+    await provide(async (options) => (app = await openApp(page, options)));
     expect(app.errors).toEqual([]);
     expect(app.strays).toEqual([]);
   },

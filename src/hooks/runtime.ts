@@ -1,5 +1,7 @@
 import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { i18n } from '@i18n/index';
 import type { Runtime } from '@store/runtime';
 import { selectFormatter } from '@store/settings/selectors';
 import type { AppDispatch, RootState } from '@store/state';
@@ -20,3 +22,9 @@ export const useOnline = () => useAppSelector((state) => state.device.online);
 
 /** Texts, numbers and times in the user's language and units. */
 export const useFormat = () => useAppSelector(selectFormatter);
+
+/** For a component that shows texts but no values. */
+export const useText = () => {
+  const lng = useAppSelector((state) => state.device.language);
+  return useTranslation(undefined, { i18n, lng }).t;
+};

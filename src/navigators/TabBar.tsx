@@ -6,7 +6,7 @@ import { AppText } from '@components/common/AppText';
 import { Icon } from '@components/common/Icon';
 import { Touchable } from '@components/common/Touchable';
 import { bannerWarnings } from '@domain/warnings/status';
-import { useAppSelector, useFormat } from '@hooks/runtime';
+import { useAppSelector, useText } from '@hooks/runtime';
 import { selectShownWatch } from '@store/places/selectors';
 import { selectResource } from '@store/resources/selectors';
 import type { RootState } from '@store/state';
@@ -26,7 +26,7 @@ const selectWorstLevel = (state: RootState) => {
 };
 
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
-  const { t } = useFormat();
+  const t = useText();
   const { colours } = useTheme();
   const level = useAppSelector(selectWorstLevel);
   const frame = {

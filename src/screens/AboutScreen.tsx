@@ -2,10 +2,10 @@ import { AppText, Caption, Heading } from '@components/common/AppText';
 import { Stack } from '@components/common/layout';
 import { Screen, ScrollBody } from '@components/common/Screen';
 import { SectionHead } from '@components/common/SectionHead';
-import { useFormat, useRuntime } from '@hooks/runtime';
+import { useText, useRuntime } from '@hooks/runtime';
 
 export const AboutScreen = () => {
-  const { t } = useFormat();
+  const t = useText();
   const { version, build } = useRuntime().platform;
   return (
     <Screen title={t('about.title')}>

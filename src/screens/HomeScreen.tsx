@@ -17,7 +17,7 @@ import { heroSky } from '@components/weather/heroSky';
 import { HomeCards } from '@components/weather/HomeCards';
 import { HomeHeader } from '@components/weather/HomeHeader';
 import { isLithuanian } from '@domain/model';
-import { useAppDispatch, useFormat, useNow } from '@hooks/runtime';
+import { useAppDispatch, useText, useNow } from '@hooks/runtime';
 import { usePlaceWeather } from '@hooks/usePlaceWeather';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 import { useWarnings } from '@hooks/useWarnings';
@@ -27,7 +27,7 @@ import { withShownPlace } from './withShownPlace';
 
 export const HomeScreen = withShownPlace(({ watch }) => {
   const { place, isMyLocation } = watch;
-  const { t } = useFormat();
+  const t = useText();
   const dispatch = useAppDispatch();
   const page = { backgroundColor: useTheme().colours.page };
   const weather = usePlaceWeather(place);

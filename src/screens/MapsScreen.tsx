@@ -9,13 +9,13 @@ import { Screen } from '@components/common/Screen';
 import { EuropeMap } from '@components/map/EuropeMap';
 import { RadarMap } from '@components/map/RadarMap';
 import { RoadsMap } from '@components/map/RoadsMap';
-import { useFormat, useOnline } from '@hooks/runtime';
+import { useText, useOnline } from '@hooks/runtime';
 import { withShownPlace } from './withShownPlace';
 
 const VIEWS = ['radar', 'europe', 'roads'] as const;
 
 export const MapsScreen = withShownPlace(({ watch }) => {
-  const { t } = useFormat();
+  const t = useText();
   const online = useOnline();
   const [view, setView] = useState<(typeof VIEWS)[number]>('radar');
   const maps = {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ListRow } from '@components/common/ListRow';
 import { Screen, ScrollBody } from '@components/common/Screen';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 
 const ITEMS = [
   { id: 'water', route: 'Water', icon: 'water' },
@@ -12,7 +12,7 @@ const ITEMS = [
 ] as const;
 
 export const MoreScreen = () => {
-  const { t } = useFormat();
+  const t = useText();
   const navigation = useNavigation();
   return (
     <Screen root title={t('tabs.more')}>

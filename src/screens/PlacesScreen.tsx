@@ -9,10 +9,10 @@ import { layout } from '@components/common/layout';
 import { Screen } from '@components/common/Screen';
 import { UseMyLocationRow } from '@components/location/UseMyLocationRow';
 import { SavedPlaces } from '@components/places/SavedPlaces';
-import { useAppSelector, useFormat } from '@hooks/runtime';
+import { useAppSelector, useText } from '@hooks/runtime';
 
 export const PlacesScreen = () => {
-  const { t } = useFormat();
+  const t = useText();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();

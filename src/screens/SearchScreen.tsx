@@ -24,13 +24,13 @@ import {
   prepareSearch,
   searchPlaces,
 } from '@domain/search/searchPlaces';
-import { useAppDispatch, useAppSelector, useFormat } from '@hooks/runtime';
+import { useAppDispatch, useAppSelector, useText } from '@hooks/runtime';
 import { useResource } from '@hooks/useResource';
 import { pickPlace } from '@store/places/placeThunks';
 
 /** As the `first` screen there is no Home yet; it appears with the first place. */
 export const SearchScreen = ({ first }: { first?: boolean }) => {
-  const { t } = useFormat();
+  const t = useText();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();

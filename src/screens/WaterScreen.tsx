@@ -6,7 +6,7 @@ import { FailureNotice } from '@components/common/Notice';
 import { Screen } from '@components/common/Screen';
 import { Skeleton } from '@components/common/Skeleton';
 import { WaterRow } from '@components/water/WaterRow';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { useResource } from '@hooks/useResource';
 import { byDistance } from '@utils/geo';
 import { compareLithuanian } from '@utils/text';
@@ -17,7 +17,7 @@ const ORDERS = ['byDistance', 'byName'] as const;
 const IN_VIEW = { minimumViewTime: 250, itemVisiblePercentThreshold: 1 };
 
 export const WaterScreen = withShownPlace(({ watch: { place } }) => {
-  const { t } = useFormat();
+  const t = useText();
   const stations = useResource('waterStations', null);
   const [order, setOrder] = useState<(typeof ORDERS)[number]>('byDistance');
   const [inView, setInView] = useState<string[]>([]);

@@ -7,12 +7,12 @@ import { Icon } from '@components/common/Icon';
 import { Card, layout } from '@components/common/layout';
 import { StatusBars } from '@components/common/StatusBars';
 import { TownIllustration } from '@components/location/TownIllustration';
-import { useAppDispatch, useFormat } from '@hooks/runtime';
+import { useAppDispatch, useText } from '@hooks/runtime';
 import { useLocating } from '@hooks/useLocating';
 import { introduced } from '@store/places/placesSlice';
 
 export const WelcomeScreen = () => {
-  const { t } = useFormat();
+  const t = useText();
   const dispatch = useAppDispatch();
   const { colours, dark } = useTheme();
   const { top, bottom } = useSafeAreaInsets();

@@ -1,4 +1,4 @@
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { Heading } from './AppText';
 import { IconButton } from './buttons';
 import { layout, Row } from './layout';
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export const DayStepper = ({ label, onPrevious, onNext }: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   return (
     <Row $gap={0}>
       <IconButton

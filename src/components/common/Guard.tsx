@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { Notice } from './Notice';
 
 const Broken = ({ resetErrorBoundary }: FallbackProps) => {
-  const { t } = useFormat();
+  const t = useText();
   return (
     <Notice
       testID="broken"

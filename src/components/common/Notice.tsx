@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { fixed } from '@assets/theme';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import type { Refreshable } from '@hooks/useResource';
 import { AppText } from './AppText';
 import { TextButton } from './buttons';
@@ -62,7 +62,7 @@ export const FailureNotice = ({
   testID = 'failure',
   onSky,
 }: FailureProps) => {
-  const { t } = useFormat();
+  const t = useText();
   const { failure, value, fetching, refresh } = of;
   if (!failure || (failure === 'offline' && value !== undefined)) return null;
   return (

@@ -10,7 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { TOUCH_TARGET } from '@assets/theme';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { Heading } from './AppText';
 import { IconButton } from './buttons';
 import { Guard } from './Guard';
@@ -56,7 +56,7 @@ interface Props {
 }
 
 export const Screen = ({ title, root, action, updatedAt, children }: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   const navigation = useNavigation();
   return (
     <Page>

@@ -8,7 +8,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { fixed } from '@assets/theme';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 
 interface Props {
   height: number;
@@ -18,7 +18,7 @@ interface Props {
 
 /** A pulsing block the size of what is loading. */
 export const Skeleton = ({ height, width = '100%', onSky }: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   const { colours } = useTheme();
   const still = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));

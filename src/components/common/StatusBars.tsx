@@ -5,6 +5,7 @@ import { fixed, GUTTER } from '@assets/theme';
 import {
   useAppSelector,
   useFormat,
+  useText,
   useNow,
   useOnline,
   useRuntime,
@@ -47,7 +48,7 @@ export const StatusBars = ({
   updatedAt?: number;
   sky?: string;
 }) => {
-  const { t } = useFormat();
+  const t = useText();
   const { platform, syncRecords } = useRuntime();
   const online = useOnline();
   const focused = useIsFocused();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAppSelector, useFormat, useRuntime } from '@hooks/runtime';
+import { useAppSelector, useText, useRuntime } from '@hooks/runtime';
 import { useLocating } from '@hooks/useLocating';
 import { selectShownWatch } from '@store/places/selectors';
 import { Stack } from '../common/layout';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export const UseMyLocationRow = ({ testID, onFollowing }: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   const { store } = useRuntime();
   const { follow } = useLocating();
   const isFocused = useNavigation().isFocused;

@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 import type { Watch } from '@domain/warnings/areas';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { showToast } from '../common/Toasts';
 
 /** Tells the user when "My location" has become another place under their eyes. */
 export const useMoveAnnouncement = (watch: Watch) => {
-  const { t } = useFormat();
+  const t = useText();
   const previous = useRef(watch);
   useEffect(() => {
     const { isMyLocation, place } = previous.current;

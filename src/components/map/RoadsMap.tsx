@@ -1,6 +1,6 @@
 import { lazy, Suspense, useState } from 'react';
 import type { MapMarker } from '@domain/mapMessages';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { useResource } from '@hooks/useResource';
 import { Caption } from '../common/AppText';
 import { FailureNotice } from '../common/Notice';
@@ -10,7 +10,7 @@ import { MapFrame, TOWN_LABELS } from './MapFrame';
 const StationSheet = lazy(() => import('./StationSheet'));
 
 export const RoadsMap = () => {
-  const { t } = useFormat();
+  const t = useText();
   const list = useResource('roadStations', null);
   const [openCode, setOpenCode] = useState<string>();
   const stations = list.value ?? [];

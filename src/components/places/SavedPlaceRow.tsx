@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { fixed } from '@assets/theme';
 import type { Place } from '@domain/model';
 import { sentence } from '@domain/wording/spoken';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/buttons';
 import { Hairline, layout, Row } from '../common/layout';
@@ -43,7 +43,7 @@ export const SavedPlaceRow = ({
   editing,
   actions,
 }: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   const opaque = { backgroundColor: useTheme().colours.page };
   const touchStart = useRef<{ pageX: number; pageY: number } | null>(null);
 

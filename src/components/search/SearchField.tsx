@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { FONTS, MAX_FONT_SCALE } from '@assets/theme';
 import { MAX_QUERY_LENGTH } from '@config/limits';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/buttons';
 import { Icon } from '../common/Icon';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export const SearchField = ({ query, onChange, onSubmit }: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   const { colours, dark, ownFontScale } = useTheme();
   const input = useRef<TextInput>(null);
   const clear = () => {

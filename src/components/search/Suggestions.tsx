@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '@domain/model';
 import { SEATS } from '@domain/places/municipalities';
-import { useAppDispatch, useAppSelector, useFormat } from '@hooks/runtime';
+import { useAppDispatch, useAppSelector, useText } from '@hooks/runtime';
 import { historyCleared } from '@store/places/historySlice';
 import { TextButton } from '../common/buttons';
 import { Stack } from '../common/layout';
@@ -18,7 +18,7 @@ interface Props {
 
 /** What an empty search field offers. */
 export const Suggestions = ({ onPick, onFollowing }: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   const dispatch = useAppDispatch();
   const history = useAppSelector((state) => state.history.items).map(
     ({ place }) => place

@@ -4,7 +4,7 @@ import { isDaylight } from '@domain/sky';
 import { conditionOf } from '@domain/weather/conditions';
 import { currentStep } from '@domain/weather/steps';
 import { stationLabel } from '@domain/wording/places';
-import { useFormat, useNow } from '@hooks/runtime';
+import { useFormat, useText, useNow } from '@hooks/runtime';
 import type { PlaceWeather } from '@hooks/usePlaceWeather';
 import { clockTime } from '@utils/clock';
 import { layout } from '../common/layout';
@@ -56,7 +56,7 @@ const Observed = ({ place, weather: { current, readings } }: Props) => {
 
 /** Abroad there is only the forecast, and it is labelled as one. */
 const Forecast = ({ place, weather: { forecast } }: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   const step = currentStep(forecast.value?.points ?? [], useNow());
   return (
     step && (
@@ -72,7 +72,7 @@ const Forecast = ({ place, weather: { forecast } }: Props) => {
 };
 
 export const CurrentWeather = (props: Props) => {
-  const { t } = useFormat();
+  const t = useText();
   const atHome = isLithuanian(props.place);
   return (
     <View style={[layout.column, styles.frame]}>

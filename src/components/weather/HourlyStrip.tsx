@@ -7,7 +7,7 @@ import { isDaylight } from '@domain/sky';
 import { conditionOf } from '@domain/weather/conditions';
 import { upcomingSteps, type Step } from '@domain/weather/steps';
 import { sentence, spokenHour } from '@domain/wording/spoken';
-import { useFormat, useNow } from '@hooks/runtime';
+import { useFormat, useText, useNow } from '@hooks/runtime';
 import { clockTime, dateOf, startOfHour } from '@utils/clock';
 import { AppText } from '../common/AppText';
 import { Spoken } from '../common/Spoken';
@@ -68,7 +68,7 @@ const Hour = memo(({ step, place, startsDay, width }: HourProps) => {
 
 export const HourlyStrip = memo(
   ({ points, place }: { points: WeatherPoint[]; place: Place }) => {
-    const { t } = useFormat();
+    const t = useText();
     const hour = startOfHour(useNow());
     const steps = useMemo(() => upcomingSteps(points, hour), [points, hour]);
     const width = COLUMN_WIDTH * Math.min(useTheme().fontScale, HERO_MAX_SCALE);

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { nameDaysOn } from '@domain/calendar';
-import { useFormat } from '@hooks/runtime';
+import { useText } from '@hooks/runtime';
 import { ListRow } from '../common/ListRow';
 
 export const TodayLinks = ({ today }: { today: string }) => {
-  const { t } = useFormat();
+  const t = useText();
   const navigation = useNavigation();
   return (
     <View>
