@@ -6,7 +6,6 @@ import { isLithuanian, type Place } from '../model';
 
 export const COUNTIES = countyTable;
 export const MUNICIPALITIES = municipalityTable;
-export type Municipality = (typeof MUNICIPALITIES)[number];
 
 /** The 55 seats of the 60 municipalities, roughly largest first. */
 export const SEATS: Place[] = seatTable.map((seat) => ({
