@@ -24,6 +24,10 @@ const phone = (platform, testMatch) => ({
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/__tests__/support/phoneSetup.js',
   ],
+  // Metro bundles its source; the compiled copy's worklets capture all of React Native.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/react-native-skia|@gorhom|uuid|immer|@reduxjs|react-redux|lucide-react-native|react-error-boundary))',

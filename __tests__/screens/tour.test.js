@@ -6,6 +6,8 @@ const fromMap = async (message) => {
     nativeEvent: { data: JSON.stringify(message) },
   });
   await pass();
+  // The sheet loads on first use, and only then asks for its reading.
+  await pass();
 };
 
 test('every screen draws, in Lithuanian', async () => {

@@ -6,7 +6,9 @@ jest.mock('react-native-webview', () => ({
   WebView: require('react-native').View,
 }));
 
-// The stack navigator's use of InteractionManager is deprecated but harmless.
+// Harmless notices from inside the navigator, the sheet and the sortable list.
 const { warn } = console;
 console.warn = (message, ...rest) =>
-  /^InteractionManager/.test(message) || warn(message, ...rest);
+  /^InteractionManager|Dependencies should only|animatedRef is not/.test(
+    message
+  ) || warn(message, ...rest);
