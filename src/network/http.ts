@@ -17,7 +17,8 @@ const send = async (url: string, body: object | undefined) => {
     failure = new RequestFailure(kind);
     controller.abort();
   };
-  // iOS applies axios' own timeout to silence, not to the whole request.
+  // Both limits are needed: iOS applies axios' own to silence alone, and
+  // Android pauses this timer in the background.
   const timer = setTimeout(() => abort('timeout'), REQUEST_TIMEOUT);
   try {
     return await axios.request<string>({
@@ -27,13 +28,16 @@ const send = async (url: string, body: object | undefined) => {
       responseType: 'text',
       validateStatus: null,
       signal: controller.signal,
+      timeout: REQUEST_TIMEOUT,
+      transitional: { clarifyTimeoutError: true },
       // XMLHttpRequest has no size limit, so the download is watched.
       onDownloadProgress: ({ loaded, total = 0 }) => {
         if (Math.max(loaded, total) > MAX_RESPONSE_BYTES) abort('unreadable');
       },
     });
-  } catch {
-    throw failure;
+  } catch (error) {
+    const timedOut = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
+    throw timedOut ? new RequestFailure('timeout') : failure;
   } finally {
     clearTimeout(timer);
   }
