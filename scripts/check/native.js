@@ -1,5 +1,6 @@
 // Checks what can be checked of android/ and ios/ without the SDKs.
 const { checkAndroid } = require('./native/android');
+const { checkPodTargets, checkSceneLifeCycle } = require('./native/ios27');
 const { checkAutolinking, checkCodegen } = require('./native/linking');
 const { checkKotlin, checkSwift, checkXml } = require('./native/syntax');
 const { checkXcodeProject } = require('./native/xcode');
@@ -13,6 +14,8 @@ const checks = {
   'plists and XML': checkXml,
   'Android manifest and resources': checkAndroid,
   'Xcode project': checkXcodeProject,
+  'iOS scene life cycle': checkSceneLifeCycle,
+  'pod deployment targets': checkPodTargets,
 };
 
 const faultsOf = (check) => {
