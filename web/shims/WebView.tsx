@@ -24,7 +24,7 @@ export const WebView = ({
   onMessage,
   style,
   testID,
-  ...props
+  accessibilityLabel,
 }: Props) => {
   const frame = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(ref, () => ({
@@ -41,7 +41,7 @@ export const WebView = ({
   return (
     <iframe
       ref={frame}
-      title={props['aria-label']}
+      title={accessibilityLabel}
       data-testid={testID}
       sandbox="allow-scripts"
       srcDoc={source.html.replace('<head>', `<head>${BRIDGE}`)}

@@ -82,7 +82,8 @@ const MapPage = ({
         key={crashes}
         ref={page}
         testID="map-page"
-        aria-label={t('tabs.maps')}
+        // The library's native view is given no aria-* props.
+        accessibilityLabel={t('tabs.maps')}
         source={SOURCE}
         originWhitelist={ANY_ORIGIN}
         onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { TOUCH_TARGET } from '@assets/theme';
 import type { MapMarker } from '@domain/mapMessages';
@@ -9,17 +9,61 @@ import { useFormat, useNow } from '@hooks/runtime';
 import { useRadar } from '@hooks/useRadar';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/buttons';
-import { Row } from '../common/layout';
+import { layout, Row } from '../common/layout';
 import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 import { MapFrame, TOWN_LABELS } from './MapFrame';
 
+const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface TimeSliderProps {
+  radar: ReturnType<typeof useRadar>;
+  spokenTime: string;
+}
+
+/** A plain view speaks for the slider, whose native control takes no name on iOS. */
+const TimeSlider = ({ radar, spokenTime }: TimeSliderProps) => {
+  const { t } = useFormat();
+  const { colours } = useTheme();
+  const { index, times, seek } = radar;
+  const last = Math.max(1, times.length - 1);
+  return (
+    <View
+      testID="radar-slider"
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={t('maps.frameTime')}
+      aria-valuemin={0}
+      aria-valuemax={last}
+      aria-valuenow={index}
+      aria-valuetext={spokenTime}
+      accessibilityActions={STEPS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        seek(actionName === 'increment' ? index + 1 : Math.max(0, index - 1))
+      }
+      style={layout.fill}>
+      <View aria-hidden>
+        <Slider
+          step={1}
+          maximumValue={last}
+          value={index}
+          onSlidingStart={() => seek(index)}
+          onValueChange={(to) => to !== index && seek(to)}
+          minimumTrackTintColor={colours.title}
+          maximumTrackTintColor={colours.unknownCell}
+          thumbTintColor={colours.title}
+          style={styles.slider}
+        />
+      </View>
+    </View>
+  );
+};
+
 const Radar = ({ place, onRetry }: { place: Place; onRetry(): void }) => {
   const { t, moment } = useFormat();
-  const { colours } = useTheme();
   const now = useNow();
   const radar = useRadar();
-  const { time, times, playing } = radar;
+  const { time, playing } = radar;
   const here: MapMarker = {
     id: 'here',
     kind: 'here',
@@ -51,23 +95,7 @@ const Radar = ({ place, onRetry }: { place: Place; onRetry(): void }) => {
             label={t(playing ? 'maps.pause' : 'maps.play')}
             onPress={radar.togglePlaying}
           />
-          <Slider
-            testID="radar-slider"
-            aria-label={t('maps.frameTime')}
-            aria-valuenow={radar.index}
-            aria-valuetext={moment(time, now)}
-            step={1}
-            maximumValue={Math.max(1, times.length - 1)}
-            value={radar.index}
-            onSlidingStart={() => radar.seek(radar.index)}
-            onValueChange={(index) =>
-              index !== radar.index && radar.seek(index)
-            }
-            minimumTrackTintColor={colours.title}
-            maximumTrackTintColor={colours.unknownCell}
-            thumbTintColor={colours.title}
-            style={styles.slider}
-          />
+          <TimeSlider radar={radar} spokenTime={moment(time, now)} />
           <AppText testID="radar-time" weight="bold" maxScale={1.4}>
             {moment(time, now)}
           </AppText>
@@ -88,4 +116,4 @@ export const RadarMap = ({ place }: { place: Place }) => {
   );
 };
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: TOUCH_TARGET } });
+const styles = StyleSheet.create({ slider: { height: TOUCH_TARGET } });
