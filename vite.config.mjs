@@ -70,7 +70,7 @@ export default defineConfig(({ command, mode }) => ({
   root: path.join(root, 'web'),
   base: './',
   envDir: root,
-  envPrefix: 'SUMMARY_URL',
+  envPrefix: ['SUMMARY_URL', 'PRIVACY_URL'],
   plugins: [worklets, react()],
   define: { __DEV__: command === 'serve', global: 'globalThis' },
   resolve: {

@@ -4,6 +4,8 @@ export interface BuildSettings {
   /** Stand-in variations, comma separated: see network/standIn. */
   demoScenario: string;
   summaryUrl: string | null;
+  /** Where the owner hosts the privacy policy. */
+  privacyUrl: string | null;
   /** Replaces "https://" in LHMT's URLs, for the browser's loopback proxy. */
   proxyPrefix: string | null;
 }

@@ -26,6 +26,7 @@ export const createBrowserPlatform = (): Platform => ({
     demoScenario:
       new URLSearchParams(window.location.search).get('scenario') ?? '',
     summaryUrl: import.meta.env.SUMMARY_URL || null,
+    privacyUrl: import.meta.env.PRIVACY_URL || null,
     proxyPrefix: import.meta.env.DEV ? '/lhmt/' : null,
   },
   storage: AsyncStorage,

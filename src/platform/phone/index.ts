@@ -13,6 +13,7 @@ export const createPhonePlatform = (): Platform => ({
     demo: Config.DEMO === 'true',
     demoScenario: Config.DEMO_SCENARIO ?? '',
     summaryUrl: Config.SUMMARY_URL || null,
+    privacyUrl: Config.PRIVACY_URL || null,
     proxyPrefix: null,
   },
   // The default instance, which iOS leaves out of iCloud backups.
