@@ -1,8 +1,11 @@
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, {
+  NetInfoStateType,
+  type NetInfoState,
+} from '@react-native-community/netinfo';
 import type { Connectivity } from '../types';
 
-// An unknown state counts as online, so a request gets its chance.
-const isOnline = ({ isConnected }: NetInfoState) => isConnected !== false;
+// Not `isConnected`: that is false for "unknown" too, the state at start.
+const isOnline = ({ type }: NetInfoState) => type !== NetInfoStateType.none;
 
 export const createConnectivity = (): Connectivity => {
   // The reachability probe would contact a third party.
