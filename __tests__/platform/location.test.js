@@ -2,6 +2,7 @@ import Geolocation from '@react-native-community/geolocation';
 import { Linking, Platform } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
 import {
+  check,
   checkMultiple,
   openSettings,
   requestMultiple,
@@ -69,6 +70,30 @@ test.each(
   expect(await location.access()).toBe(access);
   expect(await location.requestAccess()).toBe(access);
 });
+
+test('a grant, even an approximate one, is not asked for again', async () => {
+  systemSays(['granted', 'denied']);
+  expect(await location.requestAccess()).toBe('granted');
+  expect(requestMultiple).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['granted', 1],
+  ['denied', ios ? 1 : 11],
+])(
+  'with precise location %s, a fix may be %i minutes old',
+  async (status, minutes) => {
+    isLocationEnabled.mockResolvedValue(true);
+    check.mockResolvedValue(status);
+    Geolocation.getCurrentPosition.mockImplementation((_, onError) =>
+      onError({ code: 3 })
+    );
+    await location.fix();
+    expect(Geolocation.getCurrentPosition.mock.lastCall[2].maximumAge).toBe(
+      minutes * 60_000
+    );
+  }
+);
 
 test('a fix gives the position, with no prompt and no background updates', async () => {
   isLocationEnabled.mockResolvedValue(true);

@@ -21,7 +21,10 @@ interface Geolocation {
 const PERMISSION_DENIED = 1;
 
 // A town is all that is needed, so the quick, coarse providers will do.
-export const currentFix = (geolocation: Geolocation, timeout = FIX_TIMEOUT) =>
+export const currentFix = (
+  geolocation: Geolocation,
+  { timeout = FIX_TIMEOUT, maximumAge = MINUTE } = {}
+) =>
   new Promise<Fix | FixFailure>((resolve) =>
     geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -31,6 +34,6 @@ export const currentFix = (geolocation: Geolocation, timeout = FIX_TIMEOUT) =>
           accuracy: coords.accuracy,
         }),
       ({ code }) => resolve(code === PERMISSION_DENIED ? 'denied' : 'noFix'),
-      { timeout, maximumAge: MINUTE, enableHighAccuracy: false }
+      { timeout, maximumAge, enableHighAccuracy: false }
     )
   );

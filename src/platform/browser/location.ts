@@ -20,7 +20,7 @@ export const createLocation = (): LocationProvider => {
       if (before !== 'denied') return before;
       // Asking for a position is the only prompt; its timeout starts at the answer.
       grantedThisVisit =
-        (await currentFix(navigator.geolocation, 1)) !== 'denied';
+        (await currentFix(navigator.geolocation, { timeout: 1 })) !== 'denied';
       return grantedThisVisit ? 'granted' : 'denied';
     },
     fix: () => currentFix(navigator.geolocation),

@@ -2,6 +2,7 @@ import Geolocation from '@react-native-community/geolocation';
 import { Linking, Platform } from 'react-native';
 import { isLocationEnabled } from 'react-native-device-info';
 import {
+  check,
   checkMultiple,
   openSettings,
   PERMISSIONS,
@@ -9,6 +10,7 @@ import {
   RESULTS,
   type PermissionStatus,
 } from 'react-native-permissions';
+import { MINUTE } from '@config/durations';
 import { currentFix } from '../position';
 import type { LocationAccess, LocationProvider } from '../types';
 
@@ -20,6 +22,13 @@ const WHILE_IN_USE =
         PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
         PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
       ];
+
+// Android gives no new approximate fix until the last is 10 minutes old.
+const APPROXIMATE_FIX_AGE = 11 * MINUTE;
+
+const isApproximateOnAndroid = async () =>
+  Platform.OS === 'android' &&
+  (await check(PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION)) !== RESULTS.GRANTED;
 
 const accessFrom = async (
   results: Record<string, PermissionStatus>
@@ -33,9 +42,15 @@ const accessFrom = async (
     : 'blocked';
 };
 
+const access = () => checkMultiple(WHILE_IN_USE).then(accessFrom);
+
 export const location: LocationProvider = {
-  access: () => checkMultiple(WHILE_IN_USE).then(accessFrom),
-  requestAccess: () => requestMultiple(WHILE_IN_USE).then(accessFrom),
+  access,
+  // Asking again after an approximate grant would prompt for a precise one.
+  requestAccess: async () =>
+    (await access()) === 'granted'
+      ? 'granted'
+      : requestMultiple(WHILE_IN_USE).then(accessFrom),
 
   fix: async () => {
     if (!(await isLocationEnabled())) return 'off';
@@ -46,7 +61,12 @@ export const location: LocationProvider = {
       enableBackgroundLocationUpdates: false,
       locationProvider: 'android',
     });
-    return currentFix(Geolocation);
+    return currentFix(
+      Geolocation,
+      (await isApproximateOnAndroid())
+        ? { maximumAge: APPROXIMATE_FIX_AGE }
+        : {}
+    );
   },
 
   // iOS has no public link to the Location Services switch.
