@@ -9,7 +9,10 @@ import { name } from './app.json';
 
 const runtime = startRuntime(createPhonePlatform());
 const Root = () => <App runtime={runtime} />;
+const backgroundTask = registerBackgroundTask(runtime.keepUpInBackground);
 
-AppRegistry.registerComponent(name, () => Root);
-registerBackgroundTask(runtime.keepUpInBackground);
+AppRegistry.registerComponent(name, () => {
+  backgroundTask.appOpened();
+  return Root;
+});
 registerAndroidWidget();

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { registerBackgroundTask } from '@platform/phone/backgroundTask';
 
@@ -8,7 +9,7 @@ jest.mock('react-native-background-fetch', () => ({
 }));
 
 const register = (refresh) => {
-  registerBackgroundTask(refresh);
+  registerBackgroundTask(refresh).appOpened();
   const [options, onEvent, onTimeout] = BackgroundFetch.configure.mock.lastCall;
   const [headless] = BackgroundFetch.registerHeadlessTask.mock.lastCall;
   return {
@@ -30,6 +31,16 @@ test('is asked for every 30 minutes, also when closed and after a reboot', () =>
     startOnBoot: true,
     enableHeadless: true,
   });
+});
+
+test('is scheduled once: at load on iOS, and when the app opens on Android', () => {
+  const { appOpened } = registerBackgroundTask(jest.fn());
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(
+    Platform.OS === 'ios' ? 1 : 0
+  );
+  appOpened();
+  appOpened();
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
 });
 
 describe.each(['running', 'closed'])('with the app %s', (state) => {

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { MINUTE } from '@config/durations';
 import { BACKGROUND_INTERVAL } from '@config/limits';
@@ -11,20 +12,30 @@ export const registerBackgroundTask = (refresh: () => Promise<void>) => {
       })
       .then(() => BackgroundFetch.finish(taskId));
 
+  let scheduled = false;
+  const schedule = () => {
+    if (scheduled) return;
+    scheduled = true;
+    BackgroundFetch.configure(
+      {
+        minimumFetchInterval: BACKGROUND_INTERVAL / MINUTE,
+        stopOnTerminate: false,
+        startOnBoot: true,
+        enableHeadless: true,
+        requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+      },
+      run,
+      (taskId) => BackgroundFetch.finish(taskId)
+    ).catch(() => {
+      // Background refresh is off in system settings; the open app still checks.
+    });
+  };
+
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
     timeout ? BackgroundFetch.finish(taskId) : run(taskId)
   );
-  BackgroundFetch.configure(
-    {
-      minimumFetchInterval: BACKGROUND_INTERVAL / MINUTE,
-      stopOnTerminate: false,
-      startOnBoot: true,
-      enableHeadless: true,
-      requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
-    },
-    run,
-    (taskId) => BackgroundFetch.finish(taskId)
-  ).catch(() => {
-    // Background refresh is off in system settings; the open app still checks.
-  });
+  // iOS has no headless task, so every launch must listen. On Android
+  // scheduling ends the job under way, which may be what loaded this code.
+  if (Platform.OS === 'ios') schedule();
+  return { appOpened: schedule };
 };
