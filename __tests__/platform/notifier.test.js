@@ -14,14 +14,24 @@ jest.mock('react-native-notify-kit', () =>
 
 const android = Platform.OS === 'android';
 const settle = () => jest.advanceTimersByTimeAsync(0);
-const emit = (listen, type, id = 'storm') =>
-  listen.mock.lastCall[0]({ type, detail: { notification: { id } } });
+const NOTICE = { id: 'storm', title: 'a', body: 'b', channelName: 'c' };
+const tapOn = (notification = { id: 'storm' }) => ({
+  notification,
+  pressAction: { id: 'default' },
+});
+const emit = (listen, type, notification) =>
+  listen.mock.lastCall[0]({ type, detail: tapOn(notification) });
+const show = async (notice = NOTICE) => {
+  await notifier.show(notice);
+  return notifee.displayNotification.mock.lastCall[0];
+};
 
 let notifier;
 let onTap;
 beforeEach(() => {
   jest.clearAllMocks();
   notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.getDisplayedNotifications.mockResolvedValue([]);
   notifier = createNotifier();
   onTap = jest.fn();
 });
@@ -50,9 +60,43 @@ test('text is escaped on Android alone, which reads it as HTML', async () => {
 
 test('a failure to show is passed on, so that it is tried again', async () => {
   notifee.displayNotification.mockRejectedValueOnce(new Error('refused'));
-  await expect(
-    notifier.show({ id: 'storm', title: 'a', body: 'b', channelName: 'c' })
-  ).rejects.toThrow('refused');
+  await expect(show()).rejects.toThrow('refused');
+});
+
+test('it sounds, also on Android 7, and whatever else fails', async () => {
+  notifee.deleteChannel.mockRejectedValueOnce(new Error('refused'));
+  notifee.getDisplayedNotifications.mockRejectedValue(new Error('refused'));
+  expect(await show()).toMatchObject({
+    android: { sound: 'default' },
+    ios: { sound: 'default' },
+  });
+  expect(notifee.createChannel.mock.lastCall[0].sound).toBe('default');
+});
+
+test('one that is still shown is replaced quietly, and another sounds', async () => {
+  notifee.getDisplayedNotifications.mockResolvedValue([{ id: 'storm' }]);
+  const again = await show();
+  expect(again[Platform.OS]).toEqual(
+    android
+      ? expect.objectContaining({ onlyAlertOnce: true })
+      : {
+          interruptionLevel: 'passive',
+          foregroundPresentationOptions: {
+            banner: false,
+            sound: false,
+            list: true,
+          },
+        }
+  );
+  expect((await show({ ...NOTICE, id: 'flood' })).ios.sound).toBe('default');
+});
+
+test("switching off release 1.0.0's channel still counts", async () => {
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.AUTHORIZED,
+  });
+  notifee.isChannelBlocked.mockImplementation(async (id) => id === 'warnings');
+  expect(await notifier.isAllowed()).toBe(false);
 });
 
 test.each([
@@ -77,14 +121,37 @@ test('a press is a tap, and a dismissal is not', async () => {
   await emit(notifee.onForegroundEvent, EventType.DISMISSED);
   expect(onTap).not.toHaveBeenCalled();
   await emit(notifee.onForegroundEvent, EventType.PRESS);
-  await emit(notifee.onBackgroundEvent, EventType.PRESS);
+  await emit(notifee.onBackgroundEvent, EventType.PRESS, { id: 'flood' });
   expect(onTap).toHaveBeenCalledTimes(2);
 });
 
-test('a tap waits for the screens, and is reported once', async () => {
+test('an id that is shown again can be tapped again', async () => {
+  notifier.onTap(onTap);
+  await emit(notifee.onForegroundEvent, EventType.PRESS, await show());
+  await jest.advanceTimersByTimeAsync(60_000);
+  await emit(notifee.onForegroundEvent, EventType.PRESS, await show());
+  expect(onTap).toHaveBeenCalledTimes(2);
+});
+
+test('a starting tap counts once where its event comes late', async () => {
+  notifee.getInitialNotification.mockResolvedValue(tapOn());
+  notifier.onTap(onTap);
+  await settle();
+  await emit(notifee.onBackgroundEvent, EventType.PRESS);
+  expect(onTap).toHaveBeenCalledTimes(1);
+});
+
+test("what is left in the activity's intent is no tap", async () => {
   notifee.getInitialNotification.mockResolvedValue({
     notification: { id: 'storm' },
   });
+  notifier.onTap(onTap);
+  await settle();
+  expect(onTap).not.toHaveBeenCalled();
+});
+
+test('a tap waits for the screens, and is reported once', async () => {
+  notifee.getInitialNotification.mockResolvedValue(tapOn());
   await emit(notifee.onBackgroundEvent, EventType.PRESS);
   const unsubscribe = notifier.onTap(onTap);
   await settle();
@@ -95,9 +162,7 @@ test('a tap waits for the screens, and is reported once', async () => {
 });
 
 test('Android alone is asked for the tap that started the app, which counts once', async () => {
-  notifee.getInitialNotification.mockResolvedValue({
-    notification: { id: 'storm' },
-  });
+  notifee.getInitialNotification.mockResolvedValue(tapOn());
   notifier.onTap(onTap);
   await settle();
   notifier.onTap(onTap);

@@ -42,6 +42,7 @@ export interface Notice {
 export interface Notifier {
   isAllowed(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
+  /** Sounds, unless it replaces a notice with this id that is still shown. */
   show(notice: Notice): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(handler: () => void): Unsubscribe;

@@ -8,6 +8,7 @@ export const createNotifier = (): Notifier => {
     requestPermission: async () =>
       supported && (await Notification.requestPermission()) === 'granted',
     show: async ({ id, title, body }) => {
+      // The same tag replaces a notification without alerting again.
       new Notification(title, { body, tag: id }).onclick = () => {
         window.focus();
         tapHandler?.();

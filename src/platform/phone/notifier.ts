@@ -3,14 +3,22 @@ import notifee, {
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
-  EventType,
-  type Event,
+  type NotificationIOS,
   type NotificationSettings,
 } from 'react-native-notify-kit';
 import { openSettings } from 'react-native-permissions';
-import type { Notifier } from '../types';
+import type { Notice, Notifier } from '../types';
+import { listenForTaps, showingData } from './notificationTaps';
 
-const CHANNEL = 'warnings';
+// A channel's sound cannot be changed, and release 1.0.0 made its own with none.
+const CHANNEL = 'warnings-with-sound';
+const SILENT_CHANNEL = 'warnings';
+const SOUND = 'default';
+
+const IOS_LIST_ONLY: NotificationIOS = {
+  interruptionLevel: 'passive',
+  foregroundPresentationOptions: { banner: false, sound: false, list: true },
+};
 
 const isAuthorised = ({ authorizationStatus }: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -25,68 +33,50 @@ const asPlainText = (text: string) =>
         .replace(/\n/g, '<br>')
     : text;
 
-/** Made at start-up: the library wants its background handler before any event. */
-export const createNotifier = (): Notifier => {
-  let tapHandler: (() => void) | null = null;
-  let tapWaiting = false;
-  let lastTappedId: string | undefined;
-  const tapped = () => {
-    tapWaiting = tapHandler === null;
-    tapHandler?.();
-  };
-  const onEvent = async ({ type, detail }: Event) => {
-    if (type !== EventType.PRESS) return;
-    lastTappedId = detail.notification?.id;
-    tapped();
-  };
-  const askForStartingTap = async () => {
-    const initial = await notifee.getInitialNotification().catch(() => null);
-    // The library repeats a tap that came as an event, and whenever the
-    // activity is made anew, as after a change of text size.
-    if (!initial || initial.notification.id === lastTappedId) return;
-    lastTappedId = initial.notification.id;
-    tapped();
-  };
-  notifee.onBackgroundEvent(onEvent);
-  notifee.onForegroundEvent(onEvent);
+/** iOS has no `onlyAlertOnce`. In doubt, the notification sounds. */
+const isShownOnIos = async (id: string) =>
+  Platform.OS === 'ios' &&
+  (await notifee.getDisplayedNotifications().catch(() => [])).some(
+    (shown) => shown.id === id
+  );
 
-  return {
-    isAllowed: async () =>
-      isAuthorised(await notifee.getNotificationSettings()) &&
-      !(await notifee.isChannelBlocked(CHANNEL)),
-    requestPermission: async () =>
-      isAuthorised(await notifee.requestPermission()),
-
-    show: async ({ id, title, body, channelName }) => {
-      await notifee.createChannel({
-        id: CHANNEL,
-        name: channelName,
-        importance: AndroidImportance.HIGH,
-      });
-      await notifee.displayNotification({
-        id,
-        title: asPlainText(title),
-        body: asPlainText(body),
-        android: {
-          channelId: CHANNEL,
-          smallIcon: 'ic_notification',
-          pressAction: { id: 'default' },
-          style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) },
-        },
-        ios: { sound: 'default' },
-      });
+const show = async ({ id, title, body, channelName }: Notice) => {
+  await notifee.createChannel({
+    id: CHANNEL,
+    name: channelName,
+    importance: AndroidImportance.HIGH,
+    sound: SOUND,
+  });
+  await notifee.deleteChannel(SILENT_CHANNEL).catch(() => {
+    // It is only an unused row in system settings.
+  });
+  await notifee.displayNotification({
+    id,
+    title: asPlainText(title),
+    body: asPlainText(body),
+    data: showingData(),
+    android: {
+      channelId: CHANNEL,
+      // Android 7 has no channels.
+      sound: SOUND,
+      onlyAlertOnce: true,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) },
     },
-
-    onTap: (handler) => {
-      tapHandler = handler;
-      if (tapWaiting) tapped();
-      // iOS sends the tap that started the app as an event; Android must be asked.
-      if (Platform.OS === 'android') void askForStartingTap();
-      return () => {
-        tapHandler = null;
-      };
-    },
-
-    openSettings: () => openSettings('notifications'),
-  };
+    ios: (await isShownOnIos(id)) ? IOS_LIST_ONLY : { sound: SOUND },
+  });
 };
+
+export const createNotifier = (): Notifier => ({
+  isAllowed: async () =>
+    isAuthorised(await notifee.getNotificationSettings()) &&
+    !(await notifee.isChannelBlocked(CHANNEL)) &&
+    // Whoever switched the old channel off is not given a new one.
+    !(await notifee.isChannelBlocked(SILENT_CHANNEL)),
+  requestPermission: async () =>
+    isAuthorised(await notifee.requestPermission()),
+  show,
+  onTap: listenForTaps(),
+  openSettings: () => openSettings('notifications'),
+});
