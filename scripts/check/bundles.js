@@ -1,9 +1,9 @@
 // Builds both release bundles as the native builds do, and holds them to a size.
 const fs = require('node:fs');
-const { fromRoot, reactNative, run } = require('./native/project');
+const { fromRoot, run } = require('./native/project');
+const { buildBundle, PLATFORMS } = require('./releaseBundle');
 
 const MAX_BYTES = 6_000_000;
-const OUTPUT = '.cache/bundles';
 const HERMESC = {
   linux: 'linux64-bin/hermesc',
   darwin: 'osx-bin/hermesc',
@@ -11,17 +11,8 @@ const HERMESC = {
 }[process.platform];
 
 const bytecodeSize = (platform) => {
-  const source = `${OUTPUT}/${platform}.js`;
-  const bytecode = `${OUTPUT}/${platform}.hbc`;
-  reactNative(
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${source}`,
-    `--sourcemap-output=${source}.map`
-  );
+  const source = buildBundle(platform);
+  const bytecode = source.replace(/\.js$/, '.hbc');
   run(fromRoot(`node_modules/hermes-compiler/hermesc/${HERMESC}`), [
     '-w',
     '-O',
@@ -30,13 +21,12 @@ const bytecodeSize = (platform) => {
     `-out=${bytecode}`,
     source,
   ]);
-  return fs.statSync(fromRoot(bytecode)).size;
+  return fs.statSync(bytecode).size;
 };
 
 const bytes = (count) => count.toLocaleString('en');
 
-fs.mkdirSync(fromRoot(OUTPUT), { recursive: true });
-for (const platform of ['android', 'ios']) {
+for (const platform of PLATFORMS) {
   const size = bytecodeSize(platform);
   const fits = size <= MAX_BYTES;
   console.log(
