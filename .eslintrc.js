@@ -19,9 +19,9 @@ const zones = [
   { target: './src/network', from: './src/platform' },
   { target: './src/platform', from: './src/network' },
   {
-    target: inSource(['navigators', 'screens', 'components']),
+    target: inSource(['navigators', 'screens', 'components', 'hooks']),
     from: inSource(['network', 'platform']),
-    message: 'The UI reaches these through the store or hooks.',
+    message: 'The UI reaches these through the store.',
   },
 ];
 
@@ -54,6 +54,19 @@ module.exports = {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
         '@typescript-eslint/no-floating-promises': 'error',
+      },
+    },
+    {
+      files: ['src/{components,screens,navigators,hooks}/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-native',
+            importNames: ['StyleSheet', 'Text'],
+            message: 'Use styled-components and the variants in common/text.',
+          },
+        ],
       },
     },
     {

@@ -41,8 +41,7 @@ const onBothPlatforms = [
 ];
 
 module.exports = {
-  // With a cold cache, the first test of a file waits for React Native to compile.
-  testTimeout: 600_000,
+  testTimeout: 60_000,
   projects: [
     rules,
     phone('ios', [

@@ -18,7 +18,7 @@ test.describe('with location granted', () => {
     const app = await open({ build: 'demo' });
     await app.tap('use-my-location');
     await expect(app.id('place-name')).toHaveText('Kaunas');
-    await expect(app.id('current-temperature')).toHaveText(/^-?\d+°$/);
+    await expect(app.id('current-temperature')).toHaveText(/^−?\d+°$/);
     await expect(app.id('hour')).toHaveCount(48);
     await expect(days(page)).toHaveCount(10);
     await expect(app.id('demo-mark')).toBeVisible();
@@ -266,15 +266,19 @@ test('acceptance 10: On This Day lists earlier years and marks the records', asy
   await app.tap('open-on-this-day');
   await expect(page.getByTestId(/^year-/)).toHaveCount(10);
   await expect(app.id('year-2017')).toHaveText(
-    /^2017-?\d+\.\d°-?\d+\.\d°\d+\.\d/
+    /^2017−?\d+\.\d°−?\d+\.\d°\d+\.\d/
   );
   const highs = (await page.getByTestId(/^year-/).allTextContents()).map(
-    (row) => parseFloat(row.slice(4))
+    (row) => parseFloat(row.slice(4).replace('−', '-'))
   );
   await expect(
     app
       .id('record')
-      .getByText(`${Math.max(...highs).toFixed(1)}°`)
+      .getByText(
+        `${Math.max(...highs)
+          .toFixed(1)
+          .replace('-', '−')}°`
+      )
       .first()
   ).toBeVisible();
 });
@@ -299,6 +303,6 @@ test('acceptance 12: a road pin opens its sheet', async ({ open }) => {
   await app.tap('map-roads');
   await app.map().getByRole('button', { name: 'A2 Ukmergė' }).click();
   await expect(app.id('station-sheet')).toHaveText(
-    /A2 Ukmergė.*Surface temperature-?\d+\.\d°Surface state(Dry|Wet|Icy).*Observed12:00/
+    /A2 Ukmergė.*Surface temperature−?\d+\.\d°Surface state(Dry|Wet|Icy).*Observed12:00/
   );
 });

@@ -6,11 +6,11 @@ const MINUTE = 60_000;
 for (const timezoneId of ['America/New_York', 'Asia/Tokyo']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
+    test.skip(!hasShared, 'Needs the captures in ../shared');
     test('the real Klaipėda forecast reads the same in any time zone', async ({
       open,
       page,
     }) => {
-      test.skip(!hasShared, 'Needs the captures in ../shared');
       const app = await open({
         now: '2026-10-24T04:14:00Z',
         prepare: ({ lhmt }) => {

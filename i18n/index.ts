@@ -23,3 +23,7 @@ void i18n.init({
 
 export const translatorFor = (language: 'lt' | 'en') =>
   i18n.getFixedT(language);
+
+export const DATE_NAMES = { en: en.dates, lt: lt.dates };
+
+export type Translate = ReturnType<typeof translatorFor>;

@@ -1,4 +1,10 @@
-import { fixed, OLD_SKY, PALETTES, SKIES } from '@assets/theme';
+import {
+  GROUNDS as INKS_ON,
+  LEVEL_BANDS,
+  OLD_SKY,
+  PALETTES,
+  SKIES,
+} from '@assets/theme';
 
 /** Relative luminance as WCAG defines it. */
 const luminance = (hex) => {
@@ -50,14 +56,16 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_, { colours }) => {
 });
 
 test.each(Object.entries(SKIES))('text is readable on a %s sky', (_, sky) => {
-  expect(tooFaint(fixed.onSky, [...sky.day, ...sky.night])).toEqual([]);
+  expect(tooFaint(INKS_ON.sky.text, [...sky.day, ...sky.night])).toEqual([]);
 });
 
 test('an old observation is readable on its sky', () => {
-  expect(tooFaint(fixed.onSkyOld, OLD_SKY)).toEqual([]);
+  expect(tooFaint(INKS_ON.oldSky.text, OLD_SKY)).toEqual([]);
 });
 
-test.each(Object.keys(fixed.level))('text is readable on %s', (level) => {
-  expect(tooFaint(fixed.onLevel[level], [fixed.level[level]])).toEqual([]);
-  expect(tooFaint(fixed.onSoftLevel, fixed.softLevel[level])).toEqual([]);
+test.each(Object.keys(LEVEL_BANDS))('text is readable on %s', (level) => {
+  const { colours } = PALETTES.light;
+  const ink = level === 'red' ? colours.onRed : colours.onBright;
+  expect(tooFaint(ink, [colours[level]])).toEqual([]);
+  expect(tooFaint(INKS_ON.level.text, LEVEL_BANDS[level])).toEqual([]);
 });

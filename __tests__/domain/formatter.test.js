@@ -10,9 +10,9 @@ const NOW = Date.parse('2027-01-06T22:30:00Z');
 test.each([
   [-0.4, 0, '0°', '0°'],
   [-0.04, 1, '0.0°', '0,0°'],
-  [-0.5, 0, '-1°', '-1°'],
+  [-0.5, 0, '−1°', '−1°'],
   [2.5, 0, '3°', '3°'],
-  [-12.35, 1, '-12.4°', '-12,4°'],
+  [-12.35, 1, '−12.4°', '−12,4°'],
 ])('%d degrees to %d decimals', (value, digits, english, lithuanian) => {
   expect(en.temperature(value, digits)).toBe(english);
   expect(lt.temperature(value, digits)).toBe(lithuanian);
@@ -71,7 +71,9 @@ test('an age is in hours, then in days', () => {
 
 test('days are Vilnius days', () => {
   expect(
-    ['2027-01-07', '2027-01-08', '2027-01-09'].map((d) => lt.dayName(d, NOW))
+    ['2027-01-07', '2027-01-08', '2027-01-09'].map((d) =>
+      lt.dayName(d, NOW, 'weekdays')
+    )
   ).toEqual(['Šiandien', 'Rytoj', 'Šeštadienis']);
   expect(lt.longDate('2027-01-07')).toBe('Sausio 7 d., ketvirtadienis');
   expect(en.longDate('2027-01-07')).toBe('Thursday, 7 January');
@@ -88,6 +90,10 @@ test('a time has its day unless that is today', () => {
 test('a period names its second day only where it has one', () => {
   const lasting = (span) =>
     en.period({ startsAt: NOW, endsAt: NOW + span }, NOW);
-  expect(lasting(HOUR)).toBe('Today 00:30 – 01:30');
-  expect(lasting(DAY)).toBe('Today 00:30 – tomorrow 00:30');
+  expect(lasting(HOUR)).toBe('today 00:30 – 01:30');
+  expect(lasting(DAY)).toBe('today 00:30 – tomorrow 00:30');
+  expect(lasting(23.5 * HOUR)).toBe('today 00:30 – 24:00');
+  expect(lasting(3 * DAY)).toBe('today 00:30 – Sunday 00:30');
+  expect(lasting(7 * DAY)).toBe('today 00:30 – 14 Jan 00:30');
+  expect(lt.start(NOW + 2 * DAY, NOW)).toBe('šeštadienio 00:30');
 });

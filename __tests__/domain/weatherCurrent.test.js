@@ -35,7 +35,7 @@ describe('the current weather', () => {
     expect(borrowedValues(weather)).toMatchObject([
       {
         source: { km: 30 },
-        values: ['condition', 'wind', 'feelsLike', 'pressure'],
+        values: ['wind', 'condition', 'feelsLike', 'pressure'],
       },
     ]);
   });
@@ -91,15 +91,14 @@ describe('gathering readings', () => {
       if (reply instanceof Error) throw reply;
       return [point(NOON, reply)];
     };
-    const all = await gatherReadings(
-      place,
-      stations,
-      { observations },
-      previous
-    );
+    const all = await gatherReadings(place, stations, {
+      client: { observations },
+      previous,
+      report: () => {},
+    });
     return { asked, weather: currentWeather(all, NOW) };
   };
-  const down = new RequestFailure('unavailable');
+  const down = new RequestFailure('unavailable', 'down');
 
   test('asks the nearest station and one that has the rest', async () => {
     const { asked } = await gather({});
@@ -120,10 +119,30 @@ describe('gathering readings', () => {
     expect(weather.wind).toBeNull();
   });
 
-  test('keeps what a failing station gave before', async () => {
-    const before = readingsAt('alytaus-ams', 1, [point(NOON - HOUR, BASIC)]);
-    const { weather } = await gather({ 'alytaus-ams': down }, [before]);
-    expect(codeOf(weather.temperature)).toBe('alytaus-ams');
+  beforeEach(() => {
+    jest.useFakeTimers({ now: NOW });
+  });
+
+  test.each([
+    [0, 'alytaus-ams'],
+    [2, 'kauno-ams'],
+  ])(
+    'with a failing station’s reading %d hours old, shows %s',
+    async (hours, shown) => {
+      const before = readingsAt('alytaus-ams', 1, [
+        point(NOON - hours * HOUR, BASIC),
+      ]);
+      const { weather } = await gather({ 'alytaus-ams': down }, [before]);
+      expect(codeOf(weather.temperature)).toBe(shown);
+    }
+  );
+
+  test('keeps the wind of a supplier that fails', async () => {
+    const before = readingsAt('kauno-ams', 22, [point(NOON - HOUR)]);
+    const { weather } = await gather({ 'kauno-ams': down, 'birzu-ams': down }, [
+      before,
+    ]);
+    expect(codeOf(weather.wind)).toBe('kauno-ams');
   });
 
   test('fails where every station does', async () => {
@@ -141,6 +160,7 @@ describe('gathering readings', () => {
 
 describeShared('the real stations', () => {
   test('serve 97% of places in full, with two requests at most', async () => {
+    jest.useFakeTimers({ now: NOW });
     const capture = (name) => readShared(`lhmt/captures/${name}.json`);
     const places = mapPlaces(capture('places')).filter(isLithuanian);
     const stations = mapStations(capture('stations'));
@@ -159,7 +179,9 @@ describeShared('the real stations', () => {
     let served = 0;
     let mostRequests = 0;
     for (const place of places) {
-      const all = await gatherReadings(place, stations, { observations });
+      const all = await gatherReadings(place, stations, {
+        client: { observations },
+      });
       const weather = currentWeather(all, NOW);
       if (EXTRAS.every((extra) => weather[extra])) served++;
       mostRequests = Math.max(mostRequests, all.length);

@@ -32,13 +32,13 @@ test('a snapshot has the observation and the whole day’s range', () => {
     placeName: 'Kaunas',
     temperature: '0°',
     symbol: 'clearNight',
-    range: '-3° … 6°',
+    range: '−3° … 6°',
     time: '22:00',
   });
 });
 
 test.each([
-  [23.9, { old: false, range: '-3° … 6°', time: '22:00' }],
+  [23.9, { old: false, range: '−3° … 6°', time: '22:00' }],
   [24, { old: false, range: null, time: '6 Jan 22:00' }],
   [25.1, { old: true, range: null, time: '6 Jan 22:00' }],
 ])('drawn at hour %d it shows %j', (hour, face) => {
@@ -48,7 +48,7 @@ test.each([
 test('written next morning from a cache, it is old but has the new day’s range', () => {
   expect(widgetFace(snapshotAt(31), at(31))).toEqual({
     old: true,
-    range: '-3° … -3°',
+    range: '−3° … −3°',
     time: '6 Jan 22:00',
   });
 });
@@ -60,7 +60,7 @@ test('a forecast never stands in for a missing observation', () => {
 test('abroad it is the forecast, and says so', () => {
   const abroad = { place: { ...place, countryCode: 'LV' }, readings: [] };
   expect(snapshotAt(22.5, abroad)).toMatchObject({
-    temperature: '-3°',
+    temperature: '−3°',
     time: expect.stringMatching(/forecast.*22:00/i),
   });
 });

@@ -11,7 +11,7 @@ describeShared('the live client on real responses', () => {
     readFileSync(sharedPath(`lhmt/captures/${file}.json`), 'utf8');
   const serving = (file, part = 'api.meteo.lt') => {
     server.lhmt.faults[part] = { body: capture(file) };
-    return createLiveClient(server.prefix);
+    return createLiveClient({ proxyPrefix: server.prefix });
   };
   const MEASURED = {
     airTemp: 'airTemperature',
@@ -116,14 +116,14 @@ describeShared('the live client on real responses', () => {
   test('reads the warning file', async () => {
     const client = serving('warnings/MOCK-lhmt-warning-file', 'pavojingi');
     expect(await client.warnings()).toMatchObject({
-      complete: true,
-      warnings: [
+      doubts: [],
+      alerts: [
         {
           phenomenon: 'wind',
           level: 'yellow',
           areas: [{ code: 'LT002', name: 'Kauno apskritis' }],
           startsAt: Date.parse('2025-09-30T12:00:00Z'),
-          parts: [{ description: { lt: 'Stiprus vėjas iki 20 m/s' } }],
+          description: { lt: 'Stiprus vėjas iki 20 m/s' },
         },
       ],
     });

@@ -5,7 +5,7 @@ import { holdClock, outcomeOf, serveOnLoopback, until } from './loopback';
 const server = serveOnLoopback();
 let client;
 beforeEach(() => {
-  client = createLiveClient(server.prefix);
+  client = createLiveClient({ proxyPrefix: server.prefix });
 });
 
 // Name, part of its URL, call, and what a 404 or an empty list comes to.
@@ -17,8 +17,8 @@ const ENDPOINTS = [
   ['roadStations', '/stations', () => client.roadStations()],
   ['warning index', 'list_JSON', () => client.warnings(), { empty: 'ok' }],
   ['warning file', 'pavojingi', () => client.warnings(), { empty: 'ok' }],
+  ['observations', 'latest', () => client.observations('kauno-ams')],
   ...[
-    ['observations', 'latest', () => client.observations('kauno-ams')],
     ['roadReading', 'latest', () => client.roadReading('kauno-ams')],
     ['waterReading', 'latest', () => client.waterReading('kauno-vms')],
     [
@@ -75,8 +75,9 @@ describe.each(ENDPOINTS)('$name', ({ name, part, call, missing, empty }) => {
     server.lhmt.alerts = [{ areas: ['Kauno apskritis'], from: 0, to: HOUR }];
     const body = withEveryValue(JSON.parse(await usualBody()), value);
     // A row with no water temperature is no fault: none is measured under ice.
-    const outcome = name === 'waterReading' ? 'ok' : 'unreadable';
-    expect(await under({ body })).toBe(outcome);
+    // Nor is a warning file's, which keeps its doubts in the report.
+    const isRead = ['waterReading', 'warning file'].includes(name);
+    expect(await under({ body })).toBe(isRead ? 'ok' : 'unreadable');
   });
 
   test('silent for 10 seconds', async () => {
@@ -110,19 +111,22 @@ test('a dropped connection is a failure', async () => {
 
 test('a byte order mark is read past', async () => {
   server.lhmt.faults = { list_JSON: { body: '\uFEFF[]' } };
-  expect(await client.warnings()).toEqual({ warnings: [], complete: true });
+  expect(await client.warnings()).toEqual({
+    alerts: [],
+    file: null,
+    doubts: [],
+  });
 });
 
 test('a 404 for readings is no data, and never a zero', async () => {
   server.lhmt.faults = { observations: { status: 404 } };
   expect(
     await Promise.all([
-      client.observations('a'),
       client.roadReading('a'),
       client.waterReading('a'),
       client.climateDay('a', '2024-01-06'),
     ])
-  ).toEqual([[], null, null, null]);
+  ).toEqual([null, null, null]);
 });
 
 test('what the provider lacks is no data, and costs no request', async () => {
@@ -165,11 +169,18 @@ describe('the warning index', () => {
     expect(server.lhmt.requests).toHaveLength(1);
   });
 
-  test('is followed to its first file only, and over HTTPS', async () => {
+  test('is followed to its newest file only, and over HTTPS', async () => {
+    const names = [
+      '20270105235959-00000009',
+      '20270106080000-00000011',
+      '20270106080000-00000010',
+    ];
     const folder = 'new.meteo.lt/meteo_jobs/pavojingi_met_reisk_ibl';
-    expect(await listing(`http://${folder}/2`, `https://${folder}/1`)).toBe(
-      'ok'
-    );
-    expect(server.lhmt.requests.slice(1)).toEqual([`https://${folder}/2`]);
+    expect(
+      await listing(...names.map((name) => `http://${folder}/${name}`))
+    ).toBe('ok');
+    expect(server.lhmt.requests.slice(1)).toEqual([
+      `https://${folder}/${names[1]}`,
+    ]);
   });
 });

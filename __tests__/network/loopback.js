@@ -41,7 +41,7 @@ export const serveOnLoopback = () => {
 export const outcomeOf = (request) =>
   request.then(
     () => 'ok',
-    (error) => error.kind ?? error
+    (error) => error.failure?.kind ?? error
   );
 
 /** Stops the app's clock and timeouts, and leaves sockets running. */

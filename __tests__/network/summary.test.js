@@ -1,5 +1,7 @@
 import { text as readText } from 'node:stream/consumers';
 import { HOUR } from '@config/durations';
+import { summaryWarnings } from '@domain/summary';
+import { warningsOf } from '@domain/warnings/timeline';
 import { createLiveClient } from '@network/lhmt/liveClient';
 import { createProviders } from '@network/providers';
 import { createHttpSummaryService } from '@network/summary/httpSummaryService';
@@ -14,17 +16,18 @@ const summarise = async (reply, status = 200) => {
   server.lhmt.alerts = [
     { areas: ['Kauno apskritis'], from: now, to: now + HOUR },
   ];
-  const client = createLiveClient(server.prefix);
+  const client = createLiveClient({ proxyPrefix: server.prefix });
   const snapshot = await client.forecast('kaunas');
-  const { warnings } = await client.warnings();
+  const { alerts } = await client.warnings();
   server.handle = async (request, response) => {
     sent = { method: request.method, body: await readText(request) };
     response.writeHead(status).end(JSON.stringify(reply));
   };
   return createHttpSummaryService(server.prefix).summarise(
     snapshot,
-    warnings,
-    'lt'
+    summaryWarnings(warningsOf(alerts, now), 'lt', now),
+    'lt',
+    { warningsChecked: false, windUnit: 'kmh' }
   );
 };
 
@@ -33,6 +36,8 @@ test('the endpoint gets the forecast, warnings and language, and no place', asyn
   expect(sent.method).toBe('POST');
   expect(JSON.parse(sent.body)).toEqual({
     language: 'lt',
+    warningsChecked: false,
+    windUnit: 'kmh',
     forecast: {
       issuedAt: expect.any(String),
       hours: expect.objectContaining({ length: 48 }),

@@ -149,8 +149,8 @@ test('travelled: all changes together, announced, on resume and on pull', async 
   device.fix = VILNIUS;
   await resume(2 * HOUR);
   expectMyLocation('Vilnius');
-  expect(screen.getByText(/Vilniaus AMS/)).toBeTruthy();
-  expect(id('day-2027-01-08')).toHaveTextContent(/-7° … -7°/);
+  expect(screen.getByText(/Vilniaus station/)).toBeTruthy();
+  expect(id('day-2027-01-08')).toHaveTextContent(/−7° … −7°/);
   expect(id('warning-banner')).toBeTruthy();
   expect(screen.getByText('Your location is now Vilnius')).toBeTruthy();
 

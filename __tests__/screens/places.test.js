@@ -1,6 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { SEATS } from '@domain/places/municipalities';
-import { encodeRecord } from '@store/records/recordFormat';
 import {
   addPlace,
   id,
@@ -23,11 +22,14 @@ const diskWith = (places) =>
   new Map([
     [
       'live:user:places',
-      encodeRecord({
-        saved: places.map((place) => ({ id: place.code, place, addedAt: 0 })),
-        currentCode: places[0].code,
-        followLocation: false,
-        introduced: true,
+      JSON.stringify({
+        version: 1,
+        state: {
+          saved: places.map((place) => ({ id: place.code, place, addedAt: 0 })),
+          currentCode: places[0].code,
+          followLocation: false,
+          introduced: true,
+        },
       }),
     ],
   ]);

@@ -17,14 +17,14 @@ test('every screen draws, in Lithuanian', async () => {
     build: { demo: true, demoScenario: 'storm' },
   });
   expect(id('warning-banner')).toHaveTextContent(/Oranžinis įspėjimas/);
-  expect(id('summary')).toHaveTextContent(/Sukurta dirbtinio intelekto/);
+  expect(id('summary')).toHaveTextContent(/Parengė dirbtinis intelektas/);
 
   await tap('day-2027-01-08');
   act(() =>
     id('chart-area').props.onLayout({ nativeEvent: { layout: { width: 350 } } })
   );
   await pass();
-  expect(screen.getAllByTestId('hour-row')).toHaveLength(25);
+  expect(screen.getAllByTestId('hour-row')).toHaveLength(24);
   expect(screen.getByText('Sausio 8 d., penktadienis')).toBeTruthy();
   expect(maybe('broken')).toBeNull();
   await tap('back');
@@ -50,7 +50,7 @@ test('every screen draws, in Lithuanian', async () => {
   expect(screen.getByText(/Latvijai, Estijai/)).toBeTruthy();
   await tap('map-roads');
   await fromMap({ type: 'pin', id: 'a2-ukmerge' });
-  expect(id('station-sheet')).toHaveTextContent(/Dangos temperatūra-?\d+,\d°/);
+  expect(id('station-sheet')).toHaveTextContent(/Dangos temperatūra−?\d+,\d°/);
 
   await tap('tab-more');
   await tap('open-water');

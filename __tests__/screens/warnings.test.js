@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { createFakeLhmt } from '../support/fakeLhmt';
+import { act, screen, within } from '@testing-library/react-native';
+import { createFakeLhmt, warningFile } from '../support/fakeLhmt';
 import {
   addPlace,
   HOUR,
@@ -9,6 +9,7 @@ import {
   MINUTE,
   pass,
   pull,
+  SECOND,
   tap,
 } from '../support/renderApp';
 
@@ -30,18 +31,18 @@ test('a warning for Kaunas district is not for the city; one for the county is',
   expect(maybe('warning-banner')).toBeNull();
   await addPlace('garl', 'garliava');
   expect(id('warning-banner')).toHaveTextContent(
-    'WindOrange warning · until 18:00'
+    'WindOrange warning · until 18:00Gusts of 25 m/s.'
   );
 
   lhmt.alerts = [over('Kauno apskritis', 3, 6, { severity: 'Extreme' })];
   await addPlace('kaun', 'kaunas');
   await pull();
   expect(id('warning-banner')).toHaveTextContent(
-    'WindRed warning · from 15:00'
+    'WindRed warning · from 15:00Gusts of 25 m/s.'
   );
 });
 
-test("the user's areas come first, then the sea, which raises no banner", async () => {
+test("the user's areas come first, then the sea, which is one quiet line on Home", async () => {
   await launchWith('klaipeda', [
     over('Utenos apskritis', 0, 6, { severity: 'Extreme', text: 'Far.' }),
     over('Pietryčių Baltija, Kuršių marios', 0, 6, { text: 'Sea.' }),
@@ -51,7 +52,9 @@ test("the user's areas come first, then the sea, which raises no banner", async 
       phenomenon: 'volcanic-ash',
     }),
   ]);
-  expect(maybe('warning-banner')).toBeNull();
+  expect(id('sea-warning')).toHaveTextContent(
+    'Sea and lagoon: Wind · Orange warning · until 18:00'
+  );
   await tap('tab-warnings');
   const [mine, sea, far] = screen.getAllByTestId('warning');
   expect(mine).toHaveTextContent(
@@ -107,7 +110,10 @@ test('the toggle says when the system blocks it, and a tapped notification opens
   await tap('notify-toggle');
   expect(maybe('notify-blocked')).toBeNull();
   expect(device.notifications).toMatchObject([
-    { title: 'Orange warning: Wind', body: '7 Jan 12:00 – 18:00\nKaunas' },
+    {
+      title: 'Orange warning: Wind',
+      body: 'Kaunas: Thursday 12:00 – 18:00\nGusts of 25 m/s.',
+    },
   ]);
 
   await tap('tab-home');
@@ -115,4 +121,139 @@ test('the toggle says when the system blocks it, and a tapped notification opens
   act(() => device.tapNotification());
   await pass(MINUTE);
   expect(id('warnings-mine')).toBeTruthy();
+});
+
+describe('the all-clear', () => {
+  const RED = over('Kauno apskritis', 0, 30, { severity: 'Extreme' });
+
+  test.each(['restart', 'resume'])(
+    'of yesterday is "checking" after a %s',
+    async (how) => {
+      const app = await launchWith('kaunas', []);
+      app.lhmt.alerts = [RED];
+      app.lhmt.faults = { list_JSON: { delay: 8 * SECOND } };
+      await app[how](20 * HOUR);
+      expect(id('warnings-status')).toHaveTextContent('Checking warnings…');
+      await pass(9 * SECOND);
+      expect(id('warning-banner')).toHaveTextContent(/Red warning/);
+    }
+  );
+
+  test.each([
+    ['is empty', []],
+    ['lists only an older file', [warningFile(NOON - HOUR)]],
+  ])('is withheld, and a red stays, where the index %s', async (_, body) => {
+    const { lhmt, restart } = await launchWith('kaunas', [RED]);
+    lhmt.alerts = [];
+    lhmt.faults = { list_JSON: { body } };
+    await pull();
+    await restart();
+    expect(id('warning-banner')).toHaveTextContent(/Red warning/);
+    expect(id('warnings-unchecked')).toBeTruthy();
+  });
+
+  test('is not brought back by a restart after a failed check', async () => {
+    const { lhmt, restart } = await launchWith('kaunas', []);
+    lhmt.faults = { list_JSON: { status: 500 } };
+    await pull();
+    await restart(MINUTE);
+    expect(maybe('warnings-status')).toBeNull();
+    expect(id('warnings-unchecked')).toBeTruthy();
+  });
+
+  test('is withheld for an area that cannot be placed, which is listed first', async () => {
+    await launchWith('kaunas', [
+      over('Utenos apskritis', 0, 6),
+      over('Vidurio Lietuva', 0, 6, { severity: 'Extreme' }),
+    ]);
+    expect(id('warnings-unchecked')).toBeTruthy();
+    await tap('tab-warnings');
+    expect(screen.getAllByTestId('warning')[0]).toHaveTextContent(
+      /Red.*Vidurio Lietuva/
+    );
+    expect(id('level-2027-01-08')).toHaveAccessibleName(/not checked/);
+  });
+
+  test('claims nothing of a time when a warning ran', async () => {
+    const { lhmt } = await launchWith(
+      'kaunas',
+      [{ ...over('Kauno apskritis', -5, 0), to: NOON - MINUTE }],
+      { now: '2027-01-07T09:53:00Z' }
+    );
+    expect(id('warning-banner')).toHaveTextContent(/until 12:00/);
+    lhmt.faults = { list_JSON: { delay: 8 * SECOND } };
+    await pass(7 * MINUTE + SECOND);
+    expect(id('warnings-status')).toHaveTextContent('Checking warnings…');
+    await pass(MINUTE);
+    expect(id('warnings-status')).toHaveTextContent('No warnings as of 12:00');
+  });
+});
+
+test('a warning 29 hours off is on Home, on its day’s row and in that day', async () => {
+  await launchWith('kaunas', [
+    over('Kauno apskritis', 29, 40, { instruction: { en: 'Stay in.' } }),
+  ]);
+  expect(id('warning-banner')).toHaveTextContent(
+    'Wind · Orange warning · from tomorrow 17:00'
+  );
+  expect(maybe('warnings-status')).toBeNull();
+  const marked = (date) =>
+    within(id(`day-${date}`)).queryByTestId('badge-orange') !== null;
+  expect(
+    ['2027-01-07', '2027-01-08', '2027-01-09', '2027-01-10'].map(marked)
+  ).toEqual([false, true, true, false]);
+  await tap('day-2027-01-08');
+  expect(id('day-warnings')).toHaveTextContent(
+    /tomorrow 17:00 – Saturday 04:00/
+  );
+
+  await tap('day-warnings');
+  expect(id('level-2027-01-07')).toHaveAccessibleName(/no warnings/);
+  expect(id('level-2027-01-08')).toHaveAccessibleName(/Orange warning/);
+  expect(id('warning')).toHaveTextContent(/What to doStay in\./);
+  expect(id('level-key')).toHaveTextContent(/Yellow warningDangerous weather/);
+});
+
+test('a red with no end and no phenomenon stands until further notice', async () => {
+  const headline = { en: 'Storm surge alert for Kaunas county' };
+  await launchWith('kaunas', [
+    over('Kauno apskritis', -1, 0, {
+      to: null,
+      phenomenon: null,
+      severity: 'Extreme',
+      headline,
+    }),
+  ]);
+  expect(id('warning-banner')).toHaveTextContent(
+    /^Storm surgeRed warning · until further notice/
+  );
+});
+
+test('the same wind in two area groups is one line', async () => {
+  const wind = over('Kauno apskritis', 0, 6);
+  await launchWith('kaunas', [
+    wind,
+    { ...wind, areas: ['Kauno apskritis', 'Alytaus apskritis'] },
+  ]);
+  expect(within(id('warning-banner')).getAllByText('Wind')).toHaveLength(1);
+  await tap('tab-warnings');
+  expect(id('warning')).toHaveTextContent(
+    /Kauno apskritis, Alytaus apskritisYour places: KaunasGusts of 25 m\/s\.$/
+  );
+});
+
+test.each([
+  ['notify-accept', true],
+  ['notify-decline', false],
+])('Home offers notifications once: %s', async (answer, on) => {
+  const { restart } = await launchWith('kaunas', []);
+  await tap(answer);
+  await restart();
+  expect(maybe('notify-offer')).toBeNull();
+  await tap('tab-warnings');
+  const order = screen
+    .getAllByTestId(/^(notify-toggle|five-days)$/)
+    .map(({ props }) => props.testID);
+  expect(order[0]).toBe(on ? 'five-days' : 'notify-toggle');
+  expect(id('notify-toggle').props.accessibilityState.checked).toBe(on);
 });

@@ -1,9 +1,13 @@
 // The store on a fake phone and a fake provider, without any screen.
 import axios from 'axios';
+import { readDevice } from '@store/device/deviceThunks';
+import { setNotifications } from '@store/notifications/notificationThunks';
 import { pickPlace } from '@store/places/placeThunks';
+import { syncRecords } from '@store/records/recordThunks';
+import { selectResource } from '@store/resources/resourceApi';
 import { loadResource, refreshResource } from '@store/resources/resourceThunks';
-import { selectResource } from '@store/resources/selectors';
 import { startRuntime } from '@store/runtime';
+import { keepUp } from '@store/upkeep';
 import seats from '@assets/data/seats.json';
 import { adapterFor, createFakeLhmt } from '../support/fakeLhmt';
 import { createFakePlatform } from '../support/fakePlatform';
@@ -29,6 +33,7 @@ export const createPhone = (options) => {
     const runtime = startRuntime(platform);
     const { dispatch, getState } = runtime.store;
     await runtime.ready;
+    await dispatch(readDevice());
     const refresh = (kind, arg = null, force = false) =>
       dispatch(refreshResource(kind, arg, force));
     return {
@@ -36,6 +41,15 @@ export const createPhone = (options) => {
       dispatch,
       getState,
       refresh,
+      keepUp: () => dispatch(keepUp()),
+      wake: () => dispatch(readDevice()),
+      /** A check of warnings alone, with its record saved. */
+      poll: async () => {
+        await dispatch((_, __, { push }) => push.poll());
+        await dispatch(syncRecords());
+      },
+      syncRecords: () => dispatch(syncRecords()),
+      setNotifications: (on) => dispatch(setNotifications(on)),
       resource: (kind, arg = null) => selectResource(getState(), kind, arg),
       savedCodes: () => getState().places.saved.map(({ place }) => place.code),
       placeList: () => dispatch(loadResource('places', null)),
@@ -49,7 +63,7 @@ export const createPhone = (options) => {
           refresh('forecast', code),
           refresh('readings', town(code)),
           refresh('warnings'),
-          runtime.keepUp(),
+          dispatch(keepUp()),
         ]),
     };
   };

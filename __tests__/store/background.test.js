@@ -1,9 +1,7 @@
 import { HOUR, MINUTE } from '@config/durations';
-import { located } from '@store/location/myLocationSlice';
-import {
-  MY_LOCATION_CODE,
-  settingsChanged,
-} from '@store/settings/settingsSlice';
+import { MY_LOCATION_CODE } from '@domain/warnings/areas';
+import { located } from '@store/location/locationEvents';
+import { settingsChanged } from '@store/settings/settingsSlice';
 import { placeRemoved } from '@store/places/placesSlice';
 import { createPhone, NOW, pass, town } from './app';
 
@@ -20,10 +18,13 @@ beforeEach(async () => {
   await app.pick('vilnius', 'kaunas');
   app.dispatch(
     located({
-      place: town('klaipeda'),
-      municipalities: ['LT021'],
-      abroadKm: null,
-      locatedAt: NOW,
+      location: {
+        place: town('klaipeda'),
+        municipalities: ['LT021'],
+        abroadKm: null,
+        locatedAt: NOW,
+      },
+      wanted: false,
     })
   );
   await app.setNotifications(true);
@@ -43,7 +44,7 @@ describe('the background task', () => {
     expect(phone.device.fixesTaken).toBe(0);
     expect(phone.stored(':user:')).toEqual({
       ...before,
-      'live:user:seenStorms': expect.stringContaining('LT021'),
+      'live:user:seenStorms': expect.stringContaining('orange'),
     });
   });
 
@@ -76,8 +77,8 @@ describe('the background task', () => {
 describe('the widget', () => {
   test.each([
     [null, 'Kaunas', '4°'],
-    ['vilnius', 'Vilnius', '-7°'],
-    [MY_LOCATION_CODE, 'Klaipėda', '-7°'],
+    ['vilnius', 'Vilnius', '−7°'],
+    [MY_LOCATION_CODE, 'Klaipėda', '−7°'],
   ])('set to %s shows %s', async (code, placeName, temperature) => {
     chooseForWidget(code);
     await app.keepUp();

@@ -3,11 +3,14 @@ const seats = require('../../src/assets/data/seats.json');
 const neighbours = require('../../src/assets/data/neighbourTowns.json');
 
 const HOUR = 3_600_000;
-const WARNING_FILE =
-  'https://www.meteo.lt/meteo_jobs/pavojingi_met_reisk_ibl/20270106000000-00000001';
+const WARNING_FOLDER =
+  'https://www.meteo.lt/meteo_jobs/pavojingi_met_reisk_ibl';
 
 const stamp = (time) =>
   new Date(time).toISOString().slice(0, 19).replace('T', ' ');
+const warningFile = (time) =>
+  `${WARNING_FOLDER}/${stamp(time).replace(/\D/g, '')}-00000001`;
+const iso = (time) => (time === null ? null : new Date(time).toISOString());
 const count = (length, make) =>
   Array.from({ length }, (_, index) => make(index));
 const located = (code, name, latitude, longitude) => ({
@@ -80,6 +83,7 @@ const alert = ({
   phenomenon = 'wind',
   severity = 'Severe',
   text = 'Gusts of 25 m/s.',
+  ...fields
 }) => ({
   phenomenon_category: phenomenon,
   area_groups: [
@@ -89,9 +93,10 @@ const alert = ({
         {
           phenomenon,
           severity,
-          t_from: new Date(from).toISOString(),
-          t_to: new Date(to).toISOString(),
+          t_from: iso(from),
+          t_to: iso(to),
           description: { en: text, lt: text },
+          ...fields,
         },
       ],
     },
@@ -100,7 +105,7 @@ const alert = ({
 
 /**
  * Change the fields to change the weather. `faults` maps a part of a URL to
- * `{ status, body, delay }`, which take the place of the usual reply's.
+ * `{ status, body, delay, headers }`, which take the place of the usual reply's.
  */
 const createFakeLhmt = (now = () => Date.now()) => {
   const thisHour = () => Math.floor(now() / HOUR) * HOUR;
@@ -128,6 +133,7 @@ const createFakeLhmt = (now = () => Date.now()) => {
         ...measurements(lhmt.forecast(code, time)),
         totalPrecipitation: wet ? 0.6 : 0,
         conditionCode: wet ? 'rain' : 'cloudy',
+        ...lhmt.step(time),
       };
     }),
   });
@@ -152,7 +158,7 @@ const createFakeLhmt = (now = () => Date.now()) => {
         ],
       }),
     ],
-    [/list_JSON\.php$/, () => [WARNING_FILE]],
+    [/list_JSON\.php$/, () => [warningFile(now())]],
     [
       /pavojingi_met_reisk_ibl/,
       () => ({ phenomenon_groups: lhmt.alerts.map(alert) }),
@@ -179,6 +185,8 @@ const createFakeLhmt = (now = () => Date.now()) => {
     alerts: [],
     observed: () => 4.2,
     forecast: () => 6,
+    /** Fields that take the place of a forecast step's own. */
+    step: () => ({}),
     faults: {},
     requests: [],
     /** `{ status, body, delay }`, with the body as text. */
@@ -206,11 +214,11 @@ const createFakeLhmt = (now = () => Date.now()) => {
 /** An axios adapter that answers from the fake, on the test's clock. */
 const adapterFor = (lhmt) => (config) =>
   new Promise((resolve, reject) => {
-    const { status, body, delay } = lhmt.respond(config.url);
-    const answer = () => resolve({ status, data: body, headers: {}, config });
+    const { status, body, delay, headers = {} } = lhmt.respond(config.url);
+    const answer = () => resolve({ status, data: body, headers, config });
     config.signal.addEventListener('abort', () => reject(new Error('aborted')));
     if (delay > 0) setTimeout(answer, delay);
     else answer();
   });
 
-module.exports = { adapterFor, createFakeLhmt };
+module.exports = { adapterFor, createFakeLhmt, warningFile };

@@ -15,6 +15,8 @@ const createFakePlatform = ({ disk = new Map(), build, ...overrides } = {}) => {
     notificationsAllowed: true,
     notifications: [],
     widgets: [],
+    shared: [],
+    urlsOpened: [],
     connectivityHandlers: new Set(),
     setOnline: (online) => {
       device.online = online;
@@ -27,6 +29,7 @@ const createFakePlatform = ({ disk = new Map(), build, ...overrides } = {}) => {
       demo: false,
       demoScenario: '',
       summaryUrl: null,
+      privacyUrl: null,
       proxyPrefix: null,
       ...build,
     },
@@ -78,6 +81,9 @@ const createFakePlatform = ({ disk = new Map(), build, ...overrides } = {}) => {
     publishWidget: async (snapshot) => {
       device.widgets.push(snapshot);
     },
+    share: async (text) => device.shared.push(text),
+    openUrl: async (url) => device.urlsOpened.push(url),
+    onFailure: () => {},
     languageTag: () => device.language,
     version: '1.0.0',
     ownFontScale: 1,

@@ -84,9 +84,9 @@ const openApp = async (
           : { status: 404 }
       );
     }
-    const { status, body, delay } = lhmt.respond(url);
+    const { delay, ...reply } = lhmt.respond(url);
     await wait(delay);
-    return route.fulfill({ status, body }).catch(() => {});
+    return route.fulfill(reply).catch(() => {});
   });
   if (now !== undefined) await page.clock.install({ time: time() });
   await prepare?.(app);

@@ -12,7 +12,8 @@ const roles = {
   '#72b8d4': 'water',
 };
 
-// `heavy` repeats the drops or flakes in a second row.
+// `heavy` repeats the drops or flakes in a second row. `light` leaves out the
+// middle drop: Meteocons' own drizzle is dots, which read as snow.
 const symbols = {
   clearDay: 'clear-day',
   clearNight: 'clear-night',
@@ -22,7 +23,7 @@ const symbols = {
   manyCloudsNight: 'overcast-night',
   overcast: 'cloudy',
   fog: 'fog',
-  drizzle: 'drizzle',
+  drizzle: { icon: 'rain', light: true },
   rain: 'rain',
   heavyRain: { icon: 'rain', heavy: true },
   showersDay: 'partly-cloudy-day-rain',
@@ -66,7 +67,7 @@ const shapesOf = (node, clips, inheritedClip) => {
 };
 
 const read = (source) => {
-  const { icon = source, heavy } = source;
+  const { icon = source, heavy, light } = source;
   const svg = parseSync(
     readPackage(`@bybas/weather-icons/production/line/all/${icon}.svg`)
   );
@@ -79,8 +80,9 @@ const read = (source) => {
       ])
   );
   const shapes = shapesOf(svg, clips);
-  const secondRow = shapes
-    .filter(({ role }) => heavy && role === 'water')
+  const drops = shapes.filter(({ role }) => role === 'water');
+  if (light) return shapes.filter((shape) => shape !== drops[1]);
+  const secondRow = (heavy ? drops : [])
     .map((shape) => ({ ...shape, transform: 'translate(-2 8)' }));
   return [...shapes, ...secondRow];
 };

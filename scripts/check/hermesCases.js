@@ -6,12 +6,18 @@ import { SEATS } from '@domain/places/municipalities';
 import { highlight } from '@domain/search/highlight';
 import { searchPlaces } from '@domain/search/searchPlaces';
 import { isDaylight, moonAt, sunTimes } from '@domain/sky';
-import { keepIds } from '@domain/warnings/merge';
-import { dayRows, forecastDays } from '@domain/weather/days';
+import { watchOf } from '@domain/warnings/areas';
+import { findNews, withStormTold } from '@domain/warnings/news';
+import { forecastDays } from '@domain/weather/days';
+import { tableHours } from '@domain/weather/dayTable';
+import { outlookOf } from '@domain/weather/outlook';
 import { createFormatter } from '@domain/wording/formatter';
+import { stormText } from '@domain/wording/notification';
+import { outlookText } from '@domain/wording/outlook';
 import { placeDetail } from '@domain/wording/places';
 import * as lists from '@network/lhmt/listMappers';
-import { mapWarnings, newestWarningFile } from '@network/lhmt/warningMapper';
+import { newestWarningFile } from '@network/lhmt/warningFeed';
+import { mapWarnings } from '@network/lhmt/warningMapper';
 import * as weather from '@network/lhmt/weatherMappers';
 import * as clock from '@utils/clock';
 import { range } from '@utils/lists';
@@ -40,15 +46,15 @@ const reply = (url, now = WINTER, changes = {}) => {
 
 const places = () => lists.mapPlaces(reply('/v1/places'));
 
-const warningsFrom = (firstHour) => {
+const alertsFrom = (firstHour) => {
   const alerts = range(24).map((part) => ({
-    areas: [part % 2 ? 'Kauno apskritis' : 'Šiaulių r. sav.'],
+    areas: [part % 2 ? 'Kauno apskritis' : 'Šiaulių m. sav.'],
     severity: part < 18 ? 'Severe' : 'Extreme',
     from: WINTER + (firstHour + part) * HOUR,
     to: WINTER + (firstHour + part + 2) * HOUR - 1000,
   }));
-  return mapWarnings(reply('/pavojingi_met_reisk_ibl', WINTER, { alerts }))
-    .warnings;
+  const file = reply('/pavojingi_met_reisk_ibl', WINTER, { alerts });
+  return mapWarnings(file, WINTER).alerts;
 };
 
 const CASES = {
@@ -85,9 +91,31 @@ const CASES = {
         weather.mapForecast(reply(FORECAST, now), 'kaunas').points,
         weather.mapObservations(reply(OBSERVATIONS, now)),
         now
-      ).flatMap((day) => [day, dayRows(day)])
+      ).flatMap((day) => [day, tableHours(day)])
     ),
-  warnings: () => keepIds(warningsFrom(1), warningsFrom(0)),
+  outlook: () =>
+    range(40).map((hour) => {
+      const { points } = weather.mapForecast(reply(FORECAST), 'kaunas');
+      const now = WINTER + 2 * hour * HOUR;
+      return outlookText(
+        outlookOf(points, now),
+        createFormatter('lt', 'ms'),
+        now
+      );
+    }),
+  warnings: () => {
+    const watches = SEATS.slice(0, 6).map(watchOf);
+    let told = [];
+    return [9, 10, 5, 30].map((firstHour) => {
+      const news = findNews(alertsFrom(firstHour), watches, told, WINTER);
+      told = news.storms.reduce(withStormTold, news.told);
+      const format = createFormatter('lt', 'ms');
+      return [
+        told,
+        news.storms.map((storm) => stormText(storm, format, WINTER)),
+      ];
+    });
+  },
   text: () =>
     SEATS.map(({ name }) => name)
       .sort(compareLithuanian)

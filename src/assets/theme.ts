@@ -1,6 +1,24 @@
 export type Sky = 'clear' | 'broken' | 'overcast' | 'rain' | 'snow' | 'storm';
 
+const inBothThemes = {
+  yellow: '#F8F800',
+  orange: '#FFB700',
+  red: '#D0021B',
+  allClear: '#76C81D',
+  /** On yellow, orange and the other bright fills. */
+  onBright: '#000000',
+  onRed: '#FFFFFF',
+  switchOn: '#3A66E3',
+  thumb: '#FAFAFA',
+  gust: '#FFCB5F',
+  recordHigh: '#FFCB5F',
+  recordLow: '#ACF2FA',
+  moonLit: '#F4E9B8',
+  moonDark: '#434752',
+};
+
 const light = {
+  ...inBothThemes,
   page: '#FFFFFF',
   tinted: '#EEF4FB',
   bar: '#FFFFFF',
@@ -37,6 +55,7 @@ const light = {
 export type Colour = keyof typeof light;
 
 const dark: Record<Colour, string> = {
+  ...inBothThemes,
   page: '#000000',
   tinted: '#101113',
   bar: '#101113',
@@ -70,25 +89,37 @@ const dark: Record<Colour, string> = {
   mapHome: '#2B2E38',
 };
 
-/** The same in both themes. */
-export const fixed = {
-  onSky: '#FFFFFF',
-  onSkyOld: '#C9CDD6',
-  skyShade: 'rgba(0, 0, 0, 0.3)',
-  skyRule: 'rgba(255, 255, 255, 0.35)',
-  skySymbol: { cloud: '#FFFFFF', sun: '#FED731', water: '#7FE7FF' },
-  level: { yellow: '#F8F800', orange: '#FFB700', red: '#D0021B' },
-  softLevel: {
-    yellow: ['#FFFDA8', '#FFFB7B'],
-    orange: ['#FFD884', '#FFCB5F'],
-    red: ['#FF8585', '#FF5A5A'],
+const inked = (ink: string) => ({
+  text: ink,
+  title: ink,
+  secondary: ink,
+  accent: ink,
+});
+
+/** What takes a palette's place on the hero's sky and on a warning's band. */
+export const GROUNDS = {
+  sky: {
+    ...inked('#FFFFFF'),
+    tinted: 'rgba(0, 0, 0, 0.3)',
+    card: 'rgba(0, 0, 0, 0.3)',
+    hairline: 'rgba(255, 255, 255, 0.35)',
+    cloud: '#FFFFFF',
+    sun: '#FED731',
+    water: '#7FE7FF',
   },
-  onLevel: { yellow: '#000000', orange: '#000000', red: '#FFFFFF' },
-  onSoftLevel: '#000000',
-  recordHigh: '#FFCB5F',
-  recordLow: '#ACF2FA',
-  moonLit: '#F4E9B8',
-  moonDark: '#434752',
+  oldSky: {
+    ...inked('#C9CDD6'),
+    cloud: '#C9CDD6',
+    sun: '#C9CDD6',
+    water: '#C9CDD6',
+  },
+  level: inked('#000000'),
+} satisfies Record<string, Partial<Record<Colour, string>>>;
+
+export const LEVEL_BANDS = {
+  yellow: ['#FFFDA8', '#FFFB7B'],
+  orange: ['#FFD884', '#FFCB5F'],
+  red: ['#FF8585', '#FF5A5A'],
 };
 
 type Gradient = [top: string, bottom: string];
@@ -112,8 +143,21 @@ export const FONTS = {
   bold: 'Roboto-Bold',
 };
 
+export const TEXT = {
+  display: { size: 72, lineHeight: 80, weight: 'light', tone: 'text' },
+  brand: { size: 40, lineHeight: 46, weight: 'light', tone: 'title' },
+  figure: { size: 28, lineHeight: 36, weight: 'medium', tone: 'text' },
+  heading: { size: 18, lineHeight: 24, weight: 'bold', tone: 'title' },
+  body: { size: 16, lineHeight: 21, weight: 'regular', tone: 'text' },
+  caption: { size: 14, lineHeight: 18, weight: 'regular', tone: 'secondary' },
+  footnote: { size: 12, lineHeight: 16, weight: 'regular', tone: 'secondary' },
+} as const;
+
+export const SPACE = { none: 0, hair: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24 };
+export const RADIUS = { field: 6, card: 10, round: 100 };
+
 export const MAX_FONT_SCALE = 2;
-export const GUTTER = 16;
+export const MAX_SKY_FONT_SCALE = 1.5;
 export const TOUCH_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 720;
 
@@ -135,4 +179,12 @@ export type Theme = typeof PALETTES.light & {
   fontScale: number;
   /** The part of it that the app applies itself: phones apply it for us. */
   ownFontScale: number;
+  maxFontScale: number;
 };
+
+/** For a part of the screen that has no room for the largest text. */
+export const scaledAtMost = (theme: Theme, scale: number): Theme => ({
+  ...theme,
+  fontScale: Math.min(theme.fontScale, scale),
+  maxFontScale: Math.min(theme.maxFontScale, scale),
+});

@@ -8,4 +8,6 @@ export interface BuildSettings {
   privacyUrl: string | null;
   /** Replaces "https://" in LHMT's URLs, for the browser's loopback proxy. */
   proxyPrefix: string | null;
+  /** Sent with each request to LHMT. A browser would need LHMT's leave for any. */
+  requestHeaders?: Record<string, string>;
 }

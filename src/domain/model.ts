@@ -62,38 +62,14 @@ export type Level = (typeof LEVELS)[number];
 
 export type Language = 'lt' | 'en';
 
-const bilingual = v.object({ lt: v.string(), en: v.string() });
-export type Bilingual = v.InferOutput<typeof bilingual>;
+export const Bilingual = v.object({ lt: v.string(), en: v.string() });
+export type Bilingual = v.InferOutput<typeof Bilingual>;
 
 export const period = { startsAt: v.number(), endsAt: v.number() };
 export interface Period {
   startsAt: number;
   endsAt: number;
 }
-
-const WarningPart = v.object({
-  ...period,
-  description: bilingual,
-  instruction: bilingual,
-});
-
-export const Warning = v.object({
-  id: v.string(),
-  phenomenon: v.string(),
-  headline: bilingual,
-  level: v.picklist(LEVELS),
-  areas: v.array(v.object({ code: v.string(), name: v.string() })),
-  ...period,
-  parts: v.array(WarningPart),
-});
-export type Warning = v.InferOutput<typeof Warning>;
-
-export const WarningReport = v.object({
-  warnings: v.array(Warning),
-  /** False where some entry was unreadable, so silence is no all-clear. */
-  complete: v.boolean(),
-});
-export type WarningReport = v.InferOutput<typeof WarningReport>;
 
 export const ClimateDay = v.object({
   date: v.string(),

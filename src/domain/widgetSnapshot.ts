@@ -2,7 +2,6 @@
 // same fields; texts come ready worded, so native code formats nothing.
 import * as v from 'valibot';
 import { SYMBOL_NAMES } from '@assets/symbols';
-import { OBSERVATION_OLD_AFTER } from '@config/limits';
 import { clockTime, dateOf, endOfDay } from '@utils/clock';
 import {
   isLithuanian,
@@ -11,6 +10,7 @@ import {
   type WeatherPoint,
 } from './model';
 import { isDaylight } from './sky';
+import { observationOldAt } from './weather/age';
 import { conditionOf, symbolOf } from './weather/conditions';
 import { currentWeather } from './weather/current';
 import { forecastDays } from './weather/days';
@@ -84,7 +84,7 @@ export const widgetSnapshot = (
     time: label(clockTime(point.time)),
     datedTime: label(format.dated(point.time)),
     timeEndsAt: endOfDay(dateOf(point.time)),
-    oldAt: point.time + OBSERVATION_OLD_AFTER,
+    oldAt: observationOldAt(point.time),
   };
 };
 

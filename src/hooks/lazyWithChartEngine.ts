@@ -1,5 +1,6 @@
 import { lazy, type ComponentType, type LazyExoticComponent } from 'react';
-import { useRuntime } from './runtime';
+import { loadChartEngine } from '@store/device/deviceThunks';
+import { useAppDispatch } from './store';
 
 /** Gives a hook for a component that loads, with Skia, when first drawn. */
 export const lazyWithChartEngine = <Props>(
@@ -7,8 +8,8 @@ export const lazyWithChartEngine = <Props>(
 ) => {
   let component: LazyExoticComponent<ComponentType<Props>> | undefined;
   return function useLazyComponent() {
-    const { loadChartEngine } = useRuntime().platform;
-    component ??= lazy(() => loadChartEngine().then(load));
+    const dispatch = useAppDispatch();
+    component ??= lazy(() => dispatch(loadChartEngine()).then(load));
     return component;
   };
 };

@@ -2,13 +2,13 @@ import {
   followMyLocation,
   openLocationSettings,
 } from '@store/location/locationThunks';
-import { useAppDispatch, useAppSelector, useRuntime } from './runtime';
+import { useAppDispatch, useAppSelector, useBuild } from './store';
 
 export const useLocating = () => {
   const dispatch = useAppDispatch();
   const locating = useAppSelector((state) => state.locating);
   const { problem } = locating;
-  const canOpenSettings = useRuntime().platform.location.openSettings !== null;
+  const canOpenSettings = useBuild().opensSettings;
   return {
     ...locating,
     follow: () => dispatch(followMyLocation()),

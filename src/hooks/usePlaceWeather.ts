@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import type { Place } from '@domain/model';
 import { currentWeather } from '@domain/weather/current';
 import { forecastDays } from '@domain/weather/days';
-import { useNow } from './runtime';
+import { useHour } from './clock';
 import { useResource } from './useResource';
 
 /** One place's observation and days, the same for Home and Day Detail. */
 export const usePlaceWeather = (place: Place) => {
-  const now = useNow();
+  const now = useHour();
   const forecast = useResource('forecast', place.code);
   const readings = useResource('readings', place);
 
@@ -24,7 +24,10 @@ export const usePlaceWeather = (place: Place) => {
       ),
     [forecast.value, current, now]
   );
-  return { forecast, readings, current, days };
+  return useMemo(
+    () => ({ forecast, readings, current, days }),
+    [forecast, readings, current, days]
+  );
 };
 
 export type PlaceWeather = ReturnType<typeof usePlaceWeather>;

@@ -2,7 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import type { FromMapPage } from '@domain/mapMessages';
 import { latestRadarTime } from '@domain/weather/radar';
 import { radarFrames } from '@store/resources/radarFrames';
-import { useAppDispatch, useNow } from './runtime';
+import { useClock } from './clock';
+import { useAppDispatch } from './store';
 import { useVisible } from './useVisible';
 
 const FRAME_DURATION = 600;
@@ -11,7 +12,7 @@ const FRAME_DURATION = 600;
 export const useRadar = () => {
   const dispatch = useAppDispatch();
   const visible = useVisible();
-  const latest = latestRadarTime(useNow());
+  const latest = useClock(latestRadarTime);
   const frames = useMemo(
     () => (visible ? dispatch(radarFrames(latest)) : []),
     [dispatch, visible, latest]

@@ -1,74 +1,79 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { refreshResource } from '@store/resources/resourceThunks';
 import {
-  selectEntry,
-  toResource,
+  combinedState,
+  type CardState,
   type Resource,
-} from '@store/resources/selectors';
-import {
-  keyOf,
-  type ArgOf,
-  type Kind,
-  type ValueOf,
-} from '@store/resources/sources';
-import { useAppDispatch, useAppSelector, useNow, useOnline } from './runtime';
-import { useVisible } from './useVisible';
+} from '@store/resources/resource';
+import { resourceSelector } from '@store/resources/resourceApi';
+import { keepFresh, refreshResource } from '@store/resources/resourceThunks';
+import type { ArgOf, Kind, ValueOf } from '@store/resources/sources';
+import { useAppDispatch, useAppSelector } from './store';
 
-/**
- * Resources of one kind, kept within their age while the screen is visible.
- * Values are looked up by key, so one place's never show under another.
- */
-export const useResources = <K extends Kind>(
+export interface RetryableCard extends CardState {
+  refresh(): Promise<unknown>;
+}
+
+export type Refreshable<T> = Resource<T> & RetryableCard;
+
+/** Keeps resources within their age while this screen is on top. */
+export const useFresh = <K extends Kind>(
   kind: K,
   args: ArgOf<K>[],
   enabled = true
 ) => {
   const dispatch = useAppDispatch();
-  const keys = args.map((arg) => keyOf(kind, arg));
-  const entries = useAppSelector(
-    (state) => keys.map((key) => selectEntry(state, key)),
-    shallowEqual
+  useFocusEffect(
+    useCallback(
+      () => (enabled ? dispatch(keepFresh(kind, args)) : undefined),
+      [dispatch, kind, args, enabled]
+    )
   );
-  const wanted = useVisible() && enabled;
-  const now = useNow();
-  const online = useOnline();
-  const identity = keys.join();
-  const someMissing = entries.includes(undefined);
-
-  const refreshDue = useEffectEvent(() => {
-    for (const arg of args) void dispatch(refreshResource(kind, arg));
-  });
-  useEffect(() => {
-    if (wanted) refreshDue();
-  }, [wanted, identity, now, online, someMissing]);
-
-  const resources = useMemo(
-    () => entries.map(toResource<ValueOf<K>>),
-    [entries]
-  );
-  const refetch = (only: (resource: Resource<ValueOf<K>>) => boolean) =>
-    Promise.all(
-      args
-        .filter((_, index) => only(toResource(entries[index])))
-        .map((arg) => dispatch(refreshResource(kind, arg, true)))
-    );
-  return {
-    resources,
-    refresh: () => refetch(() => true),
-    retryFailed: () => refetch(({ failure }) => failure !== undefined),
-  };
 };
 
-export interface Refreshable<T> extends Resource<T> {
-  refresh(): Promise<unknown>;
-}
-
+/**
+ * Values are looked up by key, so one place's never show under another.
+ * An `arg` that is an object must stay the same one between renders.
+ */
 export const useResource = <K extends Kind>(
   kind: K,
   arg: ArgOf<K>,
   enabled = true
 ): Refreshable<ValueOf<K>> => {
-  const { resources, refresh } = useResources(kind, [arg], enabled);
-  return { ...(resources[0] ?? toResource(undefined)), refresh };
+  const dispatch = useAppDispatch();
+  const { args, select } = useMemo(
+    () => ({ args: [arg], select: resourceSelector(kind, arg) }),
+    [kind, arg]
+  );
+  useFresh(kind, args, enabled);
+  const resource = useAppSelector(select);
+  return useMemo(
+    () => ({
+      ...resource,
+      refresh: () => dispatch(refreshResource(kind, arg, true)),
+    }),
+    [dispatch, resource, kind, arg]
+  );
+};
+
+/** Many of one kind on one card, whose retry is of those that failed. */
+export const useResources = <K extends Kind>(kind: K, args: ArgOf<K>[]) => {
+  const dispatch = useAppDispatch();
+  const selectors = useMemo(
+    () => args.map((arg) => resourceSelector(kind, arg)),
+    [kind, args]
+  );
+  useFresh(kind, args);
+  const resources = useAppSelector(
+    (state) => selectors.map((select) => select(state)),
+    shallowEqual
+  );
+  const refresh = () =>
+    Promise.all(
+      args
+        .filter((_, index) => resources[index]?.failure)
+        .map((arg) => dispatch(refreshResource(kind, arg, true)))
+    );
+  return { resources, ...combinedState(resources), refresh };
 };

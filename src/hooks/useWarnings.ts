@@ -1,31 +1,21 @@
-import type { Warning } from '@domain/model';
-import { SOURCES } from '@store/resources/sources';
-import { isOlderThan } from '@utils/clock';
-import { useNow, useOnline } from './runtime';
+import { shallowEqual } from 'react-redux';
+import type { Watch } from '@domain/warnings/areas';
+import { verdictOn } from '@domain/warnings/verdict';
+import { selectHour } from '@store/device/selectors';
+import { selectCheck, selectLastTurn } from '@store/warnings/selectors';
+import { useAppSelector } from './store';
 import { useResource } from './useResource';
 
-const NONE: Warning[] = [];
-
-export const useWarnings = () => {
-  const report = useResource('warnings', null);
-  const now = useNow();
-  const online = useOnline();
-  const { value, fetchedAt, failure } = report;
-
-  const isFresh =
-    fetchedAt !== undefined &&
-    !isOlderThan(fetchedAt, SOURCES.warnings.maxAge, now);
-  const couldNotCheck =
-    (failure !== undefined && failure !== 'offline') ||
-    value?.complete === false ||
-    (!online && !isFresh);
-  return {
-    ...report,
-    warnings: value?.warnings ?? NONE,
-    couldNotCheck,
-    /** When the list was known to be whole; only then is silence an all-clear. */
-    clearAsOf: couldNotCheck ? undefined : fetchedAt,
-  };
+/** The feed, kept fresh, and what it allows to be said of these places. */
+export const useWarnings = (watches: Watch[]) => {
+  const feed = useResource('warnings', null);
+  const check = useAppSelector(selectCheck, shallowEqual);
+  const now = useAppSelector(selectLastTurn);
+  return { feed, ...verdictOn(check, watches, now) };
 };
 
 export type WarningsState = ReturnType<typeof useWarnings>;
+
+/** A `now` that moves only when the hour or some warning's status does. */
+export const useWarningClock = () =>
+  useAppSelector((state) => Math.max(selectLastTurn(state), selectHour(state)));

@@ -3,16 +3,15 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { Guard } from '@components/common/Guard';
-import { useAppSelector } from '@hooks/runtime';
+import { useAppSelector } from '@hooks/store';
 import { PlacesScreen } from '@screens/PlacesScreen';
 import { FirstSearchScreen, SearchScreen } from '@screens/SearchScreen';
 import { WelcomeScreen } from '@screens/WelcomeScreen';
 import { selectShownWatch } from '@store/places/selectors';
-import type { RootRoutes } from './routes';
 import { STACK_OPTIONS } from './stacks';
 import { Tabs } from './Tabs';
 
-const Root = createStackNavigator<RootRoutes>();
+const Root = createStackNavigator<Routes['Root']>();
 const guarded = ({ children }: { children: ReactElement }) => (
   <Guard>{children}</Guard>
 );
@@ -20,7 +19,10 @@ const guarded = ({ children }: { children: ReactElement }) => (
 /** Which screens exist follows from the store, so there is no Home without a place. */
 export const RootNavigator = () => {
   const { dark, colours } = useTheme();
-  const hasPlace = useAppSelector((state) => selectShownWatch(state) !== null);
+  // A first fix that comes late does not take the user out of Place Search.
+  const hasPlace = useAppSelector(
+    (state) => selectShownWatch(state) !== null && !state.locating.choosingFirst
+  );
   const introduced = useAppSelector((state) => state.places.introduced);
   const theme = useMemo(
     () => ({

@@ -1,97 +1,112 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { fixed } from '@assets/theme';
-import { AppText } from '@components/common/AppText';
+import { memo } from 'react';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE } from '@assets/theme';
 import { Icon } from '@components/common/Icon';
+import { Footnote } from '@components/common/text';
 import { Touchable } from '@components/common/Touchable';
-import { bannerWarnings } from '@domain/warnings/status';
-import { useAppSelector, useText } from '@hooks/runtime';
-import { selectShownWatch } from '@store/places/selectors';
-import { selectResource } from '@store/resources/selectors';
+import { inkOn } from '@components/warnings/WarningBadge';
+import type { Level } from '@domain/model';
+import { isImminent } from '@domain/warnings/timeline';
+import { useAppSelector, useFormat } from '@hooks/store';
 import type { RootState } from '@store/state';
+import { selectShownTimeline } from '@store/warnings/selectors';
 
-const TABS = [
-  { id: 'home', icon: 'weather' },
-  { id: 'warnings', icon: 'warning' },
-  { id: 'maps', icon: 'map' },
-  { id: 'more', icon: 'menu' },
-] as const;
+const TABS = {
+  Weather: { id: 'home', icon: 'weather' },
+  Warnings: { id: 'warnings', icon: 'warning' },
+  Maps: { id: 'maps', icon: 'map' },
+  More: { id: 'more', icon: 'menu' },
+} as const satisfies Record<keyof Routes['Tabs'], unknown>;
 
-const selectWorstLevel = (state: RootState) => {
-  const watch = selectShownWatch(state);
-  const warnings =
-    selectResource(state, 'warnings', null).value?.warnings ?? [];
-  return watch && bannerWarnings(warnings, watch, state.device.now)[0]?.level;
-};
+const selectWorstLevel = (state: RootState) =>
+  selectShownTimeline(state).find((each) => isImminent(each, state.device.now))
+    ?.level;
 
-export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
-  const t = useText();
-  const { colours } = useTheme();
-  const level = useAppSelector(selectWorstLevel);
-  const frame = {
-    paddingBottom: insets.bottom,
+const Bar = styled.View<{ $inset: number }>(
+  ({ theme: { colours }, $inset }) => ({
+    flexDirection: 'row',
+    paddingBottom: $inset,
     backgroundColor: colours.bar,
+    borderTopWidth: 1,
     borderTopColor: colours.hairline,
+  })
+);
+const Button = styled(Touchable)(
+  ({ theme: { colours }, 'aria-selected': selected }) => ({
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 3,
+    borderTopColor: selected ? colours.accent : colours.bar,
+  })
+);
+const Lozenge = styled.View<{ $level?: Level }>(({ theme, $level }) => ({
+  paddingHorizontal: SPACE.m,
+  paddingVertical: SPACE.xs,
+  borderRadius: RADIUS.round,
+  backgroundColor: $level && theme.colours[$level],
+}));
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof typeof TABS;
+  routeKey: string;
+  selected: boolean;
+}
+
+const Tab = memo(({ name, routeKey, selected, navigation }: TabProps) => {
+  const { t } = useFormat();
+  const { id, icon } = TABS[name];
+  const level = useAppSelector((state) =>
+    name === 'Warnings' ? selectWorstLevel(state) : undefined
+  );
+  const tone = selected ? 'accent' : 'idleTab';
+  const onPress = () => {
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!selected) navigation.navigate(name);
   };
   return (
-    <View role="tablist" style={[styles.bar, frame]}>
-      {TABS.map(({ id, icon }, index) => {
-        const route = state.routes[index];
-        const selected = index === state.index;
-        const tone = selected ? 'accent' : 'idleTab';
-        const alarm = id === 'warnings' && level;
-        const onPress = () => {
-          if (!route) return;
-          navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!selected) navigation.navigate(route.name);
-        };
-        return (
-          <Touchable
-            key={id}
-            testID={`tab-${id}`}
-            role="tab"
-            aria-selected={selected}
-            aria-label={[t(`tabs.${id}`), alarm && t(`levels.${alarm}`)]
-              .filter(Boolean)
-              .join(', ')}
-            onPress={onPress}
-            style={[
-              styles.tab,
-              { borderTopColor: selected ? colours.accent : colours.bar },
-            ]}>
-            <View
-              style={[
-                styles.icon,
-                alarm && { backgroundColor: fixed.level[alarm] },
-              ]}>
-              <Icon
-                name={icon}
-                tone={tone}
-                color={alarm ? fixed.onLevel[alarm] : undefined}
-              />
-            </View>
-            <AppText
-              size={13}
-              weight="medium"
-              tone={tone}
-              maxScale={1.1}
-              numberOfLines={1}>
-              {t(`tabs.${id}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+    <Button
+      testID={`tab-${id}`}
+      role="tab"
+      aria-selected={selected}
+      aria-label={[t(`tabs.${id}`), level && t(`levels.${level}`)]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}>
+      <Lozenge $level={level}>
+        <Icon name={icon} tone={level ? inkOn(level) : tone} />
+      </Lozenge>
+      <Footnote
+        $weight="medium"
+        $tone={tone}
+        maxFontSizeMultiplier={1.15}
+        numberOfLines={1}>
+        {t(`tabs.${id}`)}
+      </Footnote>
+    </Button>
   );
-};
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', paddingVertical: 4, borderTopWidth: 3 },
-  icon: { paddingHorizontal: 12, paddingVertical: 3, borderRadius: 16 },
 });
+
+const isTab = (name: string): name is keyof typeof TABS => name in TABS;
+
+export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => (
+  <Bar role="tablist" $inset={insets.bottom}>
+    {state.routes.map(
+      ({ key, name }, index) =>
+        isTab(name) && (
+          <Tab
+            key={key}
+            name={name}
+            routeKey={key}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        )
+    )}
+  </Bar>
+);

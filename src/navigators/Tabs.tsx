@@ -4,34 +4,36 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useRuntime } from '@hooks/runtime';
+import { useAppDispatch } from '@hooks/store';
 import { MapsScreen } from '@screens/MapsScreen';
 import { WarningsScreen } from '@screens/WarningsScreen';
-import type { TabRoutes } from './routes';
-import { MoreStack, WeatherStack } from './stacks';
+import { onNotificationTap } from '@store/notifications/notificationThunks';
+import { HomeTab, MoreTab } from './stacks';
 import { TabBar } from './TabBar';
 
-const Tab = createBottomTabNavigator<TabRoutes>();
+const Tab = createBottomTabNavigator<Routes['Tabs']>();
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export const Tabs = () => {
   const navigation = useNavigation();
-  const { notifier } = useRuntime().platform;
+  const dispatch = useAppDispatch();
   useEffect(
     () =>
-      notifier.onTap(() =>
-        navigation.navigate('Tabs', { screen: 'Warnings' }, { pop: true })
+      dispatch(
+        onNotificationTap(() =>
+          navigation.navigate('Tabs', { screen: 'Warnings' }, { pop: true })
+        )
       ),
-    [notifier, navigation]
+    [dispatch, navigation]
   );
   return (
     <Tab.Navigator
       tabBar={tabBar}
       screenOptions={{ headerShown: false, popToTopOnBlur: true }}>
-      <Tab.Screen name="Weather" component={WeatherStack} />
+      <Tab.Screen name="Weather" component={HomeTab} />
       <Tab.Screen name="Warnings" component={WarningsScreen} />
       <Tab.Screen name="Maps" component={MapsScreen} />
-      <Tab.Screen name="More" component={MoreStack} />
+      <Tab.Screen name="More" component={MoreTab} />
     </Tab.Navigator>
   );
 };

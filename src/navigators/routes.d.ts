@@ -1,39 +1,51 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  CompositeNavigationProp,
+  NavigationProp,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 
-export type WeatherRoutes = {
-  Home: undefined;
-  Day: { date: string };
-  OnThisDay: undefined;
-  Calendar: undefined;
-};
-
-export type MoreRoutes = {
-  Menu: undefined;
-  Water: undefined;
-  Calendar: undefined;
-  Settings: undefined;
-  About: undefined;
-};
-
-export type TabRoutes = {
-  Weather: NavigatorScreenParams<WeatherRoutes>;
-  Warnings: undefined;
-  Maps: undefined;
-  More: NavigatorScreenParams<MoreRoutes>;
-};
-
-export type RootRoutes = {
-  Welcome: undefined;
-  FirstSearch: undefined;
-  Tabs: NavigatorScreenParams<TabRoutes>;
-  Places: undefined;
-  Search: undefined;
-};
-
-// A screen may name any route of its own navigator or of one above it.
 declare global {
+  /** Each navigator's routes. They are global, since screens may not import from here. */
+  interface Routes {
+    Weather: {
+      Home: undefined;
+      Day: { date: string };
+      OnThisDay: undefined;
+      Calendar: undefined;
+    };
+    More: {
+      Menu: undefined;
+      Water: undefined;
+      Calendar: undefined;
+      Settings: undefined;
+      About: undefined;
+    };
+    Tabs: {
+      Weather: NavigatorScreenParams<Routes['Weather']>;
+      Warnings: undefined;
+      Maps: undefined;
+      More: NavigatorScreenParams<Routes['More']>;
+    };
+    Root: {
+      Welcome: undefined;
+      FirstSearch: undefined;
+      Tabs: NavigatorScreenParams<Routes['Tabs']>;
+      Places: undefined;
+      Search: undefined;
+    };
+  }
+
+  /** What a screen of one tab's stack can reach: that stack's routes and the root's. */
+  type StackNavigation<Tab extends 'Weather' | 'More'> =
+    CompositeNavigationProp<
+      NavigationProp<Routes[Tab]>,
+      NavigationProp<Routes['Root']>
+    >;
+
   namespace ReactNavigation {
-    interface RootParamList
-      extends RootRoutes, TabRoutes, WeatherRoutes, MoreRoutes {}
+    interface RootParamList extends Pick<
+      Routes['Root'],
+      keyof Routes['Root']
+    > {}
   }
 }

@@ -2,7 +2,6 @@ import {
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
-import { layout } from '@components/common/layout';
 import { AboutScreen } from '@screens/AboutScreen';
 import { CalendarScreen } from '@screens/CalendarScreen';
 import { DayScreen } from '@screens/DayScreen';
@@ -11,18 +10,17 @@ import { MoreScreen } from '@screens/MoreScreen';
 import { OnThisDayScreen } from '@screens/OnThisDayScreen';
 import { SettingsScreen } from '@screens/SettingsScreen';
 import { WaterScreen } from '@screens/WaterScreen';
-import type { MoreRoutes, WeatherRoutes } from './routes';
 
 // In a browser a card would otherwise grow with its content, and not scroll.
 export const STACK_OPTIONS: StackNavigationOptions = {
   headerShown: false,
-  cardStyle: layout.fill,
+  cardStyle: { flex: 1 },
 };
 
-const Weather = createStackNavigator<WeatherRoutes>();
-const More = createStackNavigator<MoreRoutes>();
+const Weather = createStackNavigator<Routes['Weather']>();
+const More = createStackNavigator<Routes['More']>();
 
-export const WeatherStack = () => (
+export const HomeTab = () => (
   <Weather.Navigator screenOptions={STACK_OPTIONS}>
     <Weather.Screen name="Home" component={HomeScreen} />
     <Weather.Screen name="Day" component={DayScreen} />
@@ -31,7 +29,7 @@ export const WeatherStack = () => (
   </Weather.Navigator>
 );
 
-export const MoreStack = () => (
+export const MoreTab = () => (
   <More.Navigator screenOptions={STACK_OPTIONS}>
     <More.Screen name="Menu" component={MoreScreen} />
     <More.Screen name="Water" component={WaterScreen} />

@@ -1,5 +1,6 @@
 import type { BuildSettings } from '@config/build';
 import { createLiveClient } from './lhmt/liveClient';
+import type { Pauses } from './requestGate';
 import { createStandInClient } from './standIn/standInClient';
 import { createHttpSummaryService } from './summary/httpSummaryService';
 import { createLocalSummaryService } from './summary/localSummaryService';
@@ -12,14 +13,17 @@ export interface Providers {
 }
 
 /** The only place that chooses between live and stand-in. */
-export const createProviders = (build: BuildSettings): Providers =>
+export const createProviders = (
+  build: BuildSettings,
+  pauses?: Pauses
+): Providers =>
   build.demo
     ? {
         client: createStandInClient(build.demoScenario),
         summary: createLocalSummaryService(build.demoScenario),
       }
     : {
-        client: createLiveClient(build.proxyPrefix),
+        client: createLiveClient(build, pauses),
         summary: build.summaryUrl
           ? createHttpSummaryService(build.summaryUrl)
           : null,

@@ -7,11 +7,11 @@ import type {
   RoadReading,
   Station,
   UvForecast,
-  WarningReport,
   WaterReading,
   WaterStation,
   WeatherPoint,
 } from '@domain/model';
+import type { WarningReport } from '@domain/warnings/report';
 
 /** A call rejects with a RequestFailure; null means the provider has no data. */
 export interface WeatherClient {
@@ -20,7 +20,8 @@ export interface WeatherClient {
   forecast(placeCode: string): Promise<ForecastSnapshot>;
   /** The last 24 hours, oldest first. */
   observations(stationCode: string): Promise<WeatherPoint[]>;
-  warnings(): Promise<WarningReport>;
+  /** A file older than `lastFile` is refused. */
+  warnings(lastFile?: string | null): Promise<WarningReport>;
   climateDay(stationCode: string, date: string): Promise<ClimateDay | null>;
   waterStations(): Promise<WaterStation[]>;
   waterReading(stationCode: string): Promise<WaterReading | null>;

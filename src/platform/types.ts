@@ -1,5 +1,6 @@
 // All that differs between a phone, a browser and a test.
 import type { BuildSettings } from '@config/build';
+import type { ReportFailure } from '@domain/failure';
 import type { Fix } from '@domain/places/locate';
 import type { WidgetSnapshot } from '@domain/widgetSnapshot';
 
@@ -31,7 +32,7 @@ export interface LocationProvider {
   openSettings: ((reason: 'blocked' | 'off') => Promise<void>) | null;
 }
 
-export interface Notice {
+export interface LocalNotification {
   id: string;
   title: string;
   body: string;
@@ -43,7 +44,7 @@ export interface Notifier {
   isAllowed(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** Sounds, unless it replaces a notice with this id that is still shown. */
-  show(notice: Notice): Promise<void>;
+  show(notification: LocalNotification): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(handler: () => void): Unsubscribe;
   openSettings: (() => Promise<void>) | null;
@@ -62,6 +63,11 @@ export interface Platform {
   connectivity: Connectivity;
   /** Null puts the widgets in their "open the app" state. */
   publishWidget(snapshot: WidgetSnapshot | null): Promise<void>;
+  /** Hands text to the system's share sheet, or else to the clipboard. */
+  share(text: string): Promise<unknown>;
+  openUrl(url: string): Promise<unknown>;
+  /** Hears of the faults that the platform goes on without. */
+  onFailure(report: ReportFailure): void;
   languageTag(): string | undefined;
   version: string;
   /** A text size that the platform leaves the app to apply; 1 on phones. */

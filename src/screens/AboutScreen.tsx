@@ -1,27 +1,43 @@
-import { AppText, Caption, Heading } from '@components/common/AppText';
 import { Stack } from '@components/common/layout';
+import { ListRow } from '@components/common/ListRow';
 import { Screen, ScrollBody } from '@components/common/Screen';
 import { SectionHead } from '@components/common/SectionHead';
-import { useText, useRuntime } from '@hooks/runtime';
+import { BodyText, Caption, Figure } from '@components/common/text';
+import { FailureList } from '@components/settings/FailureList';
+import { useAppDispatch, useBuild, useFormat } from '@hooks/store';
+import { openPrivacyPolicy } from '@store/device/deviceThunks';
 
 export const AboutScreen = () => {
-  const t = useText();
-  const { version, build } = useRuntime().platform;
+  const { t } = useFormat();
+  const dispatch = useAppDispatch();
+  const { version, sendsSummary, hasPrivacyPolicy } = useBuild();
   return (
     <Screen title={t('about.title')}>
       <ScrollBody>
-        <Stack $gap={2}>
-          <Heading size={24}>{t('common.appName')}</Heading>
+        <Stack $gap="hair">
+          <Figure role="heading" $tone="title">
+            {t('common.appName')}
+          </Figure>
           <Caption>{t('about.version', { version })}</Caption>
         </Stack>
-        <AppText>{t('home.credit')}</AppText>
+        <BodyText>{t('home.credit')}</BodyText>
         <SectionHead title={t('about.privacyTitle')} />
-        <AppText>{t('about.privacy')}</AppText>
-        {build.summaryUrl && <AppText>{t('about.summaryPrivacy')}</AppText>}
+        <BodyText>{t('about.privacy')}</BodyText>
+        {sendsSummary && <BodyText>{t('about.summaryPrivacy')}</BodyText>}
+        {hasPrivacyPolicy && (
+          <ListRow
+            testID="privacy-policy"
+            role="link"
+            title={t('about.privacyPolicy')}
+            trailingIcon="next"
+            onPress={() => dispatch(openPrivacyPolicy())}
+          />
+        )}
         <SectionHead title={t('about.creditsTitle')} />
         {t('about.credits', { returnObjects: true }).map((credit) => (
           <Caption key={credit}>{credit}</Caption>
         ))}
+        <FailureList />
       </ScrollBody>
     </Screen>
   );

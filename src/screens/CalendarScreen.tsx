@@ -1,17 +1,18 @@
 import { useState } from 'react';
-import { AppText, Caption } from '@components/common/AppText';
+import { BodyText, Caption } from '@components/common/text';
 import { TextButton } from '@components/common/buttons';
 import { DayStepper } from '@components/common/DayStepper';
 import { Card } from '@components/common/layout';
 import { Screen, ScrollBody } from '@components/common/Screen';
 import { SectionHead } from '@components/common/SectionHead';
 import { feastsOn, nameDaysOn } from '@domain/calendar';
-import { useFormat, useNow } from '@hooks/runtime';
-import { addDays, dateOf } from '@utils/clock';
+import { useToday } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
+import { addDays } from '@utils/clock';
 
 export const CalendarScreen = () => {
   const { t, language, longDate } = useFormat();
-  const today = dateOf(useNow());
+  const today = useToday();
   const [chosen, setChosen] = useState<string | null>(null);
   const date = chosen ?? today;
   const feasts = feastsOn(date);
@@ -24,9 +25,7 @@ export const CalendarScreen = () => {
           onNext={() => setChosen(addDays(date, 1))}
         />
         <SectionHead title={t('calendar.nameDays')} />
-        <AppText testID="calendar-names" size={18}>
-          {nameDaysOn(date)}
-        </AppText>
+        <BodyText testID="calendar-names">{nameDaysOn(date)}</BodyText>
         <SectionHead title={t('calendar.feasts')} />
         {feasts.map((feast) => (
           <Card
@@ -34,14 +33,14 @@ export const CalendarScreen = () => {
             accessible
             testID={`feast-${feast.kind}`}
             $fill="tinted">
-            <Caption tone={feast.kind === 'holiday' ? 'alert' : 'secondary'}>
+            <Caption $tone={feast.kind === 'holiday' ? 'alert' : 'secondary'}>
               {t(`calendar.kinds.${feast.kind}`)}
             </Caption>
-            <AppText weight="bold">{feast[language]}</AppText>
+            <BodyText $weight="bold">{feast[language]}</BodyText>
           </Card>
         ))}
         {feasts.length === 0 && (
-          <AppText tone="secondary">{t('calendar.none')}</AppText>
+          <BodyText $tone="secondary">{t('calendar.none')}</BodyText>
         )}
         {date !== today && (
           <TextButton

@@ -1,24 +1,33 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
-import { Caption } from '@components/common/AppText';
+import { ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
+import { CardStatus } from '@components/common/CardStatus';
 import { DayStepper } from '@components/common/DayStepper';
 import { Guard } from '@components/common/Guard';
-import { Stack } from '@components/common/layout';
-import { FailureNotice } from '@components/common/Notice';
+import { COLUMN, Fill, Stack } from '@components/common/layout';
 import { Screen, ScrollBody } from '@components/common/Screen';
-import { SectionHead } from '@components/common/SectionHead';
+import { Caption } from '@components/common/text';
 import { DayChart } from '@components/day/DayChart';
 import { DayTotals } from '@components/day/DayTotals';
-import { HourTable } from '@components/day/HourTable';
+import { HourTable, HourTableHead } from '@components/day/HourTable';
+import { DayWarnings } from '@components/warnings/DayWarnings';
+import { ForecastAge } from '@components/weather/ForecastAge';
 import { SunAndMoon } from '@components/weather/SunAndMoon';
-import { useFormat } from '@hooks/runtime';
+import { stationName } from '@domain/wording/places';
+import { useFormat } from '@hooks/store';
 import { usePlaceWeather } from '@hooks/usePlaceWeather';
+import { useSideSwipe } from '@hooks/useSideSwipe';
 import { withShownPlace } from './withShownPlace';
 
+const Part = styled(Stack)({ paddingVertical: SPACE.s });
+const TABLE_HEAD = [1];
+
 export const DayScreen = withShownPlace(({ watch: { place } }) => {
-  const { t, longDate } = useFormat();
-  const { params } =
-    useRoute<RouteProp<Pick<ReactNavigation.RootParamList, 'Day'>>>();
+  const format = useFormat();
+  const { t } = format;
+  const { params } = useRoute<RouteProp<Routes['Weather'], 'Day'>>();
   const [date, setDate] = useState(params.date);
   const { days, forecast, current } = usePlaceWeather(place);
   // Past midnight the day that was open is gone, and the first one takes its place.
@@ -26,38 +35,59 @@ export const DayScreen = withShownPlace(({ watch: { place } }) => {
     0,
     days.findIndex((day) => day.date === date)
   );
-  const [previous, day, next] = [days[index - 1], days[index], days[index + 1]];
+  const day = days[index];
+  const stepBy = (by: number) => {
+    const other = days[index + by];
+    return other && (() => setDate(other.date));
+  };
+  const swipe = useSideSwipe((by) => stepBy(by)?.());
+  const issuedAt = forecast.value?.issuedAt;
+
   return (
-    <Screen title={place.name} updatedAt={forecast.fetchedAt}>
-      <ScrollBody>
-        <FailureNotice of={forecast} />
-        {day ? (
-          <>
-            <DayStepper
-              label={longDate(day.date)}
-              onPrevious={previous && (() => setDate(previous.date))}
-              onNext={next && (() => setDate(next.date))}
-            />
-            <DayTotals day={day} />
-            <Guard>
-              <DayChart day={day} />
-            </Guard>
-            <Stack $gap={4}>
-              <SectionHead title={t('forecast.byHour')} />
-              <HourTable day={day} place={place} />
+    <Screen title={place.name} updatedAt={issuedAt}>
+      {day && issuedAt ? (
+        <Fill testID="day-detail" {...swipe}>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={COLUMN}
+            stickyHeaderIndices={TABLE_HEAD}>
+            <Part>
+              <DayStepper
+                label={format.longDate(day.date)}
+                onPrevious={stepBy(-1)}
+                onNext={stepBy(1)}
+              />
+              <DayWarnings date={day.date} />
+              <CardStatus of={forecast} />
+              <DayTotals day={day} />
+              <Guard>
+                <DayChart day={day} />
+              </Guard>
+            </Part>
+            <HourTableHead />
+            <HourTable day={day} place={place} />
+            <Part>
               <Caption>
                 {t('forecast.tableNote')}
                 {current &&
                   day.steps.some(({ observed }) => observed) &&
-                  ` ${t('forecast.observedNote', { station: current.temperature.station.name })}`}
+                  ` ${t('forecast.observedNote', { station: stationName(current.temperature.station, format) })}`}
               </Caption>
-            </Stack>
-            <SunAndMoon place={place} date={day.date} />
-          </>
-        ) : (
-          <Caption>{t('common.noData')}</Caption>
-        )}
-      </ScrollBody>
+              <ForecastAge
+                testID="forecast-age"
+                issuedAt={issuedAt}
+                onRefresh={forecast.refresh}
+              />
+              <SunAndMoon place={place} date={day.date} />
+            </Part>
+          </ScrollView>
+        </Fill>
+      ) : (
+        <ScrollBody>
+          <CardStatus of={forecast} height={400} />
+          {forecast.value && <Caption>{t('common.noData')}</Caption>}
+        </ScrollBody>
+      )}
     </Screen>
   );
 });

@@ -1,39 +1,56 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { fixed } from '@assets/theme';
-import { Caption } from '@components/common/AppText';
+import { RefreshControl, ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
+import { GROUNDS, SPACE } from '@assets/theme';
 import { Guard } from '@components/common/Guard';
-import { layout, Page } from '@components/common/layout';
+import { Column, COVER, Fill, Page, Sections } from '@components/common/layout';
 import { StatusBars } from '@components/common/StatusBars';
+import { Footnote } from '@components/common/text';
 import { LocationNotice } from '@components/location/LocationNotice';
 import { OutsideNotice } from '@components/location/OutsideNotice';
+import { RevokedNotice } from '@components/location/RevokedNotice';
 import { useMoveAnnouncement } from '@components/location/useMoveAnnouncement';
-import { WarningBanner } from '@components/warnings/WarningBanner';
+import { HomeWarningStatus } from '@components/warnings/HomeWarningStatus';
+import { isUrgent, WarningBanner } from '@components/warnings/WarningBanner';
 import { DailyForecast } from '@components/weather/DailyForecast';
 import { Hero } from '@components/weather/Hero';
-import { heroSky } from '@components/weather/heroSky';
 import { HomeCards } from '@components/weather/HomeCards';
 import { HomeHeader } from '@components/weather/HomeHeader';
-import { isLithuanian } from '@domain/model';
-import { useAppDispatch, useText, useNow } from '@hooks/runtime';
+import { useHeroSky } from '@components/weather/useHeroSky';
+import { useClock } from '@hooks/clock';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { usePlaceWeather } from '@hooks/usePlaceWeather';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
-import { useWarnings } from '@hooks/useWarnings';
 import { relocate } from '@store/location/locationThunks';
-import { highest } from '@utils/numbers';
+import { refreshResource } from '@store/resources/resourceThunks';
+import { selectShownTimeline } from '@store/warnings/selectors';
 import { withShownPlace } from './withShownPlace';
+
+// The sky that a pull uncovers, and that lies behind what comes before the hero.
+const Backdrop = styled.View<{ $sky: string }>(({ $sky }) => ({
+  ...COVER,
+  backgroundColor: $sky,
+}));
+const Above = styled(Column)({ paddingVertical: SPACE.xs });
+const Below = styled.View(({ theme }) => ({
+  flexGrow: 1,
+  backgroundColor: theme.colours.page,
+}));
+const Cards = styled(Sections)({ paddingTop: SPACE.m, gap: SPACE.m });
+const AT_LEAST_FULL = { flexGrow: 1 };
 
 export const HomeScreen = withShownPlace(({ watch }) => {
   const { place, isMyLocation } = watch;
-  const t = useText();
+  const { t } = useFormat();
   const dispatch = useAppDispatch();
-  const page = { backgroundColor: useTheme().colours.page };
   const weather = usePlaceWeather(place);
   const { forecast, readings } = weather;
-  const report = useWarnings();
-  const sky = heroSky(weather, place, useNow());
+  const sky = useHeroSky(weather, place);
+  const timeline = useAppSelector(selectShownTimeline);
+  const urgent = useClock((now) =>
+    timeline.some((each) => isUrgent(each, now))
+  );
   useMoveAnnouncement(watch);
 
   const scroller = useRef<ScrollView>(null);
@@ -48,60 +65,57 @@ export const HomeScreen = withShownPlace(({ watch }) => {
     return Promise.all([
       forecast.refresh(),
       readings.refresh(),
-      report.refresh(),
+      dispatch(refreshResource('warnings', null, true)),
     ]);
   });
-  const updatedAt = highest([
-    forecast.fetchedAt,
-    weather.current && readings.fetchedAt,
-  ]);
+  const banner = (
+    <Guard>
+      <WarningBanner timeline={timeline} />
+    </Guard>
+  );
 
   return (
     <Page>
       <HomeHeader watch={watch} sky={sky[0]} />
-      <StatusBars sky={sky[0]} updatedAt={updatedAt ?? undefined} />
-      <View style={layout.fill}>
-        <View style={[styles.overscroll, { backgroundColor: sky[0] }]} />
+      <StatusBars sky={sky[0]} updatedAt={forecast.value?.issuedAt} />
+      <Fill>
+        <Backdrop $sky={sky[0]} />
         <ScrollView
           ref={scroller}
           testID="home"
-          refreshControl={<RefreshControl {...pull} tintColor={fixed.onSky} />}
-          contentContainerStyle={[styles.content, page]}>
+          refreshControl={
+            <RefreshControl {...pull} tintColor={GROUNDS.sky.text} />
+          }
+          contentContainerStyle={AT_LEAST_FULL}>
+          {urgent && <Above>{banner}</Above>}
+          {watch.fromAbroad && (
+            <Above>
+              <OutsideNotice />
+            </Above>
+          )}
           <Hero key={place.code} place={place} weather={weather} sky={sky} />
-          <View style={[layout.column, layout.sections]}>
-            <Guard>
-              {isLithuanian(place) && (
-                <WarningBanner watch={watch} report={report} />
-              )}
-            </Guard>
-            <LocationNotice following={isMyLocation} />
-            {isMyLocation && <OutsideNotice />}
-            <Guard>
-              <DailyForecast
-                key={place.code}
-                weather={weather}
-                onRefresh={pull.onRefresh}
-              />
-            </Guard>
-            <HomeCards watch={watch} snapshot={forecast.value} />
-            <Caption size={13} align="center">
-              {t('home.credit')}
-            </Caption>
-          </View>
+          <Below>
+            <Cards>
+              {!urgent && banner}
+              <Guard>
+                <HomeWarningStatus watch={watch} />
+              </Guard>
+              <RevokedNotice />
+              <LocationNotice following={isMyLocation} />
+              <Guard>
+                <DailyForecast
+                  key={place.code}
+                  weather={weather}
+                  timeline={timeline}
+                  onRefresh={pull.onRefresh}
+                />
+              </Guard>
+              <HomeCards watch={watch} snapshot={forecast.value} />
+              <Footnote $align="center">{t('home.credit')}</Footnote>
+            </Cards>
+          </Below>
         </ScrollView>
-      </View>
+      </Fill>
     </Page>
   );
-});
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  // The sky that a pull uncovers.
-  overscroll: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: '50%',
-  },
 });

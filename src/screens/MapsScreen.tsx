@@ -1,21 +1,25 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@components/common/AppText';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
+import { BodyText } from '@components/common/text';
 import { Chips } from '@components/common/Chips';
 import { Guard } from '@components/common/Guard';
 import { Icon } from '@components/common/Icon';
-import { layout, Stack } from '@components/common/layout';
+import { COLUMN, Fill, Stack } from '@components/common/layout';
 import { Screen } from '@components/common/Screen';
 import { EuropeMap } from '@components/map/EuropeMap';
 import { RadarMap } from '@components/map/RadarMap';
 import { RoadsMap } from '@components/map/RoadsMap';
-import { useText, useOnline } from '@hooks/runtime';
+import { useFormat, useOnline } from '@hooks/store';
 import { withShownPlace } from './withShownPlace';
 
 const VIEWS = ['radar', 'europe', 'roads'] as const;
 
+const Switcher = styled.View({ alignItems: 'center', padding: SPACE.s });
+const Placeholder = styled(Stack)(COLUMN);
+
 export const MapsScreen = withShownPlace(({ watch }) => {
-  const t = useText();
+  const { t } = useFormat();
   const online = useOnline();
   const [view, setView] = useState<(typeof VIEWS)[number]>('radar');
   const maps = {
@@ -25,7 +29,7 @@ export const MapsScreen = withShownPlace(({ watch }) => {
   };
   return (
     <Screen root title={t('tabs.maps')}>
-      <View style={styles.chips}>
+      <Switcher>
         <Chips
           id="map"
           values={VIEWS}
@@ -33,25 +37,19 @@ export const MapsScreen = withShownPlace(({ watch }) => {
           labelOf={(each) => t(`maps.${each}`)}
           onChoose={setView}
         />
-      </View>
+      </Switcher>
       {online ? (
-        <View style={layout.fill}>
+        <Fill>
           <Guard key={view}>{maps[view]}</Guard>
-        </View>
+        </Fill>
       ) : (
-        <Stack
-          testID="map-offline"
-          style={[layout.fill, layout.column, layout.centred]}>
+        <Placeholder testID="map-offline" $flex="fill" $centred>
           <Icon name="offline" size={40} tone="secondary" />
-          <AppText tone="secondary" align="center">
+          <BodyText $tone="secondary" $align="center">
             {t(view === 'radar' ? 'maps.radarOffline' : 'maps.offline')}
-          </AppText>
-        </Stack>
+          </BodyText>
+        </Placeholder>
       )}
     </Screen>
   );
-});
-
-const styles = StyleSheet.create({
-  chips: { alignItems: 'center', padding: 8 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ListRow } from '@components/common/ListRow';
 import { Screen, ScrollBody } from '@components/common/Screen';
-import { useText } from '@hooks/runtime';
+import { useFormat } from '@hooks/store';
 
 const ITEMS = [
   { id: 'water', route: 'Water', icon: 'water' },
@@ -12,8 +12,8 @@ const ITEMS = [
 ] as const;
 
 export const MoreScreen = () => {
-  const t = useText();
-  const navigation = useNavigation();
+  const { t } = useFormat();
+  const navigation = useNavigation<StackNavigation<'More'>>();
   return (
     <Screen root title={t('tabs.more')}>
       <ScrollBody>

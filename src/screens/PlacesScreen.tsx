@@ -3,16 +3,17 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Caption } from '@components/common/AppText';
+import { SPACE } from '@assets/theme';
+import { Caption } from '@components/common/text';
 import { IconButton, PillButton } from '@components/common/buttons';
-import { layout } from '@components/common/layout';
+import { SECTIONS } from '@components/common/layout';
 import { Screen } from '@components/common/Screen';
 import { UseMyLocationRow } from '@components/location/UseMyLocationRow';
 import { SavedPlaces } from '@components/places/SavedPlaces';
-import { useAppSelector, useText } from '@hooks/runtime';
+import { useAppSelector, useFormat } from '@hooks/store';
 
 export const PlacesScreen = () => {
-  const t = useText();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -34,11 +35,7 @@ export const PlacesScreen = () => {
       }>
       <Animated.ScrollView
         ref={scrollRef}
-        contentContainerStyle={[
-          layout.column,
-          layout.sections,
-          { paddingBottom: bottom + 16 },
-        ]}>
+        contentContainerStyle={[SECTIONS, { paddingBottom: bottom + SPACE.l }]}>
         <View>
           <UseMyLocationRow
             testID="places-use-my-location"

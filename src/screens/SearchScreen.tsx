@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import {
-  FlatList,
-  Keyboard,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { FlatList, Keyboard, KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Heading } from '@components/common/AppText';
-import { layout, Stack } from '@components/common/layout';
-import { FailureNotice, Notice } from '@components/common/Notice';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
+import { BodyText, Heading } from '@components/common/text';
+import { COLUMN, Column, Stack } from '@components/common/layout';
+import { CardStatus } from '@components/common/CardStatus';
+import { Notice } from '@components/common/Notice';
 import { Screen } from '@components/common/Screen';
 import { Skeleton } from '@components/common/Skeleton';
 import { showToast } from '@components/common/Toasts';
@@ -24,13 +21,22 @@ import {
   prepareSearch,
   searchPlaces,
 } from '@domain/search/searchPlaces';
-import { useAppDispatch, useAppSelector, useText } from '@hooks/runtime';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
+import { choosingBegan } from '@store/location/locationEvents';
 import { pickPlace } from '@store/places/placeThunks';
+
+const Head = styled(Column)({
+  gap: SPACE.s,
+  paddingTop: SPACE.l,
+  paddingBottom: SPACE.xs,
+});
+const Empty = styled(Stack)({ paddingTop: SPACE.l });
+const AboveKeyboard = styled(KeyboardAvoidingView)({ flex: 1 });
 
 /** As the `first` screen there is no Home yet; it appears with the first place. */
 export const SearchScreen = ({ first }: { first?: boolean }) => {
-  const t = useText();
+  const { t } = useFormat();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
@@ -66,27 +72,32 @@ export const SearchScreen = ({ first }: { first?: boolean }) => {
     if (outcome !== 'full') goHome();
   };
 
+  const type = (text: string) => {
+    dispatch(choosingBegan({ first: Boolean(first) }));
+    setQuery(text);
+  };
+
   const instead = () => {
     if (!searching) return <Suggestions onPick={pick} onFollowing={goHome} />;
-    if (!places) return list.failure ? null : <Skeleton height={200} />;
+    if (!places) return list.loading ? <Skeleton height={200} /> : null;
     return (
-      <Stack testID="no-results" aria-live="polite" style={styles.empty}>
+      <Empty testID="no-results" aria-live="polite">
         <Heading>{t('search.noResults')}</Heading>
-        <AppText tone="secondary">{t('search.noResultsText')}</AppText>
-      </Stack>
+        <BodyText $tone="secondary">{t('search.noResultsText')}</BodyText>
+      </Empty>
     );
   };
 
   return (
     <Screen title={t('search.title')} root={first}>
-      <View style={[layout.column, styles.head]}>
+      <Head>
         <SearchField
           query={query}
-          onChange={setQuery}
+          onChange={type}
           onSubmit={() => results[0] && pick(results[0])}
         />
         {!places && (
-          <FailureNotice
+          <CardStatus
             testID="list-failure"
             subject={t('search.listFailed')}
             of={list}
@@ -99,9 +110,9 @@ export const SearchScreen = ({ first }: { first?: boolean }) => {
             text={t('places.full', { limit: MAX_SAVED_PLACES })}
           />
         )}
-      </View>
+      </Head>
       {/* Edge to edge, Android no longer resizes the window for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <AboveKeyboard behavior="padding">
         <FlatList
           data={results}
           keyExtractor={({ code }) => code}
@@ -118,19 +129,11 @@ export const SearchScreen = ({ first }: { first?: boolean }) => {
           initialNumToRender={10}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            layout.column,
-            { paddingBottom: bottom + 16 },
-          ]}
+          contentContainerStyle={[COLUMN, { paddingBottom: bottom + SPACE.l }]}
         />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Screen>
   );
 };
 
 export const FirstSearchScreen = () => <SearchScreen first />;
-
-const styles = StyleSheet.create({
-  head: { gap: 8, paddingTop: 16, paddingBottom: 4 },
-  empty: { paddingTop: 16 },
-});

@@ -6,13 +6,13 @@ import { SectionHead } from '@components/common/SectionHead';
 import { showToast } from '@components/common/Toasts';
 import { WidgetPlacePicker } from '@components/settings/WidgetPlacePicker';
 import { NotifyToggle } from '@components/warnings/NotifyToggle';
-import { useAppDispatch, useAppSelector, useText } from '@hooks/runtime';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { historyCleared } from '@store/places/historySlice';
 import { clearCache } from '@store/resources/resourceThunks';
 import { Settings, settingsChanged } from '@store/settings/settingsSlice';
 
 export const SettingsScreen = () => {
-  const t = useText();
+  const { t } = useFormat();
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.settings);
 

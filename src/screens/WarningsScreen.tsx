@@ -1,59 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { Guard } from '@components/common/Guard';
-import { Hairline, Stack } from '@components/common/layout';
+import { Stack } from '@components/common/layout';
 import { Notice } from '@components/common/Notice';
 import { Screen, ScrollBody } from '@components/common/Screen';
 import { SectionHead } from '@components/common/SectionHead';
-import { Skeleton } from '@components/common/Skeleton';
+import { FiveDays } from '@components/warnings/FiveDays';
+import { LevelKey } from '@components/warnings/LevelKey';
 import { NotifyToggle } from '@components/warnings/NotifyToggle';
-import { UncheckedNotice } from '@components/warnings/UncheckedNotice';
 import { WarningCard } from '@components/warnings/WarningCard';
-import { warningSections } from '@domain/warnings/status';
-import { useAppSelector, useFormat, useNow } from '@hooks/runtime';
+import { WarningStatus } from '@components/warnings/WarningStatus';
+import { SECTIONS, warningSections } from '@domain/warnings/sections';
+import { useAppSelector, useFormat } from '@hooks/store';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
-import { useWarnings } from '@hooks/useWarnings';
+import { useWarningClock, useWarnings } from '@hooks/useWarnings';
 import { selectWatches } from '@store/places/selectors';
+import { selectAlerts } from '@store/warnings/selectors';
+import { withShownPlace } from './withShownPlace';
 
-const SECTIONS = ['mine', 'sea', 'elsewhere'] as const;
+const TEST_IDS = {
+  clear: 'no-warnings',
+  checking: 'warnings-checking',
+  unchecked: 'warnings-failure',
+};
 
-export const WarningsScreen = () => {
-  const { t, moment } = useFormat();
-  const now = useNow();
+/** First while it is off, and until the screen is left: it must not jump from under a thumb. */
+const useToggleFirst = () => {
+  const on = useAppSelector((state) => state.settings.notifyWarnings);
+  const focused = useIsFocused();
+  const [first, setFirst] = useState(!on);
+  if (!focused && first === on) setFirst(!on);
+  return first;
+};
+
+export const WarningsScreen = withShownPlace(({ watch }) => {
+  const { t } = useFormat();
+  const now = useWarningClock();
   const watches = useAppSelector(selectWatches);
-  const report = useWarnings();
-  const pull = usePullToRefresh(report.refresh);
-  const sections = warningSections(report.warnings, watches, now);
+  const alerts = useAppSelector(selectAlerts);
+  const warnings = useWarnings(watches);
+  const pull = usePullToRefresh(warnings.feed.refresh);
+  const toggleFirst = useToggleFirst();
+  const sections = useMemo(
+    () => warningSections(alerts, watches, now),
+    [alerts, watches, now]
+  );
   const filled = SECTIONS.filter((name) => sections[name].length > 0);
-  const { clearAsOf, couldNotCheck } = report;
+  const toggle = <NotifyToggle testID="notify-toggle" />;
   return (
-    <Screen root title={t('tabs.warnings')} updatedAt={report.fetchedAt}>
+    <Screen root title={t('tabs.warnings')} updatedAt={warnings.feed.fetchedAt}>
       <ScrollBody
         testID="warnings"
         refreshControl={<RefreshControl {...pull} />}>
-        <UncheckedNotice testID="warnings-failure" report={report} />
-        {clearAsOf === undefined && !couldNotCheck && <Skeleton height={120} />}
-        {clearAsOf !== undefined && sections.mine.length === 0 && (
-          <Notice
-            testID="no-warnings"
-            icon="clear"
-            text={t(filled.length > 0 ? 'warnings.noneMine' : 'warnings.none', {
-              time: moment(clearAsOf, now),
-            })}
-          />
-        )}
+        {toggleFirst && toggle}
+        <FiveDays watch={watch} />
+        <WarningStatus
+          of={warnings}
+          testIDs={TEST_IDS}
+          besideOthers={filled.length > 0}
+        />
+        {warnings.state === 'uncovered' && <Notice text={t('home.abroad')} />}
         {filled.map((name) => (
-          <Stack key={name} testID={`warnings-${name}`} $gap={12}>
+          <Stack key={name} testID={`warnings-${name}`} $gap="m">
             <SectionHead title={t(`warnings.${name}`)} />
             {sections[name].map((warning) => (
               <Guard key={warning.id}>
-                <WarningCard warning={warning} watches={watches} />
+                <WarningCard warning={warning} now={now} />
               </Guard>
             ))}
           </Stack>
         ))}
-        <Hairline />
-        <NotifyToggle testID="notify-toggle" />
+        <LevelKey />
+        {!toggleFirst && toggle}
       </ScrollBody>
     </Screen>
   );
-};
+});

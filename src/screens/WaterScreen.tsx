@@ -1,12 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
 import { FlatList, type ViewToken } from 'react-native';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
 import { Chips } from '@components/common/Chips';
-import { Hairline, layout, Stack } from '@components/common/layout';
-import { FailureNotice } from '@components/common/Notice';
+import { COLUMN, Hairline, Stack } from '@components/common/layout';
+import { CardStatus } from '@components/common/CardStatus';
 import { Screen } from '@components/common/Screen';
-import { Skeleton } from '@components/common/Skeleton';
 import { WaterRow } from '@components/water/WaterRow';
-import { useText } from '@hooks/runtime';
+import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
 import { byDistance } from '@utils/geo';
 import { compareLithuanian } from '@utils/text';
@@ -16,8 +17,10 @@ const ORDERS = ['byDistance', 'byName'] as const;
 // Rows that only flash past ask for nothing.
 const IN_VIEW = { minimumViewTime: 250, itemVisiblePercentThreshold: 1 };
 
+const Head = styled(Stack)({ paddingVertical: SPACE.l });
+
 export const WaterScreen = withShownPlace(({ watch: { place } }) => {
-  const t = useText();
+  const { t } = useFormat();
   const stations = useResource('waterStations', null);
   const [order, setOrder] = useState<(typeof ORDERS)[number]>('byDistance');
   const [inView, setInView] = useState<string[]>([]);
@@ -53,7 +56,7 @@ export const WaterScreen = withShownPlace(({ watch: { place } }) => {
         onViewableItemsChanged={onViewChange}
         ItemSeparatorComponent={Hairline}
         ListHeaderComponent={
-          <Stack style={layout.sections}>
+          <Head $gap="l">
             <Chips
               id="sort"
               values={ORDERS}
@@ -61,15 +64,10 @@ export const WaterScreen = withShownPlace(({ watch: { place } }) => {
               labelOf={(each) => t(`water.${each}`)}
               onChoose={setOrder}
             />
-            {!stations.value &&
-              (stations.failure ? (
-                <FailureNotice of={stations} />
-              ) : (
-                <Skeleton height={300} />
-              ))}
-          </Stack>
+            {!stations.value && <CardStatus of={stations} height={300} />}
+          </Head>
         }
-        contentContainerStyle={layout.column}
+        contentContainerStyle={COLUMN}
       />
     </Screen>
   );

@@ -1,55 +1,74 @@
-import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from 'styled-components/native';
-import { AppText, Heading } from '@components/common/AppText';
+import { styled, useTheme } from 'styled-components/native';
+import { RADIUS, SPACE } from '@assets/theme';
+import { BodyText, Brand, Heading } from '@components/common/text';
 import { PillButton, TextButton } from '@components/common/buttons';
 import { Icon } from '@components/common/Icon';
-import { Card, layout } from '@components/common/layout';
+import { Card, CENTRED, Stack } from '@components/common/layout';
 import { StatusBars } from '@components/common/StatusBars';
 import { TownIllustration } from '@components/location/TownIllustration';
-import { useAppDispatch, useText } from '@hooks/runtime';
+import { useAppDispatch, useFormat } from '@hooks/store';
 import { useLocating } from '@hooks/useLocating';
-import { introduced } from '@store/places/placesSlice';
+import { choosingBegan } from '@store/location/locationEvents';
+
+const Sky = styled.ScrollView.attrs({ contentContainerStyle: { flexGrow: 1 } })(
+  ({ theme }) => ({
+    backgroundColor: theme.colours.townSky,
+  })
+);
+const Top = styled(Stack)<{ $inset: number }>(({ $inset }) => ({
+  paddingTop: $inset,
+}));
+const Name = styled(Brand)({ paddingTop: SPACE.xl });
+const Scene = styled.View({ flexGrow: 1, minHeight: 220 });
+const Street = styled.View<{ $inset: number }>(({ theme, $inset }) => ({
+  marginTop: -1,
+  paddingHorizontal: SPACE.l,
+  paddingBottom: $inset + SPACE.xl,
+  backgroundColor: theme.colours.townNear,
+}));
+const Question = styled(Card)({
+  width: '100%',
+  maxWidth: 600,
+  alignSelf: 'center',
+  alignItems: 'center',
+  gap: SPACE.m,
+});
+const Disc = styled.View(({ theme }) => ({
+  ...CENTRED,
+  width: 80,
+  height: 80,
+  marginTop: -56,
+  borderRadius: RADIUS.round,
+  backgroundColor: theme.colours.selected,
+}));
 
 export const WelcomeScreen = () => {
-  const t = useText();
+  const { t } = useFormat();
   const dispatch = useAppDispatch();
-  const { colours, dark } = useTheme();
+  const { dark } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { step, follow } = useLocating();
   return (
-    <ScrollView
-      style={{ backgroundColor: colours.townSky }}
-      contentContainerStyle={[styles.content, { paddingTop: top }]}>
+    <Sky>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <StatusBars />
-      <Heading
-        size={40}
-        weight="light"
-        align="center"
-        maxScale={1.2}
-        style={styles.name}>
-        {t('common.appName')}
-      </Heading>
-      <View style={styles.scene}>
+      <Top $inset={top}>
+        <StatusBars />
+        <Name role="heading" $align="center" maxFontSizeMultiplier={1.2}>
+          {t('common.appName')}
+        </Name>
+      </Top>
+      <Scene>
         <TownIllustration />
-      </View>
-      <View
-        style={[
-          styles.ground,
-          { backgroundColor: colours.townNear, paddingBottom: bottom + 24 },
-        ]}>
-        <Card $fill="bar" style={styles.card}>
-          <View
-            style={[
-              styles.disc,
-              layout.centred,
-              { backgroundColor: colours.selected },
-            ]}>
+      </Scene>
+      <Street $inset={bottom}>
+        <Question $fill="bar">
+          <Disc>
             <Icon name="pin" size={34} />
-          </View>
-          <Heading align="center">{t('welcome.title')}</Heading>
-          <AppText align="center">{t('welcome.text')}</AppText>
+          </Disc>
+          <Heading $align="center">{t('welcome.title')}</Heading>
+          <BodyText $align="center">{t('welcome.text')}</BodyText>
           <PillButton
             testID="use-my-location"
             label={t(step === 'idle' ? 'location.use' : 'location.locating')}
@@ -58,25 +77,10 @@ export const WelcomeScreen = () => {
           <TextButton
             testID="choose-place"
             label={t('welcome.choosePlace')}
-            onPress={() => dispatch(introduced())}
+            onPress={() => dispatch(choosingBegan({ first: true }))}
           />
-        </Card>
-      </View>
-    </ScrollView>
+        </Question>
+      </Street>
+    </Sky>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  scene: { flexGrow: 1, minHeight: 220 },
-  name: { paddingTop: 32 },
-  ground: { marginTop: -1, paddingHorizontal: 20 },
-  card: {
-    width: '100%',
-    maxWidth: 600,
-    alignSelf: 'center',
-    alignItems: 'center',
-    gap: 12,
-  },
-  disc: { width: 80, height: 80, borderRadius: 40, marginTop: -56 },
-});

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Watch } from '@domain/warnings/areas';
-import { useAppSelector } from '@hooks/runtime';
+import { useAppSelector } from '@hooks/store';
 import { selectShownWatch } from '@store/places/selectors';
 
 export interface ShownPlaceProps {

@@ -1,22 +1,27 @@
 // Wires one store to a platform. Screens and the background task share it.
 import { configureStore } from '@reduxjs/toolkit';
+import type { ReportFailure } from '@domain/failure';
 import { createProviders } from '@network/providers';
 import type { Platform } from '@platform/types';
-import { deviceChanged } from './device/deviceSlice';
-import { readDevice } from './device/deviceThunks';
+import { buildRead } from './device/buildSlice';
+import { hostPaused } from './failures/failuresSlice';
+import { reportFailure } from './failures/failureThunks';
 import { createLocalPushGateway } from './notifications/pushGateway';
 import { selectShownWatch } from './places/selectors';
 import { createRecordKeeper, reducerWithRecords } from './records/recordKeeper';
+import { syncRecords } from './records/recordThunks';
 import { createDiskCache } from './resources/diskCache';
 import { resourceApi } from './resources/resourceApi';
 import { restoreResource } from './resources/resourceThunks';
+import { keyOf } from './resources/sources';
 import type { Services } from './services';
-import { settingsChanged } from './settings/settingsSlice';
-import type { Thunk } from './state';
+import type { AppDispatch, AppStore, Thunk } from './state';
+import { createUpkeep, keepUpInBackground } from './upkeep';
 import { createWidgetUpdater } from './widget/widgetUpdater';
 
 /** So that the first frame already has the last weather. */
 const restoreHome = (): Thunk => async (dispatch, getState) => {
+  await dispatch(syncRecords());
   const place = selectShownWatch(getState())?.place;
   if (!place) return;
   await Promise.all([
@@ -26,74 +31,71 @@ const restoreHome = (): Thunk => async (dispatch, getState) => {
   ]);
 };
 
-export const startRuntime = (platform: Platform) => {
-  const namespace = platform.build.demo ? 'demo' : 'live';
-  const diskCache = createDiskCache(platform.storage, namespace);
-  const records = createRecordKeeper(
-    platform.storage,
-    namespace,
-    diskCache.clear
-  );
-  const services: Services = {
-    ...createProviders(platform.build),
+const createServices = (platform: Platform, store: AppStore) => {
+  const { build, storage } = platform;
+  const namespace = build.demo ? 'demo' : 'live';
+  const report: ReportFailure = (task, error) =>
+    store.dispatch(reportFailure(task, error));
+  const diskCache = createDiskCache(storage, namespace, report);
+  // On a full disk, weather makes way for records, but known warnings do not.
+  const freeSpace = () => diskCache.clear(keyOf('warnings', null));
+  const push = createLocalPushGateway(store, platform);
+  push.onWarning(push.showLocal);
+  platform.onFailure(report);
+  return {
+    ...createProviders(build, {
+      get: (host) => store.getState().failures.pauses[host],
+      set: (host, pause) => store.dispatch(hostPaused({ host, pause })),
+    }),
     platform,
     diskCache,
+    push,
+    records: createRecordKeeper(storage, namespace, freeSpace, report),
+    updateWidget: createWidgetUpdater(store, platform),
   };
+};
+
+export const startRuntime = (platform: Platform) => {
+  // The services are made first, and reach the store only once it exists.
+  const app: AppStore = {
+    dispatch: ((action: Parameters<AppDispatch>[0]) =>
+      store.dispatch(action)) as AppDispatch,
+    getState: () => store.getState(),
+  };
+  const services = createServices(platform, app);
+  const extraArgument: Services = services;
 
   const store = configureStore({
     reducer: reducerWithRecords,
     devTools: false,
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument },
         // Both would walk the whole place list at every action in development.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(resourceApi.middleware, records.middleware),
+      })
+        .prepend(createUpkeep())
+        .concat(resourceApi.middleware, services.records.middleware),
   });
+  store.dispatch(
+    buildRead({
+      demo: platform.build.demo,
+      hasSummary: services.summary !== null,
+      sendsSummary: !platform.build.demo && services.summary !== null,
+      hasPrivacyPolicy: Boolean(platform.build.privacyUrl),
+      opensSettings: platform.location.openSettings !== null,
+      version: platform.version,
+      ownFontScale: platform.ownFontScale,
+    })
+  );
 
-  const push = createLocalPushGateway(store, platform);
-  push.onWarning(push.showLocal);
-  const updateWidget = createWidgetUpdater(store, platform);
-  const syncRecords = () => records.sync(store);
-
-  const ready = Promise.all([
-    store.dispatch(readDevice()),
-    syncRecords().then(() => store.dispatch(restoreHome())),
-  ]);
-
-  /** Warnings, their notifications and the widget. It takes no position fix. */
-  const keepUp = async () => {
-    // Unread places would look like none, and blank the widget.
-    const hasPlace = selectShownWatch(store.getState()) !== null;
-    if (!hasPlace && store.getState().device.storageProblem) return;
-    await Promise.all([hasPlace && push.poll(), updateWidget()]);
-  };
-
+  const ready = store.dispatch(restoreHome());
   return {
     store,
-    platform,
-    hasSummary: services.summary !== null,
     ready,
-    keepUp,
-    syncRecords,
-
-    keepUpInBackground: async () => {
-      await ready;
-      await Promise.all([store.dispatch(readDevice()), syncRecords()]);
-      await keepUp();
-      await syncRecords();
-    },
-
-    setNotifications: async (on: boolean) => {
-      const pushToken = on ? await push.register() : null;
-      store.dispatch(
-        deviceChanged({ notificationsBlocked: on && pushToken === null })
-      );
-      store.dispatch(
-        settingsChanged({ notifyWarnings: pushToken !== null, pushToken })
-      );
-    },
+    keepUpInBackground: () =>
+      ready.then(() => store.dispatch(keepUpInBackground())),
   };
 };
 

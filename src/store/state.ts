@@ -4,25 +4,31 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { buildSlice } from './device/buildSlice';
 import { deviceSlice } from './device/deviceSlice';
+import { failuresSlice } from './failures/failuresSlice';
 import { historySlice } from './places/historySlice';
 import { placesSlice } from './places/placesSlice';
 import { locatingSlice } from './location/locatingSlice';
 import { myLocationSlice } from './location/myLocationSlice';
 import { seenStormsSlice } from './notifications/seenStormsSlice';
+import { storageSlice } from './records/storageSlice';
 import { resourceApi } from './resources/resourceApi';
 import type { Services } from './services';
 import { settingsSlice } from './settings/settingsSlice';
 
 export const rootReducer = combineSlices(
+  buildSlice,
   deviceSlice,
+  failuresSlice,
   historySlice,
   locatingSlice,
   myLocationSlice,
   placesSlice,
   resourceApi,
   seenStormsSlice,
-  settingsSlice
+  settingsSlice,
+  storageSlice
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

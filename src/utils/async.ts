@@ -1,3 +1,9 @@
+import { LONGEST_RETRY_PAUSE, RETRY_PAUSE } from '@config/limits';
+
+/** The wait after so many failures in a row. It doubles, up to `limit`. */
+export const growingPause = (failures: number, limit: number) =>
+  Math.min(RETRY_PAUSE * 2 ** (failures - 1), limit, LONGEST_RETRY_PAUSE);
+
 export const delay = (ms: number) =>
   new Promise<void>((resolve) => setTimeout(resolve, ms));
 

@@ -18,6 +18,12 @@ export const dateOf = (time: number) => wallClock(time).slice(0, 10);
 
 export const clockTime = (time: number) => wallClock(time).slice(11, 16);
 
+/** Which of the two it is, for the hour that the clock change repeats. */
+export const repeatedHour = (time: number) => {
+  if (hourOf(time) === hourOf(time + HOUR)) return 'summer';
+  return hourOf(time) === hourOf(time - HOUR) ? 'winter' : null;
+};
+
 export const hourOf = (time: number) => Number(wallClock(time).slice(11, 13));
 
 export const startOfHour = (time: number) => Math.floor(time / HOUR) * HOUR;

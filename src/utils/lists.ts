@@ -14,7 +14,7 @@ export const sortBy = <T>(items: readonly T[], rank: (item: T) => number) =>
     .map(({ item }) => item);
 
 export const groupBy = <T, K>(items: readonly T[], keyOf: (item: T) => K) => {
-  const groups = new Map<K, T[]>();
+  const groups = new Map<K, [T, ...T[]]>();
   for (const item of items) {
     const key = keyOf(item);
     const group = groups.get(key);

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { AppText } from './AppText';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE } from '@assets/theme';
 import { Row } from './layout';
+import { BodyText } from './text';
 import { Touchable } from './Touchable';
 
 interface Props<T> {
@@ -13,38 +13,38 @@ interface Props<T> {
   onChoose(value: NoInfer<T>): void;
 }
 
+const Chip = styled(Touchable)(
+  ({ theme: { colours }, 'aria-checked': on }) => ({
+    borderRadius: RADIUS.round,
+    borderWidth: 1.5,
+    paddingHorizontal: SPACE.m,
+    borderColor: on ? colours.title : colours.hairline,
+    backgroundColor: on ? colours.selected : undefined,
+  })
+);
+
 export const Chips = <T extends string>({
   id,
   values,
   chosen,
   labelOf,
   onChoose,
-}: Props<T>) => {
-  const { colours } = useTheme();
-  const on = { borderColor: colours.title, backgroundColor: colours.selected };
-  const off = { borderColor: colours.hairline };
-  return (
-    <Row $wrap role="radiogroup">
-      {values.map((value) => (
-        <Touchable
-          key={value}
-          testID={`${id}-${value}`}
-          role="radio"
-          aria-checked={value === chosen}
-          onPress={() => onChoose(value)}
-          style={[styles.chip, value === chosen ? on : off]}>
-          <AppText
-            weight={value === chosen ? 'bold' : 'regular'}
-            tone={value === chosen ? 'title' : 'secondary'}
-            align="center">
-            {labelOf(value)}
-          </AppText>
-        </Touchable>
-      ))}
-    </Row>
-  );
-};
-
-const styles = StyleSheet.create({
-  chip: { borderRadius: 22, borderWidth: 1.5, paddingHorizontal: 14 },
-});
+}: Props<T>) => (
+  <Row $wrap role="radiogroup">
+    {values.map((value) => (
+      <Chip
+        key={value}
+        testID={`${id}-${value}`}
+        role="radio"
+        aria-checked={value === chosen}
+        onPress={() => onChoose(value)}>
+        <BodyText
+          $weight={value === chosen ? 'bold' : 'regular'}
+          $tone={value === chosen ? 'title' : 'secondary'}
+          $align="center">
+          {labelOf(value)}
+        </BodyText>
+      </Chip>
+    ))}
+  </Row>
+);

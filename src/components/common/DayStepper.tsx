@@ -1,7 +1,7 @@
-import { useText } from '@hooks/runtime';
-import { Heading } from './AppText';
+import { useFormat } from '@hooks/store';
 import { IconButton } from './buttons';
-import { layout, Row } from './layout';
+import { Row } from './layout';
+import { Heading } from './text';
 
 interface Props {
   label: string;
@@ -10,9 +10,9 @@ interface Props {
 }
 
 export const DayStepper = ({ label, onPrevious, onNext }: Props) => {
-  const t = useText();
+  const { t } = useFormat();
   return (
-    <Row $gap={0}>
+    <Row $gap="none">
       <IconButton
         testID="previous-day"
         icon="previous"
@@ -21,10 +21,10 @@ export const DayStepper = ({ label, onPrevious, onNext }: Props) => {
         onPress={onPrevious}
       />
       <Heading
-        align="center"
-        aria-live="polite"
-        maxScale={1.5}
-        style={layout.fill}>
+        $align="center"
+        accessibilityLiveRegion="polite"
+        maxFontSizeMultiplier={1.5}
+        $flex="fill">
         {label}
       </Heading>
       <IconButton

@@ -1,5 +1,9 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
+import { styled } from 'styled-components/native';
+import { COVER } from './layout';
+
+const Backdrop = styled(LinearGradient)(COVER);
 
 /**
  * Top to bottom. The one place that knows the gradient library, whose view on
@@ -11,7 +15,7 @@ export const Gradient = ({
   ...props
 }: ViewProps & { colors: string[] }) => (
   <View {...props}>
-    <LinearGradient colors={colors} style={StyleSheet.absoluteFill} />
+    <Backdrop colors={colors} />
     {children}
   </View>
 );

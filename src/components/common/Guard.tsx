@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useText } from '@hooks/runtime';
+import { useAppDispatch, useFormat } from '@hooks/store';
+import { reportFailure } from '@store/failures/failureThunks';
 import { Notice } from './Notice';
 
 const Broken = ({ resetErrorBoundary }: FallbackProps) => {
-  const t = useText();
+  const { t } = useFormat();
   return (
     <Notice
       testID="broken"
@@ -15,6 +16,13 @@ const Broken = ({ resetErrorBoundary }: FallbackProps) => {
 };
 
 /** Keeps a render error inside the card or screen that it wraps. */
-export const Guard = ({ children }: { children: ReactNode }) => (
-  <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>
-);
+export const Guard = ({ children }: { children: ReactNode }) => {
+  const dispatch = useAppDispatch();
+  return (
+    <ErrorBoundary
+      FallbackComponent={Broken}
+      onError={(error) => dispatch(reportFailure('draw', error))}>
+      {children}
+    </ErrorBoundary>
+  );
+};

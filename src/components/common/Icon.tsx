@@ -7,19 +7,15 @@ interface Props {
   name: IconName;
   size?: number;
   tone?: Colour;
-  color?: string;
 }
 
 /** Decorative: whatever holds it carries the label. It grows with the text. */
-export const Icon = ({ name, size = 22, tone = 'title', color }: Props) => {
+export const Icon = ({ name, size = 22, tone = 'title' }: Props) => {
   const { colours, fontScale } = useTheme();
   const Shape = ICONS[name];
   return (
     <View aria-hidden>
-      <Shape
-        size={size * Math.min(fontScale, 1.3)}
-        color={color ?? colours[tone]}
-      />
+      <Shape size={size * Math.min(fontScale, 1.3)} color={colours[tone]} />
     </View>
   );
 };

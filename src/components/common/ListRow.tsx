@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { AppText, Caption } from './AppText';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
-import { layout, Row } from './layout';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Fill, Row } from './layout';
+import { BodyText, Caption } from './text';
+import { TouchableRow, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
   title: ReactNode;
@@ -14,26 +14,32 @@ interface Props extends TouchableProps {
   trailingIcon?: IconName;
 }
 
+const Ruled = styled(TouchableRow)(({ theme }) => ({
+  gap: SPACE.m,
+  minHeight: 52,
+  paddingVertical: SPACE.s,
+  borderBottomWidth: 1,
+  borderBottomColor: theme.colours.hairline,
+}));
+
 export const ListRow = ({
   title,
   detail,
   icon,
   trailingIcon,
-  style,
   ...props
-}: Props) => {
-  const rule = { borderBottomColor: useTheme().colours.hairline };
-  return (
-    <Touchable style={[styles.row, rule, style]} {...props}>
-      {icon && <Icon name={icon} />}
-      <View style={layout.fill}>
-        <AppText>{title}</AppText>
-        {detail ? <Caption>{detail}</Caption> : null}
-      </View>
-      {trailingIcon && <Icon name={trailingIcon} size={20} />}
-    </Touchable>
-  );
-};
+}: Props) => (
+  <Ruled {...props}>
+    {icon && <Icon name={icon} />}
+    <Fill>
+      <BodyText>{title}</BodyText>
+      {detail ? <Caption>{detail}</Caption> : null}
+    </Fill>
+    {trailingIcon && <Icon name={trailingIcon} size={20} />}
+  </Ruled>
+);
+
+const Pair = styled(Row)({ rowGap: 0 });
 
 export const ValueRow = ({
   label,
@@ -42,24 +48,12 @@ export const ValueRow = ({
   label: string;
   value: string;
 }) => (
-  <Row $wrap accessible style={styles.pair}>
-    <AppText tone="secondary" style={layout.shrink}>
+  <Pair $wrap $spread accessible>
+    <BodyText $tone="secondary" $flex="shrink">
       {label}
-    </AppText>
-    <AppText weight="bold" style={layout.shrink}>
+    </BodyText>
+    <BodyText $weight="bold" $flex="shrink">
       {value}
-    </AppText>
-  </Row>
+    </BodyText>
+  </Pair>
 );
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 52,
-    paddingVertical: 8,
-    borderBottomWidth: 1,
-  },
-  pair: { justifyContent: 'space-between', rowGap: 0 },
-});

@@ -1,21 +1,39 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
 import {
-  ScrollView,
-  StatusBar,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from 'styled-components/native';
-import { TOUCH_TARGET } from '@assets/theme';
-import { useText } from '@hooks/runtime';
-import { Heading } from './AppText';
+  useSafeAreaInsets,
+  type EdgeInsets,
+} from 'react-native-safe-area-context';
+import { styled, useTheme } from 'styled-components/native';
+import { SPACE, TOUCH_TARGET } from '@assets/theme';
+import { useFormat } from '@hooks/store';
 import { IconButton } from './buttons';
 import { Guard } from './Guard';
-import { layout, Page, Row } from './layout';
+import { Page, Row, SECTIONS } from './layout';
 import { StatusBars } from './StatusBars';
+import { Heading } from './text';
+
+const Bar = styled(Row)<{ $insets: EdgeInsets; $sky?: string }>(
+  ({ theme: { colours }, $insets, $sky }) => ({
+    paddingTop: $insets.top + SPACE.xs,
+    paddingLeft: $insets.left + SPACE.s,
+    paddingRight: $insets.right + SPACE.s,
+    paddingBottom: SPACE.xs,
+    backgroundColor: $sky ?? colours.bar,
+    borderBottomWidth: 1,
+    borderBottomColor: $sky ?? colours.hairline,
+  })
+);
+
+const SystemIcons = ({ onSky }: { onSky: boolean }) => {
+  const light = useTheme().dark || onSky;
+  return (
+    useIsFocused() && (
+      <StatusBar barStyle={light ? 'light-content' : 'dark-content'} />
+    )
+  );
+};
 
 /** The row under the status bar, whose icons it keeps readable. */
 export const TopBar = ({
@@ -24,44 +42,32 @@ export const TopBar = ({
 }: {
   sky?: string;
   children: ReactNode;
-}) => {
-  const { colours, dark } = useTheme();
-  const { top, left, right } = useSafeAreaInsets();
-  const focused = useIsFocused();
-  const frame = {
-    paddingTop: top + 4,
-    paddingLeft: left + 8,
-    paddingRight: right + 8,
-    backgroundColor: sky ?? colours.bar,
-    borderBottomColor: sky ?? colours.hairline,
-  };
-  return (
-    <Row $gap={4} style={[styles.bar, frame]}>
-      {focused && (
-        <StatusBar barStyle={sky || dark ? 'light-content' : 'dark-content'} />
-      )}
-      {children}
-    </Row>
-  );
-};
+}) => (
+  <Bar $gap="xs" $insets={useSafeAreaInsets()} $sky={sky}>
+    <SystemIcons onSky={sky !== undefined} />
+    {children}
+  </Bar>
+);
+
+const Side = styled.View({ minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET });
 
 interface Props {
   title: string;
   /** A tab's first screen has no way back. */
   root?: boolean;
   action?: ReactNode;
-  /** When the data shown was fetched, for the offline bar. */
+  /** How old the data shown is, for the offline bar. */
   updatedAt?: number;
   children: ReactNode;
 }
 
 export const Screen = ({ title, root, action, updatedAt, children }: Props) => {
-  const t = useText();
+  const { t } = useFormat();
   const navigation = useNavigation();
   return (
     <Page>
       <TopBar>
-        <View style={styles.side}>
+        <Side>
           {!root && (
             <IconButton
               testID="back"
@@ -70,11 +76,15 @@ export const Screen = ({ title, root, action, updatedAt, children }: Props) => {
               onPress={() => navigation.goBack()}
             />
           )}
-        </View>
-        <Heading align="center" maxScale={1.4} style={layout.fill}>
+        </Side>
+        <Heading
+          $align="center"
+          $flex="fill"
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={2}>
           {title}
         </Heading>
-        <View style={styles.side}>{action}</View>
+        <Side>{action}</Side>
       </TopBar>
       <StatusBars updatedAt={updatedAt} />
       <Guard>{children}</Guard>
@@ -82,22 +92,7 @@ export const Screen = ({ title, root, action, updatedAt, children }: Props) => {
   );
 };
 
-export const ScrollBody = ({
-  contentContainerStyle,
-  ...props
-}: ScrollViewProps) => (
-  <ScrollView
-    tabIndex={0}
-    contentContainerStyle={[
-      layout.column,
-      layout.sections,
-      contentContainerStyle,
-    ]}
-    {...props}
-  />
-);
-
-const styles = StyleSheet.create({
-  bar: { paddingBottom: 4, borderBottomWidth: 1 },
-  side: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
-});
+export const ScrollBody = styled.ScrollView.attrs({
+  tabIndex: 0,
+  contentContainerStyle: SECTIONS,
+})``;

@@ -1,69 +1,29 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
-import { TOUCH_TARGET } from '@assets/theme';
-import { OBSERVATION_OLD_AFTER } from '@config/limits';
-import { useFormat, useNow } from '@hooks/runtime';
-import { Caption, Heading } from './AppText';
-import { Icon } from './Icon';
-import { layout } from './layout';
-import { Touchable } from './Touchable';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@assets/theme';
+import { Row } from './layout';
+import { Heading } from './text';
 
-const Band = styled.View(({ theme }) => ({
-  flexDirection: 'row',
-  flexWrap: 'wrap',
-  alignItems: 'center',
-  justifyContent: 'space-between',
-  columnGap: 12,
+const Band = styled(Row)(({ theme }) => ({
+  rowGap: 0,
   minHeight: TOUCH_TARGET,
-  paddingHorizontal: 12,
-  borderRadius: 6,
+  alignContent: 'center',
+  paddingHorizontal: SPACE.m,
+  borderRadius: RADIUS.field,
   backgroundColor: theme.colours.band,
 }));
 
-interface Updated {
-  at: number;
-  onRefresh(): void;
-}
-
-/** Also refreshes, for those who cannot pull. */
-const UpdatedAt = ({ at, onRefresh }: Updated) => {
-  const { t, moment } = useFormat();
-  const now = useNow();
-  const tone = now - at > OBSERVATION_OLD_AFTER ? 'alert' : 'secondary';
-  const text = t('common.updated', { time: moment(at, now) });
-  return (
-    <Touchable
-      testID="refresh"
-      aria-label={`${text}. ${t('common.refresh')}`}
-      onPress={onRefresh}
-      style={styles.updated}>
-      <Caption tone={tone} style={layout.shrink}>
-        {text}
-      </Caption>
-      <Icon name="refresh" size={14} tone={tone} />
-    </Touchable>
-  );
-};
+const Title = styled(Heading)({ flexShrink: 1, paddingVertical: SPACE.s });
 
 export const SectionHead = ({
   title,
-  updated,
+  children,
 }: {
   title: string;
-  updated?: Updated;
+  children?: ReactNode;
 }) => (
-  <Band>
-    <Heading style={styles.title}>{title}</Heading>
-    {updated && <UpdatedAt {...updated} />}
+  <Band $wrap $spread $gap="m">
+    <Title>{title}</Title>
+    {children}
   </Band>
 );
-
-const styles = StyleSheet.create({
-  title: { flexShrink: 1, paddingVertical: 10 },
-  updated: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    flexShrink: 1,
-  },
-});

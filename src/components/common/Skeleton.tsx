@@ -1,26 +1,27 @@
 import { useEffect, useState } from 'react';
-import {
-  Animated,
-  Platform,
-  StyleSheet,
-  type DimensionValue,
-} from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useTheme } from 'styled-components/native';
-import { fixed } from '@assets/theme';
-import { useText } from '@hooks/runtime';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
+import { styled } from 'styled-components/native';
+import { RADIUS } from '@assets/theme';
+import { useFormat } from '@hooks/store';
 
-interface Props {
-  height: number;
-  width?: DimensionValue;
-  onSky?: boolean;
-}
+const Block = styled(Animated.View)<{ $height: number; $width?: number }>(
+  ({ theme, $height, $width }) => ({
+    height: $height,
+    width: $width ?? '100%',
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.colours.card,
+  })
+);
 
 /** A pulsing block the size of what is loading. */
-export const Skeleton = ({ height, width = '100%', onSky }: Props) => {
-  const t = useText();
-  const { colours } = useTheme();
-  const still = useReducedMotion();
+export const Skeleton = ({
+  height,
+  width,
+}: {
+  height: number;
+  width?: number;
+}) => {
+  const { t } = useFormat();
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
@@ -29,21 +30,28 @@ export const Skeleton = ({ height, width = '100%', onSky }: Props) => {
         toValue,
         duration: 800,
         useNativeDriver: Platform.OS !== 'web',
+        // An interaction that never ends would stall every list.
+        isInteraction: false,
       });
-    const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]));
-    if (!still) pulse.start();
-    return () => pulse.stop();
-  }, [opacity, still]);
+    const pulse = Animated.loop(Animated.sequence([fade(0.45), fade(1)]));
+    let isShown = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((still) => {
+      if (isShown && !still) pulse.start();
+    });
+    return () => {
+      isShown = false;
+      pulse.stop();
+    };
+  }, [opacity]);
 
-  const backgroundColor = onSky ? fixed.skyShade : colours.card;
   return (
-    <Animated.View
+    <Block
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.block, { height, width, opacity, backgroundColor }]}
+      $height={height}
+      $width={width}
+      style={{ opacity }}
     />
   );
 };
-
-const styles = StyleSheet.create({ block: { borderRadius: 10 } });

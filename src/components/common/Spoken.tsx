@@ -5,17 +5,17 @@ import { Touchable } from './Touchable';
 const inBrowser = Platform.OS === 'web';
 
 interface Props extends ViewProps {
-  as: string;
+  says: string;
   children: ReactNode;
 }
 
 /** Several visible pieces that a screen reader reads as one sentence. */
-export const Spoken = ({ as: label, ...props }: Props) => (
+export const Spoken = ({ says, ...props }: Props) => (
   // Browsers read a label in place of the content only on an image.
   <View
     accessible
     role={inBrowser ? 'img' : undefined}
-    aria-label={label}
+    aria-label={says}
     {...props}
   />
 );
@@ -28,7 +28,7 @@ export const SpokenButton = ({
 }: Props & { onPress(): void }) => (
   <Touchable
     testID={testID}
-    aria-label={inBrowser ? undefined : props.as}
+    aria-label={inBrowser ? undefined : props.says}
     onPress={onPress}>
     <Spoken accessible={false} {...props} />
   </Touchable>

@@ -1,42 +1,35 @@
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { fixed, GUTTER } from '@assets/theme';
-import {
-  useAppSelector,
-  useFormat,
-  useText,
-  useNow,
-  useOnline,
-  useRuntime,
-} from '@hooks/runtime';
-import { Caption } from './AppText';
+import { SPACE } from '@assets/theme';
+import { useHour } from '@hooks/clock';
+import { useBuild, useFormat, useOnline } from '@hooks/store';
 import { Icon } from './Icon';
-import { layout } from './layout';
-import { Notice } from './Notice';
+import { Row } from './layout';
+import { StorageNotice } from './StorageNotice';
+import { Caption } from './text';
 
-const Bar = styled.View(({ theme }) => ({
-  flexDirection: 'row',
-  alignItems: 'center',
+const Bar = styled(Row)<{ $sky?: string }>(({ theme, $sky }) => ({
   justifyContent: 'center',
-  gap: 8,
-  paddingHorizontal: GUTTER,
-  paddingVertical: 4,
-  backgroundColor: theme.colours.selected,
+  paddingHorizontal: SPACE.l,
+  paddingVertical: SPACE.xs,
+  backgroundColor: $sky ?? theme.colours.selected,
 }));
 
 const OfflineBar = ({ updatedAt }: { updatedAt?: number }) => {
   const { t, moment } = useFormat();
-  const now = useNow();
+  const now = useHour();
   return (
-    <Bar testID="offline-bar" aria-live="polite">
-      <Icon name="offline" size={16} />
-      <Caption tone="title" weight="medium" style={layout.shrink}>
-        {updatedAt === undefined
-          ? t('common.offline')
-          : t('common.offlineUpdated', { time: moment(updatedAt, now) })}
-      </Caption>
-    </Bar>
+    useIsFocused() && (
+      <Bar testID="offline-bar" aria-live="polite">
+        <Icon name="offline" size={16} />
+        <Caption $tone="title" $weight="medium" $flex="shrink">
+          {updatedAt === undefined
+            ? t('common.offline')
+            : t('common.offlineUpdated', { time: moment(updatedAt, now) })}
+        </Caption>
+      </Bar>
+    )
   );
 };
 
@@ -48,38 +41,20 @@ export const StatusBars = ({
   updatedAt?: number;
   sky?: string;
 }) => {
-  const t = useText();
-  const { platform, syncRecords } = useRuntime();
+  const { t } = useFormat();
+  const { demo } = useBuild();
   const online = useOnline();
-  const focused = useIsFocused();
-  const problem = useAppSelector((state) => state.device.storageProblem);
   return (
     <View>
-      {platform.build.demo && (
-        <Bar
-          testID="demo-mark"
-          style={sky !== undefined && { backgroundColor: sky }}>
-          <Caption
-            tone="title"
-            weight="medium"
-            color={sky && fixed.skySymbol.sun}>
+      {demo && (
+        <Bar testID="demo-mark" $sky={sky}>
+          <Caption $tone={sky ? 'yellow' : 'title'} $weight="medium">
             {t('common.demo')}
           </Caption>
         </Bar>
       )}
-      {focused && !online && <OfflineBar updatedAt={updatedAt} />}
-      {focused && problem && (
-        <Notice
-          testID="storage-problem"
-          icon="warning"
-          text={t(`storage.${problem}`)}
-          action={
-            problem === 'newer'
-              ? null
-              : { label: t('common.retry'), onPress: syncRecords }
-          }
-        />
-      )}
+      {!online && <OfflineBar updatedAt={updatedAt} />}
+      <StorageNotice />
     </View>
   );
 };

@@ -1,69 +1,60 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { useRoomForText } from '@hooks/useRoomForText';
-import { AppText, type AppTextProps } from './AppText';
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { styled, ThemeProvider, useTheme } from 'styled-components/native';
+import { RADIUS, scaledAtMost, SPACE, type Colour } from '@assets/theme';
 import { Spoken } from './Spoken';
+import { Footnote } from './text';
 
 // The narrowest window, in units of text size, that five columns fit.
-const TABLE_WIDTH = 300;
+const TABLE_WIDTH = 320;
 
-/** A cell's text grows with the user's text size only as far as the columns allow. */
-export const CellText = (props: AppTextProps) => {
-  const fits = (useRoomForText() * useTheme().fontScale) / TABLE_WIDTH;
-  return (
-    <AppText size={15} align="center" maxScale={Math.max(1, fits)} {...props} />
-  );
+/** Its text grows with the user's text size only as far as the columns allow. */
+export const Table = ({ children }: { children: ReactNode }) => {
+  const theme = useTheme();
+  const fits = Math.max(1, useWindowDimensions().width / TABLE_WIDTH);
+  const capped = useMemo(() => scaledAtMost(theme, fits), [theme, fits]);
+  return <ThemeProvider theme={capped}>{children}</ThemeProvider>;
 };
 
-export const Cell = ({
-  grow = 1,
+export const Cell = styled.View<{ $grow?: number }>(({ $grow = 1 }) => ({
+  flex: $grow,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: SPACE.hair,
+}));
+
+const LINE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  minHeight: 48,
+} as const;
+
+export const TableHead = styled.View.attrs({ 'aria-hidden': true })(
+  ({ theme }) => ({
+    ...LINE,
+    backgroundColor: theme.colours.page,
+  })
+);
+
+export const HeadCell = ({
+  grow,
   children,
 }: {
   grow?: number;
-  children?: ReactNode;
-}) => <View style={[styles.cell, { flex: grow }]}>{children}</View>;
-
-export const TableHead = ({ children }: { children: ReactNode }) => (
-  <View aria-hidden style={styles.row}>
-    {children}
-  </View>
+  children: string;
+}) => (
+  <Cell $grow={grow}>
+    <Footnote $align="center">{children}</Footnote>
+  </Cell>
 );
 
-export const HeadText = (props: AppTextProps) => (
-  <CellText size={12} tone="secondary" {...props} />
-);
-
-interface RowProps {
-  index: number;
-  spoken: string;
-  testID: string;
-  children: ReactNode;
-}
-
-export const TableRow = ({ index, spoken, testID, children }: RowProps) => {
-  const stripe = { backgroundColor: useTheme().colours.tinted };
-  return (
-    <Spoken
-      as={spoken}
-      testID={testID}
-      style={[styles.row, index % 2 === 0 && stripe]}>
-      {children}
-    </Spoken>
-  );
-};
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 48,
-    borderRadius: 6,
-  },
-  cell: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 3,
-  },
-});
+export const TableRow = styled(Spoken)<{
+  $striped: boolean;
+  $outline?: Colour;
+}>(({ theme: { colours }, $striped, $outline }) => ({
+  ...LINE,
+  borderRadius: RADIUS.field,
+  backgroundColor: $striped ? colours.tinted : undefined,
+  ...($outline && { borderWidth: 1.5, borderColor: colours[$outline] }),
+}));

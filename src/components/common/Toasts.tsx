@@ -1,13 +1,15 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import { useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE } from '@assets/theme';
 import { SECOND } from '@config/durations';
-import { AppText } from './AppText';
-import { TextButton } from './buttons';
+import { Row } from './layout';
+import { BodyText } from './text';
+import { Touchable } from './Touchable';
 
 interface Action {
   label: string;
@@ -24,35 +26,38 @@ export const showToast = (text: string, action?: Action) => {
   });
 };
 
+const Bubble = styled(Row)(({ theme }) => ({
+  width: '92%',
+  maxWidth: 480,
+  paddingHorizontal: SPACE.l,
+  borderRadius: RADIUS.card,
+  backgroundColor: theme.colours.title,
+}));
+
+const Message = styled(BodyText)({ flex: 1, paddingVertical: SPACE.m });
+
 const PlainToast = ({
   text1,
   props: { action },
   isVisible,
   hide,
-}: ToastConfigParams<{ action?: Action }>) => {
-  const { colours } = useTheme();
-  if (!isVisible) return null;
-  return (
-    <View
-      testID="toast"
-      role="alert"
-      style={[styles.toast, { backgroundColor: colours.title }]}>
-      <AppText tone="onTitle" style={styles.text}>
-        {text1}
-      </AppText>
+}: ToastConfigParams<{ action?: Action }>) =>
+  isVisible && (
+    <Bubble $gap="l" testID="toast" role="alert">
+      <Message $tone="onTitle">{text1}</Message>
       {action && (
-        <TextButton
-          label={action.label}
-          color={colours.onTitle}
+        <Touchable
           onPress={() => {
             hide();
             action.onPress();
-          }}
-        />
+          }}>
+          <BodyText $tone="onTitle" $weight="medium">
+            {action.label}
+          </BodyText>
+        </Touchable>
       )}
-    </View>
+    </Bubble>
   );
-};
 
 const config: ToastConfig = { plain: (params) => <PlainToast {...params} /> };
 
@@ -66,16 +71,3 @@ export const Toasts = () => (
     bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
   />
 );
-
-const styles = StyleSheet.create({
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 16,
-    width: '92%',
-    maxWidth: 480,
-    paddingHorizontal: 16,
-    borderRadius: 8,
-  },
-  text: { flex: 1, paddingVertical: 12 },
-});

@@ -1,36 +1,36 @@
 import {
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { TOUCH_TARGET } from '@assets/theme';
+import { styled } from 'styled-components/native';
+import { SPACE, TOUCH_TARGET } from '@assets/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The one touch target: large enough for a thumb, and dimmed while pressed. */
-export const Touchable = ({ style, ...props }: TouchableProps) => (
+const PRESSED = { opacity: 0.6 };
+
+const Dimming = ({ style, ...props }: TouchableProps) => (
   <Pressable
     role="button"
-    style={({ pressed }) => [
-      styles.target,
-      style,
-      pressed && styles.pressed,
-      props.disabled && styles.disabled,
-    ]}
+    style={({ pressed }) => [style, pressed && PRESSED]}
     {...props}
   />
 );
 
-const styles = StyleSheet.create({
-  target: {
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    justifyContent: 'center',
-  },
-  pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.3 },
+/** The one touch target: large enough for a thumb, and dimmed while pressed. */
+export const Touchable = styled(Dimming)`
+  min-height: ${TOUCH_TARGET}px;
+  min-width: ${TOUCH_TARGET}px;
+  justify-content: center;
+  ${({ disabled }) => disabled && 'opacity: 0.3;'}
+`;
+
+export const TouchableRow = styled(Touchable)({
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACE.s,
 });

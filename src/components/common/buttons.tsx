@@ -1,67 +1,67 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { fixed } from '@assets/theme';
-import { AppText } from './AppText';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE } from '@assets/theme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
-import { layout } from './layout';
+import { CENTRED } from './layout';
+import { BodyText } from './text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface LabelledProps extends TouchableProps {
   label: string;
 }
 
-export const PillButton = ({ label, ...props }: LabelledProps) => {
-  const fill = { backgroundColor: useTheme().colours.title };
-  return (
-    <Touchable style={[styles.pill, fill]} {...props}>
-      <AppText weight="medium" tone="onTitle" align="center">
-        {label}
-      </AppText>
-    </Touchable>
-  );
-};
+const Pill = styled(Touchable)(({ theme }) => ({
+  borderRadius: RADIUS.round,
+  paddingHorizontal: SPACE.xl,
+  paddingVertical: SPACE.m,
+  backgroundColor: theme.colours.title,
+}));
 
-export const TextButton = ({
-  label,
-  color,
-  ...props
-}: LabelledProps & { color?: string }) => (
-  <Touchable {...props}>
-    <AppText weight="medium" tone="accent" color={color} align="center">
+export const PillButton = ({ label, ...props }: LabelledProps) => (
+  <Pill {...props}>
+    <BodyText $weight="medium" $tone="onTitle" $align="center">
       {label}
-    </AppText>
-  </Touchable>
+    </BodyText>
+  </Pill>
 );
+
+const Link = styled(Touchable)({ flexShrink: 1 });
+
+export const TextButton = ({ label, ...props }: LabelledProps) => (
+  <Link {...props}>
+    <BodyText $weight="medium" $tone="accent" $align="center">
+      {label}
+    </BodyText>
+  </Link>
+);
+
+const Square = styled(Touchable)({ alignItems: 'center' });
+const Disc = styled.View(({ theme }) => ({
+  ...CENTRED,
+  width: 36,
+  height: 36,
+  borderRadius: RADIUS.round,
+  backgroundColor: theme.colours.tinted,
+}));
 
 interface IconButtonProps extends LabelledProps {
   icon: IconName;
-  onSky?: boolean;
+  round?: boolean;
 }
 
 export const IconButton = ({
   icon,
   label,
-  onSky,
+  round,
   ...props
 }: IconButtonProps) => (
-  <Touchable aria-label={label} style={layout.centred} {...props}>
-    <View style={onSky && [styles.disc, layout.centred]}>
-      <Icon
-        name={icon}
-        color={onSky ? fixed.onSky : undefined}
-        size={onSky ? 20 : 22}
-      />
-    </View>
-  </Touchable>
+  <Square aria-label={label} {...props}>
+    {round ? (
+      <Disc>
+        <Icon name={icon} size={20} />
+      </Disc>
+    ) : (
+      <Icon name={icon} />
+    )}
+  </Square>
 );
-
-const styles = StyleSheet.create({
-  pill: { borderRadius: 25, paddingHorizontal: 24, paddingVertical: 12 },
-  disc: {
-    width: 36,
-    height: 36,
-    borderRadius: 18,
-    backgroundColor: fixed.skyShade,
-  },
-});

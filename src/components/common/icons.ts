@@ -2,9 +2,11 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Bell from 'lucide-react-native/icons/bell';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -43,6 +45,7 @@ import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
   back: ArrowLeft,
+  bell: Bell,
   cake: Cake,
   calendar: CalendarDays,
   check: Check,
@@ -53,6 +56,7 @@ export const ICONS = {
   down: ArrowDown,
   drag: GripVertical,
   edit: Pencil,
+  expand: ChevronDown,
   fire: Flame,
   fog: CloudFog,
   hail: CloudHail,

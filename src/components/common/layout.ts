@@ -1,30 +1,53 @@
-import { StyleSheet } from 'react-native';
 import { styled } from 'styled-components/native';
-import { GUTTER, MAX_CONTENT_WIDTH, type Colour } from '@assets/theme';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE, type Colour } from '@assets/theme';
 
-export const Row = styled.View<{ $gap?: number; $wrap?: boolean }>(
-  ({ $gap = 8, $wrap }) => ({
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: $wrap ? 'wrap' : 'nowrap',
-    gap: $gap,
-  })
-);
+export type Space = keyof typeof SPACE;
 
-export const Stack = styled.View<{ $gap?: number }>(({ $gap = 8 }) => ({
-  gap: $gap,
-}));
+interface Spacing {
+  $gap?: Space;
+  /** In a row: `fill` takes the room that is left, and `shrink` wraps in it. */
+  $flex?: 'fill' | 'shrink';
+  $centred?: boolean;
+}
 
-export const Page = styled.View(({ theme }) => ({
-  flex: 1,
+export const FLEX = { fill: 'flex: 1;', shrink: 'flex-shrink: 1;' };
+export const CENTRED = {
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+export const COVER = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+} as const;
+
+export const Stack = styled.View<Spacing>`
+  ${({ $gap = 's', $flex, $centred }) => `
+    gap: ${SPACE[$gap]}px;
+    ${$flex ? FLEX[$flex] : ''}
+    ${$centred ? 'align-items: center; justify-content: center;' : ''}`}
+`;
+
+export const Row = styled(Stack)<{ $wrap?: boolean; $spread?: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  ${({ $wrap }) => $wrap && 'flex-wrap: wrap;'}
+  ${({ $spread }) => $spread && 'justify-content: space-between;'}
+`;
+
+export const Fill = styled.View({ flex: 1 });
+
+export const Page = styled(Fill)(({ theme }) => ({
   backgroundColor: theme.colours.page,
 }));
 
 export const Card = styled.View<{ $fill?: Colour }>(
   ({ theme, $fill = 'card' }) => ({
-    gap: 8,
-    padding: GUTTER,
-    borderRadius: 10,
+    gap: SPACE.s,
+    padding: SPACE.l,
+    borderRadius: RADIUS.card,
     backgroundColor: theme.colours[$fill],
   })
 );
@@ -34,16 +57,14 @@ export const Hairline = styled.View(({ theme }) => ({
   backgroundColor: theme.colours.hairline,
 }));
 
-export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  centred: { alignItems: 'center', justifyContent: 'center' },
-  /** Gutters, and a readable width on a tablet. */
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: GUTTER,
-  },
-  sections: { gap: GUTTER, paddingVertical: GUTTER },
-});
+/** Gutters, and a readable width on a tablet. Lists take it for their content. */
+export const COLUMN = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: SPACE.l,
+} as const;
+export const SECTIONS = { ...COLUMN, gap: SPACE.l, paddingVertical: SPACE.l };
+
+export const Column = styled.View(COLUMN);
+export const Sections = styled.View(SECTIONS);

@@ -1,19 +1,74 @@
 import { Suspense, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
 import type { Day } from '@domain/weather/days';
 import { spokenChart } from '@domain/wording/spoken';
-import { useFormat } from '@hooks/runtime';
+import { useClock } from '@hooks/clock';
 import { lazyWithChartEngine } from '@hooks/lazyWithChartEngine';
-import { clockTime } from '@utils/clock';
-import { Caption } from '../common/AppText';
+import { useFormat } from '@hooks/store';
+import { clockTime, dateOf } from '@utils/clock';
 import { Row } from '../common/layout';
 import { Spoken } from '../common/Spoken';
-import { CHART_HEIGHT, CHART_MARGIN, chartGeometry } from './chartGeometry';
+import { Caption, Footnote } from '../common/text';
+import {
+  CHART_HEIGHT,
+  CHART_MARGIN,
+  chartGeometry,
+  type ChartGeometry,
+} from './chartGeometry';
 
 const useChartCanvas = lazyWithChartEngine(() => import('./ChartCanvas'));
 
-const label = { size: 12, maxScale: 1.15, numberOfLines: 1 };
+const LABEL_WIDTH = 48;
+
+const Area = styled.View({ height: CHART_HEIGHT });
+const Label = styled(Footnote).attrs({
+  maxFontSizeMultiplier: 1.15,
+  numberOfLines: 1,
+})``;
+const GridLabels = styled(Row)({
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  marginTop: -SPACE.s,
+});
+const AT_X = {
+  position: 'absolute',
+  width: LABEL_WIDTH,
+  marginLeft: -LABEL_WIDTH / 2,
+} as const;
+const HourLabel = styled(Label)({
+  ...AT_X,
+  top: CHART_HEIGHT - CHART_MARGIN.bottom + SPACE.s,
+});
+const Marker = styled.View({
+  ...AT_X,
+  top: 0,
+  bottom: CHART_MARGIN.bottom,
+  alignItems: 'center',
+});
+const Rule = styled.View(({ theme }) => ({
+  flex: 1,
+  width: 1.5,
+  backgroundColor: theme.colours.accent,
+}));
+
+const Now = ({ date, geometry }: { date: string; geometry: ChartGeometry }) => {
+  const { t } = useFormat();
+  const left = useClock((now) =>
+    dateOf(now) === date ? Math.round(geometry.xOf(now)) : null
+  );
+  return (
+    left !== null && (
+      <Marker testID="chart-now" style={{ left }}>
+        <Label $tone="accent" $weight="bold">
+          {t('dates.now')}
+        </Label>
+        <Rule />
+      </Marker>
+    )
+  );
+};
 
 export const DayChart = ({ day }: { day: Day }) => {
   const format = useFormat();
@@ -22,14 +77,13 @@ export const DayChart = ({ day }: { day: Day }) => {
   const [width, setWidth] = useState(0);
   const geometry = chartGeometry(day, width);
   return (
-    <Spoken testID="day-chart" as={spokenChart(day, format)}>
-      <Row $wrap style={styles.legend}>
-        <Caption tone="title">{`${format.t('measures.temperature')}, °C`}</Caption>
-        <Caption tone="water">{`${format.t('measures.precip')}, mm`}</Caption>
+    <Spoken testID="day-chart" says={spokenChart(day, format)}>
+      <Row $wrap $spread>
+        <Caption $tone="title">{`${format.t('measures.temperature')}, °C`}</Caption>
+        <Caption $tone="water">{`${format.t('measures.precip')}, mm`}</Caption>
       </Row>
-      <View
+      <Area
         testID="chart-area"
-        style={styles.area}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {width > 0 && (
           <>
@@ -37,44 +91,25 @@ export const DayChart = ({ day }: { day: Day }) => {
               <ChartCanvas geometry={geometry} width={width} theme={theme} />
             </Suspense>
             {geometry.grid.map(({ y, temperature, precip }) => (
-              <View key={y} style={[styles.gridLabels, { top: y - 8 }]}>
-                <Caption {...label} tone="title">
-                  {format.temperature(temperature)}
-                </Caption>
-                <Caption {...label} tone="water">
+              <GridLabels key={y} $spread style={{ top: y }}>
+                <Label $tone="title">{format.temperature(temperature)}</Label>
+                <Label $tone="water">
                   {format.number(precip, precip % 1 === 0 ? 0 : 1)}
-                </Caption>
-              </View>
+                </Label>
+              </GridLabels>
             ))}
-            {geometry.hours.map(({ x, time }) => (
-              <Caption
+            {geometry.hours.map((time) => (
+              <HourLabel
                 key={time}
-                {...label}
-                align="center"
-                style={[styles.hour, { left: x - 24 }]}>
+                $align="center"
+                style={{ left: geometry.xOf(time) }}>
                 {clockTime(time)}
-              </Caption>
+              </HourLabel>
             ))}
+            <Now date={day.date} geometry={geometry} />
           </>
         )}
-      </View>
+      </Area>
     </Spoken>
   );
 };
-
-const styles = StyleSheet.create({
-  legend: { justifyContent: 'space-between', marginBottom: 4 },
-  area: { height: CHART_HEIGHT },
-  gridLabels: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
-  hour: {
-    position: 'absolute',
-    width: 48,
-    top: CHART_HEIGHT - CHART_MARGIN.bottom + 8,
-  },
-});

@@ -1,35 +1,35 @@
-import { View } from 'react-native';
 import type { Day } from '@domain/weather/days';
 import { spokenDay } from '@domain/wording/spoken';
-import { useFormat } from '@hooks/runtime';
-import { AppText, Caption } from '../common/AppText';
-import { layout, Row } from '../common/layout';
+import { useFormat } from '@hooks/store';
+import { Row, Stack } from '../common/layout';
 import { Spoken } from '../common/Spoken';
+import { BodyText, Caption, Figure } from '../common/text';
+import { DegreeRange } from '../weather/Degrees';
 import { WeatherSymbol } from '../weather/WeatherSymbol';
 
 export const DayTotals = ({ day }: { day: Day }) => {
   const format = useFormat();
   const { t } = format;
   return (
-    <Spoken testID="day-totals" as={spokenDay(day, format)}>
-      <Row $gap={16} $wrap style={layout.centred}>
+    <Spoken testID="day-totals" says={spokenDay(day, format)}>
+      <Row $gap="l" $wrap $centred>
         <WeatherSymbol
           condition={day.condition}
           daylight={day.daytime}
           size={72}
         />
-        <View style={layout.shrink}>
-          <AppText size={28} weight="medium" maxScale={1.5}>
-            {format.range(day)}
-          </AppText>
+        <Stack $gap="none" $flex="shrink">
+          <Figure maxFontSizeMultiplier={1.5}>
+            <DegreeRange min={day.min} max={day.max} />
+          </Figure>
           {day.condition && (
-            <AppText>{format.condition(day.condition)}</AppText>
+            <BodyText>{format.condition(day.condition)}</BodyText>
           )}
           <Caption>
-            {`${t('measures.precip')} ${format.precip(day.precip)}`}
+            {`${t('measures.precip')} ${format.precip(day.precip, day.precipAtLeast)}`}
             {day.coverage !== 'whole' && ` · ${t(`forecast.${day.coverage}`)}`}
           </Caption>
-        </View>
+        </Stack>
       </Row>
     </Spoken>
   );

@@ -1,125 +1,66 @@
-import { memo, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { Place } from '@domain/model';
-import { isDaylight } from '@domain/sky';
-import { conditionOf } from '@domain/weather/conditions';
-import { dayRows, type Day, type DayRow } from '@domain/weather/days';
-import { sentence, spokenHour, spokenPrecip } from '@domain/wording/spoken';
-import { useFormat } from '@hooks/runtime';
-import { clockTime } from '@utils/clock';
-import { Cell, CellText, HeadText, TableHead, TableRow } from '../common/Table';
-import { WeatherSymbol } from '../weather/WeatherSymbol';
-import { WindArrow } from '../weather/WindArrow';
+import type { Day } from '@domain/weather/days';
+import { tableHours } from '@domain/weather/dayTable';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
+import { TextButton } from '../common/buttons';
+import { HeadCell, Table, TableHead } from '../common/Table';
+import { GROW, HourRow } from './HourRow';
 
-const GROW = {
-  time: 1.2,
-  symbol: 0.8,
-  temperature: 1.7,
-  wind: 1.6,
-  precip: 1.1,
-};
-const FIRST_ROWS = 5;
-const END_OF_DAY = '24:00';
+const FIRST_ROWS = 6;
 
-const HourRow = ({
-  row,
-  index,
-  place,
-}: {
-  row: DayRow;
-  index: number;
-  place: Place;
-}) => {
-  const format = useFormat();
-  const { time, step, precip } = row;
-  const spoken = step
-    ? [
-        ...spokenHour(step, precip, format),
-        step.observed && format.t('forecast.observed'),
-      ]
-    : [END_OF_DAY, spokenPrecip(precip, format)];
+export const HourTableHead = () => {
+  const { t, windUnitLabel } = useFormat();
   return (
-    <TableRow testID="hour-row" index={index} spoken={sentence(spoken)}>
-      <Cell grow={GROW.time}>
-        <CellText tone="secondary">
-          {step ? clockTime(time) : END_OF_DAY}
-          {step?.observed && '•'}
-        </CellText>
-      </Cell>
-      <Cell grow={GROW.symbol}>
-        {step && (
-          <WeatherSymbol
-            condition={conditionOf(step.conditionCode)}
-            daylight={isDaylight(time, place)}
-            size={34}
-          />
-        )}
-      </Cell>
-      <Cell grow={GROW.temperature}>
-        {step && (
-          <>
-            <CellText weight="bold">
-              {format.temperature(step.airTemp)}
-            </CellText>
-            {step.feelsLike !== null && (
-              <CellText
-                size={13}
-                tone="secondary">{`(${format.temperature(step.feelsLike)})`}</CellText>
-            )}
-          </>
-        )}
-      </Cell>
-      <Cell grow={GROW.wind}>
-        {step && (
-          <>
-            <WindArrow from={step.windSpeed ? step.windDir : null} />
-            <CellText>{format.windValue(step.windSpeed)}</CellText>
-            {step.windGust !== null && (
-              <CellText
-                size={13}
-                tone="secondary">{`(${format.windValue(step.windGust)})`}</CellText>
-            )}
-          </>
-        )}
-      </Cell>
-      <Cell grow={GROW.precip}>
-        {precip !== undefined && (
-          <CellText
-            tone={precip ? 'water' : 'secondary'}
-            weight={precip ? 'bold' : 'regular'}>
-            {format.precipValue(precip)}
-          </CellText>
-        )}
-      </Cell>
-    </TableRow>
+    <Table>
+      <TableHead testID="hour-head">
+        <HeadCell grow={GROW.time}>{t('measures.time')}</HeadCell>
+        <HeadCell grow={GROW.symbol}>{''}</HeadCell>
+        <HeadCell grow={GROW.temperature}>
+          {`${t('measures.temperatureShort')}, °C\n${t('forecast.feelsLikeHead')}`}
+        </HeadCell>
+        <HeadCell grow={GROW.wind}>
+          {`${t('measures.wind')}, ${windUnitLabel}\n${t('forecast.gustsHead')}`}
+        </HeadCell>
+        <HeadCell
+          grow={GROW.precip}>{`${t('measures.precipShort')}\nmm`}</HeadCell>
+      </TableHead>
+    </Table>
   );
 };
 
-export const HourTable = memo(({ day, place }: { day: Day; place: Place }) => {
-  const { t, windUnitLabel } = useFormat();
+/** Today opens at the current hour, with the earlier ones folded away. */
+export const HourTable = ({ day, place }: { day: Day; place: Place }) => {
+  const { t } = useFormat();
+  const now = useHour();
+  const [unfolded, setUnfolded] = useState(false);
   // The chart fills the screen at first, so most rows can follow a frame later.
   const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
-  const heads = [
-    [GROW.time, t('measures.time')],
-    [GROW.symbol, ''],
-    [GROW.temperature, `${t('measures.temperature')}\n°C`],
-    [GROW.wind, `${t('measures.wind')}\n${windUnitLabel}`],
-    [GROW.precip, `${t('measures.precipShort')}\nmm`],
-  ] as const;
+  const rows = useMemo(() => tableHours(day), [day]);
+  const current = rows.filter(({ time }) => time <= now).length - 1;
+  const first = unfolded ? 0 : Math.max(0, current);
   return (
-    <View>
-      <TableHead>
-        {heads.map(([grow, text]) => (
-          <Cell key={text} grow={grow}>
-            <HeadText>{text}</HeadText>
-          </Cell>
+    <>
+      {current > 0 && (
+        <TextButton
+          testID="earlier-hours"
+          aria-expanded={unfolded}
+          label={t(unfolded ? 'forecast.hideEarlier' : 'forecast.showEarlier')}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
+      <Table>
+        {rows.slice(first, first + rowCount).map((row, index) => (
+          <HourRow
+            key={row.time}
+            row={row}
+            place={place}
+            striped={(first + index) % 2 === 0}
+            isNow={first + index === current}
+          />
         ))}
-      </TableHead>
-      {dayRows(day)
-        .slice(0, rowCount)
-        .map((row, index) => (
-          <HourRow key={row.time} row={row} index={index} place={place} />
-        ))}
-    </View>
+      </Table>
+    </>
   );
-});
+};

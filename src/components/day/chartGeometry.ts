@@ -4,8 +4,8 @@ import { hourOf, startOfDay } from '@utils/clock';
 import { range } from '@utils/lists';
 import { highest } from '@utils/numbers';
 
-export const CHART_HEIGHT = 190;
-export const CHART_MARGIN = { left: 36, right: 32, top: 12, bottom: 24 };
+export const CHART_HEIGHT = 170;
+export const CHART_MARGIN = { left: 36, right: 32, top: 18, bottom: 24 };
 
 const GRID_STEPS = 4;
 const DEGREES_PER_STEP = [1, 2, 3, 5, 10, 20];
@@ -30,18 +30,18 @@ export const chartGeometry = (day: Day, width: number) => {
     MM_PER_STEP.find((step) => step * GRID_STEPS >= wettest) ??
     wettest / GRID_STEPS;
 
+  const xOf = (time: number) => left + ((time - start) / HOUR) * hourWidth;
+
   return {
+    xOf,
     grid: range(GRID_STEPS + 1).map((step) => ({
       y: floor - step * stepHeight,
       temperature: baseFor(degrees) + step * degrees,
       precip: step * mm,
     })),
     hours: range(day.hourlyPrecip.length)
-      .map((index) => ({
-        x: left + index * hourWidth,
-        time: start + index * HOUR,
-      }))
-      .filter(({ time }) => hourOf(time) % HOURS_PER_LABEL === 0),
+      .map((index) => start + index * HOUR)
+      .filter((time) => hourOf(time) % HOURS_PER_LABEL === 0),
     bars: day.hourlyPrecip.flatMap((amount, index) => {
       const height = Math.max(2, ((amount ?? 0) / mm) * stepHeight);
       const x = left + index * hourWidth + 1;
@@ -54,7 +54,7 @@ export const chartGeometry = (day: Day, width: number) => {
       airTemp === null
         ? null
         : {
-            x: left + ((time - start) / HOUR) * hourWidth,
+            x: xOf(time),
             y: floor - ((airTemp - baseFor(degrees)) / degrees) * stepHeight,
           }
     ),

@@ -1,19 +1,29 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { fixed } from '@assets/theme';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE, type Colour } from '@assets/theme';
 import { earlierDates, recordsOf } from '@domain/weather/climate';
 import { sentence, spokenPrecip } from '@domain/wording/spoken';
-import { useFormat } from '@hooks/runtime';
+import { useFormat } from '@hooks/store';
 import { useResources } from '@hooks/useResource';
 import { isPresent } from '@utils/lists';
-import { Caption } from '../common/AppText';
+import { BodyText, Caption } from '../common/text';
 import { Card } from '../common/layout';
 import { ValueRow } from '../common/ListRow';
-import { FailureNotice, Notice } from '../common/Notice';
+import { CardStatus } from '../common/CardStatus';
+import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
-import { Cell, CellText, HeadText, TableHead, TableRow } from '../common/Table';
+import { Cell, HeadCell, Table, TableHead, TableRow } from '../common/Table';
 
 const yearOf = (date: string) => date.slice(0, 4);
+
+const RecordValue = styled(BodyText)<{ $fill: Colour }>(({ theme, $fill }) => ({
+  overflow: 'hidden',
+  paddingHorizontal: SPACE.xs,
+  paddingVertical: SPACE.hair,
+  borderRadius: RADIUS.field,
+  backgroundColor: theme.colours[$fill],
+}));
 
 export const EarlierYears = ({
   station,
@@ -28,33 +38,37 @@ export const EarlierYears = ({
     () => earlierDates(today).map((date) => ({ station, date })),
     [station, today]
   );
-  const { resources, retryFailed } = useResources('climateDay', wanted);
+  const years = useResources('climateDay', wanted);
+  const { resources, loading, failure } = years;
   const days = resources.map(({ value }) => value).filter(isPresent);
-  const failed = resources.find(({ failure }) => failure);
-  const loading = resources.some(
-    ({ value, failure }) => value === undefined && !failure
+  const missing = wanted.filter(
+    (_, index) => resources[index]?.value === undefined
   );
-  const { highest, lowest } = recordsOf(days);
+  // A year that has not loaded may hold the record.
+  const { highest, lowest } = recordsOf(missing.length > 0 ? [] : days);
+  const failed = wanted
+    .filter((_, index) => resources[index]?.failure)
+    .map(({ date }) => yearOf(date));
 
   const record = (field: 'tMax' | 'tMin', value: number | null) => {
-    const years = days
+    const held = days
       .filter((day) => day[field] === value)
       .map(({ date }) => yearOf(date));
-    return `${format.temperature(value, 1)} (${years.join(', ')})`;
+    return `${format.temperature(value, 1)} (${held.join(', ')})`;
   };
-  const extreme = (
-    value: number,
-    isRecord: boolean,
-    backgroundColor: string
-  ) => (
+  const extreme = (value: number, isRecord: boolean, fill: Colour) => (
     <Cell>
-      <CellText
-        testID={isRecord ? 'record' : undefined}
-        weight={isRecord ? 'bold' : 'regular'}
-        color={isRecord ? fixed.onSoftLevel : undefined}
-        style={isRecord && [styles.record, { backgroundColor }]}>
-        {format.temperature(value, 1)}
-      </CellText>
+      {isRecord ? (
+        <RecordValue
+          testID="record"
+          $fill={fill}
+          $tone="onBright"
+          $weight="bold">
+          {format.temperature(value, 1)}
+        </RecordValue>
+      ) : (
+        <BodyText>{format.temperature(value, 1)}</BodyText>
+      )}
     </Cell>
   );
   const heads = [
@@ -67,75 +81,73 @@ export const EarlierYears = ({
 
   return (
     <>
-      {failed && <FailureNotice of={{ ...failed, refresh: retryFailed }} />}
+      {failure && (
+        <CardStatus
+          of={years}
+          subject={t('onThisDay.notLoaded', { years: failed.join(', ') })}
+        />
+      )}
       {days.length > 0 && (
         <>
-          <Card $fill="tinted">
-            <ValueRow
-              label={t('onThisDay.highest')}
-              value={record('tMax', highest)}
-            />
-            <ValueRow
-              label={t('onThisDay.lowest')}
-              value={record('tMin', lowest)}
-            />
-          </Card>
+          {highest !== null && (
+            <Card $fill="tinted">
+              <ValueRow
+                label={t('onThisDay.highest')}
+                value={record('tMax', highest)}
+              />
+              <ValueRow
+                label={t('onThisDay.lowest')}
+                value={record('tMin', lowest)}
+              />
+            </Card>
+          )}
           <View>
-            <TableHead>
-              {heads.map((text) => (
-                <Cell key={text}>
-                  <HeadText>{text}</HeadText>
-                </Cell>
+            <Table>
+              <TableHead>
+                {heads.map((text) => (
+                  <HeadCell key={text}>{text}</HeadCell>
+                ))}
+              </TableHead>
+              {days.map(({ date, tMax, tMin, precip, windMean }, index) => (
+                <TableRow
+                  key={date}
+                  testID={`year-${yearOf(date)}`}
+                  $striped={index % 2 === 0}
+                  says={sentence([
+                    yearOf(date),
+                    t('spoken.range', {
+                      min: format.spokenTemperature(tMin, 1),
+                      max: format.spokenTemperature(tMax, 1),
+                    }),
+                    (tMax === highest || tMin === lowest) &&
+                      t('onThisDay.record'),
+                    spokenPrecip(precip, format),
+                    t('spoken.wind', { speed: format.spokenWind(windMean) }),
+                  ])}>
+                  <Cell>
+                    <BodyText $weight="bold" $tone="title">
+                      {yearOf(date)}
+                    </BodyText>
+                  </Cell>
+                  {extreme(tMax, tMax === highest, 'recordHigh')}
+                  {extreme(tMin, tMin === lowest, 'recordLow')}
+                  <Cell>
+                    <BodyText>{format.number(precip, 1)}</BodyText>
+                  </Cell>
+                  <Cell>
+                    <BodyText>{format.windValue(windMean, 1)}</BodyText>
+                  </Cell>
+                </TableRow>
               ))}
-            </TableHead>
-            {days.map(({ date, tMax, tMin, precip, windMean }, index) => (
-              <TableRow
-                key={date}
-                testID={`year-${yearOf(date)}`}
-                index={index}
-                spoken={sentence([
-                  yearOf(date),
-                  t('spoken.range', {
-                    min: format.spokenTemperature(tMin, 1),
-                    max: format.spokenTemperature(tMax, 1),
-                  }),
-                  (tMax === highest || tMin === lowest) &&
-                    t('onThisDay.record'),
-                  spokenPrecip(precip, format),
-                  t('spoken.wind', { speed: format.spokenWind(windMean) }),
-                ])}>
-                <Cell>
-                  <CellText weight="bold" tone="title">
-                    {yearOf(date)}
-                  </CellText>
-                </Cell>
-                {extreme(tMax, tMax === highest, fixed.recordHigh)}
-                {extreme(tMin, tMin === lowest, fixed.recordLow)}
-                <Cell>
-                  <CellText>{format.number(precip, 1)}</CellText>
-                </Cell>
-                <Cell>
-                  <CellText>{format.wind(windMean, 1).split(' ')[0]}</CellText>
-                </Cell>
-              </TableRow>
-            ))}
+            </Table>
           </View>
         </>
       )}
       {loading && <Skeleton height={48} />}
-      {!loading && !failed && days.length === 0 && (
+      {!loading && !failure && days.length === 0 && (
         <Notice text={t('common.noData')} />
       )}
       <Caption>{t('onThisDay.note')}</Caption>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  record: {
-    paddingHorizontal: 4,
-    paddingVertical: 2,
-    borderRadius: 6,
-    overflow: 'hidden',
-  },
-});

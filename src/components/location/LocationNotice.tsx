@@ -1,4 +1,5 @@
-import { useAppSelector, useFormat, useNow } from '@hooks/runtime';
+import { useHour } from '@hooks/clock';
+import { useAppSelector, useFormat } from '@hooks/store';
 import { useLocating } from '@hooks/useLocating';
 import { Notice } from '../common/Notice';
 
@@ -10,7 +11,7 @@ interface Props {
 /** How locating is going, with the one step that would help. */
 export const LocationNotice = ({ following }: Props) => {
   const { t, moment } = useFormat();
-  const now = useNow();
+  const now = useHour();
   const { step, problem, wanted, follow, openSettings } = useLocating();
   const locatedAt = useAppSelector((state) => state.myLocation.last?.locatedAt);
 

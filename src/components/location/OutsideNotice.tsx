@@ -1,4 +1,4 @@
-import { useAppSelector, useFormat } from '@hooks/runtime';
+import { useAppSelector, useFormat } from '@hooks/store';
 import { Notice } from '../common/Notice';
 
 export const OutsideNotice = () => {

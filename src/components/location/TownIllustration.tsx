@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
+import { COVER } from '../common/layout';
 
 const FAR_TOWN =
   'M0 400V262h34v-22l20-16 20 16v34h22v-58h30v58h26v-30l16-14 16 14v30h60v-48l9-44 9 44v48h24v-26h38v26h20v-40l22-18 22 18v166z';
@@ -10,10 +10,12 @@ const NEAR_TOWN =
 const FLAG = 'M142 210v-34h2v2h20v13h-20v19z';
 const CLOUD = 'M36 200a16 16 0 0 1 4-31 24 24 0 0 1 46-6 19 19 0 0 1 10 37z';
 
+const Behind = styled.View(COVER);
+
 export const TownIllustration = () => {
   const { colours } = useTheme();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <Behind aria-hidden>
       <Svg
         width="100%"
         height="100%"
@@ -24,6 +26,6 @@ export const TownIllustration = () => {
         <Path d={FAR_TOWN} fill={colours.townFar} />
         <Path d={`${NEAR_TOWN}${FLAG}`} fill={colours.townNear} />
       </Svg>
-    </View>
+    </Behind>
   );
 };

@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAppSelector, useText, useRuntime } from '@hooks/runtime';
-import { useLocating } from '@hooks/useLocating';
-import { selectShownWatch } from '@store/places/selectors';
+import { myLocationLabel } from '@domain/wording/places';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
+import { chooseMyLocation } from '@store/location/locationThunks';
+import {
+  selectMyLocationWatch,
+  selectShownWatch,
+} from '@store/places/selectors';
 import { Stack } from '../common/layout';
 import { ListRow } from '../common/ListRow';
 import { LocationNotice } from './LocationNotice';
+import { RevokedNotice } from './RevokedNotice';
 
 interface Props {
   testID: string;
@@ -13,31 +18,29 @@ interface Props {
 }
 
 export const UseMyLocationRow = ({ testID, onFollowing }: Props) => {
-  const t = useText();
-  const { store } = useRuntime();
-  const { follow } = useLocating();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
   const isFocused = useNavigation().isFocused;
-  const place = useAppSelector((state) => state.myLocation.last?.place);
+  const mine = useAppSelector(selectMyLocationWatch);
+  const place = mine?.place;
   const current = useAppSelector(
     (state) => selectShownWatch(state)?.isMyLocation
   );
 
   const onPress = async () => {
-    const attempt = follow();
-    // A known place opens at once, and is corrected when the fix comes.
-    if (!place) await attempt;
-    if (store.getState().places.followLocation && isFocused()) onFollowing();
+    if ((await dispatch(chooseMyLocation())) && isFocused()) onFollowing();
   };
   return (
     <Stack>
       <ListRow
         testID={place ? 'my-location' : testID}
         icon={place ? 'pin' : 'locate'}
-        title={t(place ? 'location.mine' : 'location.use')}
+        title={mine ? myLocationLabel(mine, format) : format.t('location.use')}
         detail={place?.name}
         trailingIcon={current ? 'check' : undefined}
         onPress={onPress}
       />
+      <RevokedNotice />
       <LocationNotice />
     </Stack>
   );

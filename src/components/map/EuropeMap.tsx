@@ -2,20 +2,21 @@ import type { MapMarker } from '@domain/mapMessages';
 import { OVERVIEW_TOWNS } from '@domain/places/overviewTowns';
 import { currentStep } from '@domain/weather/steps';
 import { sentence, spokenPrecip } from '@domain/wording/spoken';
-import { useFormat, useNow } from '@hooks/runtime';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
 import { useResources } from '@hooks/useResource';
 import { clockTime, startOfHour } from '@utils/clock';
-import { Caption } from '../common/AppText';
-import { FailureNotice } from '../common/Notice';
+import { Caption } from '../common/text';
+import { CardStatus } from '../common/CardStatus';
 import { MapFrame } from './MapFrame';
 
 const CODES = OVERVIEW_TOWNS.map(({ code }) => code);
 
 export const EuropeMap = () => {
   const format = useFormat();
-  const now = useNow();
-  const { resources, retryFailed } = useResources('forecast', CODES);
-  const failed = resources.find(({ failure }) => failure);
+  const now = useHour();
+  const forecasts = useResources('forecast', CODES);
+  const { resources } = forecasts;
 
   const markers = OVERVIEW_TOWNS.map(
     ({ code, name, lat, lon }, index): MapMarker => {
@@ -37,8 +38,8 @@ export const EuropeMap = () => {
   );
   return (
     <MapFrame base="europe" markers={markers}>
-      {failed && <FailureNotice of={{ ...failed, refresh: retryFailed }} />}
-      <Caption maxScale={1.4}>
+      <CardStatus of={forecasts} />
+      <Caption maxFontSizeMultiplier={1.4}>
         {format.t('maps.europeNote', { time: clockTime(startOfHour(now)) })}
       </Caption>
     </MapFrame>

@@ -1,9 +1,9 @@
 import { lazy, Suspense, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE } from '@assets/theme';
 import type { MapMarker } from '@domain/mapMessages';
 import { SEATS } from '@domain/places/municipalities';
-import { layout } from '../common/layout';
+import { Fill, Stack } from '../common/layout';
 import type { MapPageProps } from './MapPage';
 
 const MapPage = lazy(() => import('./MapPage'));
@@ -19,31 +19,27 @@ export const TOWN_LABELS = SEATS.slice(0, 6).map(
   })
 );
 
+const Sea = styled(Fill)(({ theme }) => ({
+  backgroundColor: theme.colours.mapSea,
+}));
+const Controls = styled(Stack)(({ theme }) => ({
+  padding: SPACE.m,
+  borderTopLeftRadius: RADIUS.card,
+  borderTopRightRadius: RADIUS.card,
+  backgroundColor: theme.colours.bar,
+}));
+
 /** The map, loaded on first use, over a card for its controls and notes. */
 export const MapFrame = ({
   children,
   ...map
-}: MapPageProps & { children: ReactNode }) => {
-  const { colours } = useTheme();
-  return (
-    <View style={[layout.fill, { backgroundColor: colours.mapSea }]}>
-      <View style={layout.fill}>
-        <Suspense>
-          <MapPage {...map} />
-        </Suspense>
-      </View>
-      <View style={[styles.card, { backgroundColor: colours.bar }]}>
-        {children}
-      </View>
-    </View>
-  );
-};
-
-const styles = StyleSheet.create({
-  card: {
-    gap: 8,
-    padding: 12,
-    borderTopLeftRadius: 10,
-    borderTopRightRadius: 10,
-  },
-});
+}: MapPageProps & { children: ReactNode }) => (
+  <Sea>
+    <Fill>
+      <Suspense>
+        <MapPage {...map} />
+      </Suspense>
+    </Fill>
+    <Controls>{children}</Controls>
+  </Sea>
+);

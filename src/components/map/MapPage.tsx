@@ -1,13 +1,13 @@
 import { useEffect, useState, useRef, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import html from '@assets/mapPage';
+import { SPACE } from '@assets/theme';
 import type { FromMapPage, MapScene, ToMapPage } from '@domain/mapMessages';
 import type { RadarFrame } from '@domain/model';
-import { useFormat } from '@hooks/runtime';
-import { Caption } from '../common/AppText';
-import { layout } from '../common/layout';
+import { useFormat } from '@hooks/store';
+import { Footnote } from '../common/text';
+import { Fill } from '../common/layout';
 
 export interface MapPageProps extends Pick<MapScene, 'base' | 'markers'> {
   radarFrames?: RadarFrame[];
@@ -19,6 +19,14 @@ const SOURCE = { html };
 // What the whitelist turns away is handed to the system's browser, so all is
 // let through it and then refused by `onShouldStartLoadWithRequest`.
 const ANY_ORIGIN = ['*'];
+
+const Credit = styled(Footnote)(({ theme }) => ({
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  paddingHorizontal: SPACE.xs,
+  backgroundColor: theme.colours.bar,
+}));
 
 /** Sends a message when it changes, and again whenever the page has started. */
 const useSent = (
@@ -45,7 +53,6 @@ const MapPage = ({
   const [starts, setStarts] = useState(0);
   const [crashes, setCrashes] = useState(0);
   const restart = () => setCrashes(crashes + 1);
-  const sea = { backgroundColor: colours.mapSea };
 
   useSent(page, starts, {
     type: 'scene',
@@ -77,7 +84,7 @@ const MapPage = ({
   );
 
   return (
-    <View style={[layout.fill, sea]}>
+    <Fill>
       <WebView
         key={crashes}
         ref={page}
@@ -96,22 +103,17 @@ const MapPage = ({
         onRenderProcessGone={restart}
         setSupportMultipleWindows={false}
         scrollEnabled={false}
-        style={[sea, starts === 0 && styles.hidden]}
+        // A web view is white until its page has drawn.
+        style={{
+          backgroundColor: colours.mapSea,
+          opacity: Math.min(starts, 1),
+        }}
       />
-      <Caption
-        size={11}
-        maxScale={1.2}
-        style={[styles.credit, { backgroundColor: colours.bar }]}>
+      <Credit maxFontSizeMultiplier={1.2}>
         {base === 'region' ? t('maps.credit') : 'Natural Earth'}
-      </Caption>
-    </View>
+      </Credit>
+    </Fill>
   );
 };
-
-const styles = StyleSheet.create({
-  // A web view is white until its page has drawn.
-  hidden: { opacity: 0 },
-  credit: { position: 'absolute', top: 0, left: 0, paddingHorizontal: 4 },
-});
 
 export default MapPage;

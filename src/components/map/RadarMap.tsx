@@ -1,20 +1,23 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
 import { TOUCH_TARGET } from '@assets/theme';
 import type { MapMarker } from '@domain/mapMessages';
 import type { Place } from '@domain/model';
-import { useFormat, useNow } from '@hooks/runtime';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
 import { useRadar } from '@hooks/useRadar';
-import { AppText } from '../common/AppText';
+import { BodyText } from '../common/text';
 import { IconButton } from '../common/buttons';
-import { layout, Row } from '../common/layout';
+import { Fill, Row } from '../common/layout';
 import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 import { MapFrame, TOWN_LABELS } from './MapFrame';
 
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const Track = styled(Slider)({ height: TOUCH_TARGET });
 
 interface TimeSliderProps {
   radar: ReturnType<typeof useRadar>;
@@ -28,7 +31,7 @@ const TimeSlider = ({ radar, spokenTime }: TimeSliderProps) => {
   const { index, times, seek } = radar;
   const last = Math.max(1, times.length - 1);
   return (
-    <View
+    <Fill
       testID="radar-slider"
       accessible
       accessibilityRole="adjustable"
@@ -40,10 +43,9 @@ const TimeSlider = ({ radar, spokenTime }: TimeSliderProps) => {
       accessibilityActions={STEPS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         seek(actionName === 'increment' ? index + 1 : Math.max(0, index - 1))
-      }
-      style={layout.fill}>
+      }>
       <View aria-hidden>
-        <Slider
+        <Track
           step={1}
           maximumValue={last}
           value={index}
@@ -52,16 +54,15 @@ const TimeSlider = ({ radar, spokenTime }: TimeSliderProps) => {
           minimumTrackTintColor={colours.title}
           maximumTrackTintColor={colours.unknownCell}
           thumbTintColor={colours.title}
-          style={styles.slider}
         />
       </View>
-    </View>
+    </Fill>
   );
 };
 
 const Radar = ({ place, onRetry }: { place: Place; onRetry(): void }) => {
   const { t, moment } = useFormat();
-  const now = useNow();
+  const now = useHour();
   const radar = useRadar();
   const { time, playing } = radar;
   const here: MapMarker = {
@@ -88,7 +89,7 @@ const Radar = ({ place, onRetry }: { place: Place; onRetry(): void }) => {
         />
       )}
       {time !== undefined && (
-        <Row $gap={12}>
+        <Row $gap="m">
           <IconButton
             testID="radar-play"
             icon={playing ? 'pause' : 'play'}
@@ -96,9 +97,12 @@ const Radar = ({ place, onRetry }: { place: Place; onRetry(): void }) => {
             onPress={radar.togglePlaying}
           />
           <TimeSlider radar={radar} spokenTime={moment(time, now)} />
-          <AppText testID="radar-time" weight="bold" maxScale={1.4}>
+          <BodyText
+            testID="radar-time"
+            $weight="bold"
+            maxFontSizeMultiplier={1.4}>
             {moment(time, now)}
-          </AppText>
+          </BodyText>
         </Row>
       )}
     </MapFrame>
@@ -115,5 +119,3 @@ export const RadarMap = ({ place }: { place: Place }) => {
     />
   );
 };
-
-const styles = StyleSheet.create({ slider: { height: TOUCH_TARGET } });

@@ -1,16 +1,15 @@
 import { lazy, Suspense, useState } from 'react';
 import type { MapMarker } from '@domain/mapMessages';
-import { useText } from '@hooks/runtime';
+import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
-import { Caption } from '../common/AppText';
-import { FailureNotice } from '../common/Notice';
-import { Skeleton } from '../common/Skeleton';
+import { Caption } from '../common/text';
+import { CardStatus } from '../common/CardStatus';
 import { MapFrame, TOWN_LABELS } from './MapFrame';
 
 const StationSheet = lazy(() => import('./StationSheet'));
 
 export const RoadsMap = () => {
-  const t = useText();
+  const { t } = useFormat();
   const list = useResource('roadStations', null);
   const [openCode, setOpenCode] = useState<string>();
   const stations = list.value ?? [];
@@ -32,10 +31,9 @@ export const RoadsMap = () => {
         onMessage={(message) =>
           message.type === 'pin' && setOpenCode(message.id)
         }>
-        <FailureNotice of={list} />
-        {!list.value && !list.failure && <Skeleton height={36} />}
+        <CardStatus of={list} height={36} />
         {list.value && (
-          <Caption maxScale={1.4}>
+          <Caption maxFontSizeMultiplier={1.4}>
             {t(onRoads ? 'maps.roadsNote' : 'maps.weatherStationsNote')}
           </Caption>
         )}

@@ -1,17 +1,27 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { BackHandler, Platform } from 'react-native';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE } from '@assets/theme';
 import type { Station } from '@domain/model';
-import { useFormat, useNow } from '@hooks/runtime';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
 import { useVisible } from '@hooks/useVisible';
-import { Caption, Heading } from '../common/AppText';
+import { Caption, Heading } from '../common/text';
 import { IconButton } from '../common/buttons';
-import { layout, Row, Stack } from '../common/layout';
+import { Fill, Row, Sections } from '../common/layout';
 import { ValueRow } from '../common/ListRow';
-import { FailureNotice } from '../common/Notice';
-import { Skeleton } from '../common/Skeleton';
+import { CardStatus } from '../common/CardStatus';
+
+const Sheet = styled(BottomSheetScrollView)(({ theme: { colours } }) => ({
+  borderTopWidth: 1,
+  borderTopLeftRadius: RADIUS.card,
+  borderTopRightRadius: RADIUS.card,
+  borderTopColor: colours.mapBorder,
+  backgroundColor: colours.bar,
+}));
+const Content = styled(Sections)({ gap: SPACE.m });
 
 const StationSheet = ({
   station,
@@ -21,11 +31,10 @@ const StationSheet = ({
   onClose(): void;
 }) => {
   const { t, temperature, moment } = useFormat();
-  const { colours } = useTheme();
-  const now = useNow();
+  const now = useHour();
   const visible = useVisible();
   const reading = useResource('roadReading', station.code);
-  const { value, failure } = reading;
+  const { value } = reading;
   const noData = t('common.noData');
   const degrees = (measured?: number | null) =>
     typeof measured === 'number' ? temperature(measured, 1) : noData;
@@ -49,17 +58,10 @@ const StationSheet = ({
       accessibilityLabel={null}
       handleComponent={null}
       backgroundComponent={null}>
-      <BottomSheetScrollView
-        style={[
-          styles.sheet,
-          { backgroundColor: colours.bar, borderColor: colours.mapBorder },
-        ]}>
-        <Stack
-          testID="station-sheet"
-          $gap={10}
-          style={[layout.column, styles.content]}>
+      <Sheet>
+        <Content testID="station-sheet">
           <Row>
-            <View style={layout.fill}>
+            <Fill>
               <Heading>{station.name}</Heading>
               <Caption>
                 {t(
@@ -68,15 +70,14 @@ const StationSheet = ({
                     : 'maps.weatherStation'
                 )}
               </Caption>
-            </View>
+            </Fill>
             <IconButton
               icon="close"
               label={t('common.close')}
               onPress={onClose}
             />
           </Row>
-          <FailureNotice of={reading} />
-          {value === undefined && !failure && <Skeleton height={114} />}
+          <CardStatus of={reading} height={114} />
           {value !== undefined && (
             <>
               <ValueRow
@@ -101,19 +102,10 @@ const StationSheet = ({
               />
             </>
           )}
-        </Stack>
-      </BottomSheetScrollView>
+        </Content>
+      </Sheet>
     </BottomSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  sheet: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: 10,
-    borderTopRightRadius: 10,
-  },
-  content: { paddingVertical: 16 },
-});
 
 export default StationSheet;

@@ -1,14 +1,13 @@
 import { useRef } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { type AccessibilityActionEvent } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useTheme } from 'styled-components/native';
-import { fixed } from '@assets/theme';
+import { styled } from 'styled-components/native';
 import type { Place } from '@domain/model';
 import { sentence } from '@domain/wording/spoken';
-import { useText } from '@hooks/runtime';
-import { AppText } from '../common/AppText';
+import { useFormat } from '@hooks/store';
+import { BodyText } from '../common/text';
 import { IconButton } from '../common/buttons';
-import { Hairline, layout, Row } from '../common/layout';
+import { CENTRED, Hairline, Row } from '../common/layout';
 import { ListRow } from '../common/ListRow';
 
 export interface PlaceActions {
@@ -36,6 +35,22 @@ const DELETE_WIDTH = 120;
 // A touch that has moved further than this was a swipe or a drag, not a tap.
 const TAP_SLOP = 12;
 
+const Opaque = styled(Row)(({ theme }) => ({
+  justifyContent: 'flex-end',
+  backgroundColor: theme.colours.page,
+}));
+const Main = styled(ListRow)({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: 150,
+  borderBottomWidth: 0,
+});
+const DeleteAction = styled.View(({ theme }) => ({
+  ...CENTRED,
+  width: DELETE_WIDTH,
+  backgroundColor: theme.colours.red,
+}));
+
 export const SavedPlaceRow = ({
   place,
   detail,
@@ -43,8 +58,7 @@ export const SavedPlaceRow = ({
   editing,
   actions,
 }: Props) => {
-  const t = useText();
-  const opaque = { backgroundColor: useTheme().colours.page };
+  const { t } = useFormat();
   const touchStart = useRef<{ pageX: number; pageY: number } | null>(null);
 
   const onAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) => {
@@ -52,11 +66,11 @@ export const SavedPlaceRow = ({
     if (edit) actions[edit.name]?.();
   };
   const renderDelete = () => (
-    <View aria-hidden style={[styles.delete, layout.centred]}>
-      <AppText weight="medium" color={fixed.onLevel.red} maxScale={1.4}>
+    <DeleteAction aria-hidden>
+      <BodyText $weight="medium" $tone="onRed" maxFontSizeMultiplier={1.4}>
         {t('places.delete')}
-      </AppText>
-    </View>
+      </BodyText>
+    </DeleteAction>
   );
 
   return (
@@ -64,8 +78,8 @@ export const SavedPlaceRow = ({
       renderRightActions={renderDelete}
       rightThreshold={DELETE_WIDTH * 0.7}
       onSwipeableOpen={actions.delete}>
-      <Row $gap={0} $wrap style={[opaque, styles.row]}>
-        <ListRow
+      <Opaque $gap="none" $wrap>
+        <Main
           testID={`place-${place.code}`}
           aria-label={sentence([
             place.name,
@@ -94,10 +108,9 @@ export const SavedPlaceRow = ({
               Math.hypot(pageX - from.pageX, pageY - from.pageY) > TAP_SLOP;
             if (!moved) actions.open();
           }}
-          style={styles.main}
         />
         {editing && (
-          <Row $gap={0}>
+          <Row $gap="none">
             {EDITS.map(({ name, icon }) => (
               <IconButton
                 key={name}
@@ -110,14 +123,8 @@ export const SavedPlaceRow = ({
             ))}
           </Row>
         )}
-      </Row>
+      </Opaque>
       <Hairline />
     </Swipeable>
   );
 };
-
-const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end' },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 150, borderBottomWidth: 0 },
-  delete: { width: DELETE_WIDTH, backgroundColor: fixed.level.red },
-});

@@ -3,7 +3,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { MAX_SAVED_PLACES } from '@config/limits';
 import { placeDetail } from '@domain/wording/places';
-import { useAppDispatch, useAppSelector, useFormat } from '@hooks/runtime';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import {
   placeChosen,
   placeMoved,

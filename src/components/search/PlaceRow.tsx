@@ -1,12 +1,10 @@
-import { StyleSheet, Text } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { FONTS } from '@assets/theme';
 import type { Place } from '@domain/model';
 import { highlight, type Segment } from '@domain/search/highlight';
 import { placeDetail } from '@domain/wording/places';
-import { useFormat } from '@hooks/runtime';
+import { useFormat } from '@hooks/store';
 import type { IconName } from '../common/icons';
 import { ListRow } from '../common/ListRow';
+import { Span } from '../common/text';
 
 interface Props {
   place: Place;
@@ -26,13 +24,12 @@ export const PlaceRow = ({
   ...props
 }: Props) => {
   const format = useFormat();
-  const match = [styles.match, { color: useTheme().colours.title }];
   const draw = (segments: Segment[]) =>
     segments.map(({ text, matched }, index) =>
       matched ? (
-        <Text key={index} testID="match" style={match}>
+        <Span key={index} testID="match" $tone="title" $weight="bold">
           {text}
-        </Text>
+        </Span>
       ) : (
         text
       )
@@ -50,5 +47,3 @@ export const PlaceRow = ({
     />
   );
 };
-
-const styles = StyleSheet.create({ match: { fontFamily: FONTS.bold } });

@@ -1,10 +1,10 @@
 import { useRef } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { FONTS, MAX_FONT_SCALE } from '@assets/theme';
+import { TextInput } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { FONTS, MAX_FONT_SCALE, RADIUS, SPACE, TEXT } from '@assets/theme';
 import { MAX_QUERY_LENGTH } from '@config/limits';
-import { useText } from '@hooks/runtime';
-import { AppText } from '../common/AppText';
+import { useFormat } from '@hooks/store';
+import { BodyText } from '../common/text';
 import { IconButton } from '../common/buttons';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/layout';
@@ -15,9 +15,26 @@ interface Props {
   onSubmit(): void;
 }
 
+const Field = styled(Row)(({ theme }) => ({
+  borderRadius: RADIUS.field,
+  paddingLeft: SPACE.m,
+  backgroundColor: theme.colours.input,
+}));
+const Input = styled(TextInput)(({ theme }) => ({
+  flex: 1,
+  minWidth: 0,
+  minHeight: 48,
+  paddingVertical: 0,
+  fontFamily: FONTS.regular,
+  fontSize: TEXT.body.size * theme.ownFontScale,
+  color: theme.colours.text,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+}));
+
 export const SearchField = ({ query, onChange, onSubmit }: Props) => {
-  const t = useText();
-  const { colours, dark, ownFontScale } = useTheme();
+  const { t } = useFormat();
+  const { colours, dark } = useTheme();
   const input = useRef<TextInput>(null);
   const clear = () => {
     onChange('');
@@ -25,12 +42,12 @@ export const SearchField = ({ query, onChange, onSubmit }: Props) => {
   };
   return (
     <Stack>
-      <AppText weight="bold" tone="title">
+      <BodyText $weight="bold" $tone="title">
         {t('search.label')}
-      </AppText>
-      <Row style={[styles.field, { backgroundColor: colours.input }]}>
+      </BodyText>
+      <Field>
         <Icon name="search" size={20} />
-        <TextInput
+        <Input
           ref={input}
           testID="search-input"
           aria-label={t('search.label')}
@@ -48,10 +65,6 @@ export const SearchField = ({ query, onChange, onSubmit }: Props) => {
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxLength={MAX_QUERY_LENGTH}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[
-            styles.input,
-            { color: colours.text, fontSize: 16 * ownFontScale },
-          ]}
         />
         {query !== '' && (
           <IconButton
@@ -61,20 +74,7 @@ export const SearchField = ({ query, onChange, onSubmit }: Props) => {
             onPress={clear}
           />
         )}
-      </Row>
+      </Field>
     </Stack>
   );
 };
-
-const styles = StyleSheet.create({
-  field: { borderRadius: 6, paddingLeft: 12 },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
-    paddingVertical: 0,
-    fontFamily: FONTS.regular,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-});

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
 import type { Place } from '@domain/model';
 import { SEATS } from '@domain/places/municipalities';
-import { useAppDispatch, useAppSelector, useText } from '@hooks/runtime';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { historyCleared } from '@store/places/historySlice';
 import { TextButton } from '../common/buttons';
 import { Stack } from '../common/layout';
@@ -11,6 +12,8 @@ import { PlaceRow } from './PlaceRow';
 
 const LARGEST_TOWNS = SEATS.slice(0, 6);
 
+const ClearButton = styled(TextButton)({ alignSelf: 'flex-end' });
+
 interface Props {
   onPick(place: Place): void;
   onFollowing(): void;
@@ -18,7 +21,7 @@ interface Props {
 
 /** What an empty search field offers. */
 export const Suggestions = ({ onPick, onFollowing }: Props) => {
-  const t = useText();
+  const { t } = useFormat();
   const dispatch = useAppDispatch();
   const history = useAppSelector((state) => state.history.items).map(
     ({ place }) => place
@@ -35,17 +38,16 @@ export const Suggestions = ({ onPick, onFollowing }: Props) => {
       />
     ));
   return (
-    <Stack $gap={16}>
+    <Stack $gap="l">
       <UseMyLocationRow testID="use-my-location" onFollowing={onFollowing} />
       {history.length > 0 && (
         <View>
           <SectionHead title={t('search.history')} />
           {rows('history', history, 'history')}
-          <TextButton
+          <ClearButton
             testID="clear-history"
             label={t('search.clearHistory')}
             onPress={() => dispatch(historyCleared())}
-            style={styles.clear}
           />
         </View>
       )}
@@ -56,5 +58,3 @@ export const Suggestions = ({ onPick, onFollowing }: Props) => {
     </Stack>
   );
 };
-
-const styles = StyleSheet.create({ clear: { alignSelf: 'flex-end' } });

@@ -1,15 +1,12 @@
 import { View } from 'react-native';
-import { placeDetail } from '@domain/wording/places';
-import { watchName } from '@domain/wording/warnings';
-import { useAppDispatch, useAppSelector, useFormat } from '@hooks/runtime';
+import { watchCode } from '@domain/warnings/areas';
+import { placeDetail, watchName } from '@domain/wording/places';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import {
   selectChosenWidgetWatch,
   selectWatches,
 } from '@store/places/selectors';
-import {
-  MY_LOCATION_CODE,
-  settingsChanged,
-} from '@store/settings/settingsSlice';
+import { settingsChanged } from '@store/settings/settingsSlice';
 import { ListRow } from '../common/ListRow';
 
 export const WidgetPlacePicker = () => {
@@ -21,8 +18,7 @@ export const WidgetPlacePicker = () => {
   return (
     <View role="radiogroup">
       {[null, ...watches].map((watch) => {
-        const code =
-          watch && (watch.isMyLocation ? MY_LOCATION_CODE : watch.place.code);
+        const code = watch && watchCode(watch);
         return (
           <ListRow
             key={code ?? ''}

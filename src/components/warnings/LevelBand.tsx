@@ -1,46 +1,45 @@
-import { StyleSheet, View } from 'react-native';
-import { fixed } from '@assets/theme';
-import type { Warning } from '@domain/model';
+import { styled } from 'styled-components/native';
+import { LEVEL_BANDS, SPACE } from '@assets/theme';
+import type { Warning } from '@domain/warnings/timeline';
 import { warningTitle } from '@domain/wording/warnings';
-import { useFormat } from '@hooks/runtime';
-import { AppText } from '../common/AppText';
+import { useFormat } from '@hooks/store';
 import { Gradient } from '../common/Gradient';
+import { Ground } from '../common/Ground';
 import { Icon } from '../common/Icon';
-import { layout } from '../common/layout';
+import { Fill } from '../common/layout';
+import { BodyText, Caption } from '../common/text';
 import { WarningBadge } from './WarningBadge';
 
 interface Props {
   warning: Warning;
   when: string;
+  gist?: string;
   leadsOn?: boolean;
 }
 
+const Band = styled(Gradient)({
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACE.m,
+  paddingHorizontal: SPACE.m,
+  paddingVertical: SPACE.s,
+});
+
 /** A warning's name and level, in words and on its colour. */
-export const LevelBand = ({ warning, when, leadsOn }: Props) => {
+export const LevelBand = ({ warning, when, gist, leadsOn }: Props) => {
   const format = useFormat();
-  const color = fixed.onSoftLevel;
+  const { level, phenomenon } = warning;
   return (
-    <Gradient colors={fixed.softLevel[warning.level]} style={styles.band}>
-      <WarningBadge warning={warning} />
-      <View style={layout.fill}>
-        <AppText weight="bold" color={color}>
-          {warningTitle(warning, format)}
-        </AppText>
-        <AppText size={14} color={color}>
-          {`${format.t(`levels.${warning.level}`)} · ${when}`}
-        </AppText>
-      </View>
-      {leadsOn && <Icon name="next" color={color} size={20} />}
-    </Gradient>
+    <Ground name="level">
+      <Band colors={LEVEL_BANDS[level]}>
+        <WarningBadge level={level} phenomenon={phenomenon} />
+        <Fill>
+          <BodyText $weight="bold">{warningTitle(warning, format)}</BodyText>
+          <Caption $weight="medium">{`${format.t(`levels.${level}`)} · ${when}`}</Caption>
+          {gist ? <Caption numberOfLines={3}>{gist}</Caption> : null}
+        </Fill>
+        {leadsOn && <Icon name="next" size={20} />}
+      </Band>
+    </Ground>
   );
 };
-
-const styles = StyleSheet.create({
-  band: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-  },
-});

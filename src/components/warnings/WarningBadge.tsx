@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { fixed } from '@assets/theme';
-import type { Warning } from '@domain/model';
+import { styled } from 'styled-components/native';
+import { RADIUS } from '@assets/theme';
+import type { Level } from '@domain/model';
 import { knownPhenomenon, type Phenomenon } from '@domain/warnings/phenomena';
 import { Icon } from '../common/Icon';
 import type { IconName } from '../common/icons';
-import { layout } from '../common/layout';
+import { CENTRED } from '../common/layout';
 
 const ICON_OF: Record<Phenomenon, IconName> = {
   wind: 'wind',
@@ -23,34 +23,41 @@ const ICON_OF: Record<Phenomenon, IconName> = {
   flood: 'water',
 };
 
+export const inkOn = (level: Level) => (level === 'red' ? 'onRed' : 'onBright');
+
+export const LevelDisc = styled.View<{ $level: Level; $size: number }>(
+  ({ theme, $level, $size }) => ({
+    ...CENTRED,
+    minWidth: $size,
+    minHeight: $size,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: theme.colours.onBright,
+    backgroundColor: theme.colours[$level],
+  })
+);
+
+interface Props {
+  level: Level;
+  phenomenon?: string;
+  size?: number;
+  testID?: string;
+}
+
 export const WarningBadge = ({
-  warning: { phenomenon, level },
-}: {
-  warning: Warning;
-}) => {
+  level,
+  phenomenon = '',
+  size = 36,
+  testID,
+}: Props) => {
   const known = knownPhenomenon(phenomenon);
   return (
-    <View
-      style={[
-        styles.badge,
-        layout.centred,
-        { backgroundColor: fixed.level[level] },
-      ]}>
+    <LevelDisc testID={testID} $level={level} $size={size}>
       <Icon
         name={known ? ICON_OF[known] : 'warning'}
-        size={20}
-        color={fixed.onLevel[level]}
+        size={size * 0.58}
+        tone={inkOn(level)}
       />
-    </View>
+    </LevelDisc>
   );
 };
-
-const styles = StyleSheet.create({
-  badge: {
-    width: 38,
-    height: 38,
-    borderRadius: 19,
-    borderWidth: 1.5,
-    borderColor: fixed.onSoftLevel,
-  },
-});

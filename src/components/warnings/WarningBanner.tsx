@@ -1,77 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import type { Watch } from '@domain/warnings/areas';
-import { bannerWarnings, statusOf } from '@domain/warnings/status';
-import { useFormat, useNow } from '@hooks/runtime';
-import type { WarningsState } from '@hooks/useWarnings';
-import { Caption } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { layout, Row } from '../common/layout';
+import { styled } from 'styled-components/native';
+import { RADIUS } from '@assets/theme';
+import { isActive, isImminent, type Warning } from '@domain/warnings/timeline';
+import { nextTurn, warningGist } from '@domain/wording/warnings';
+import { useAppSelector, useFormat } from '@hooks/store';
+import { useWarningClock } from '@hooks/useWarnings';
+import { selectShownSeaWarning } from '@store/warnings/selectors';
+import { sortBy } from '@utils/lists';
 import { Touchable } from '../common/Touchable';
 import { LevelBand } from './LevelBand';
-import { UncheckedNotice } from './UncheckedNotice';
+import { WarningLine } from './WarningLine';
 
-const MAX_SHOWN = 3;
+export const Banner = styled(Touchable)(({ theme }) => ({
+  gap: 1,
+  overflow: 'hidden',
+  borderRadius: RADIUS.card,
+  backgroundColor: theme.colours.card,
+}));
 
-/** Home's three states: warnings, none as of a time, or could not check. */
-export const WarningBanner = ({
-  watch,
-  report,
-}: {
-  watch: Watch;
-  report: WarningsState;
-}) => {
-  const { t, moment } = useFormat();
-  const now = useNow();
+export const useOpenWarnings = () => {
   const navigation = useNavigation();
-  const fill = { backgroundColor: useTheme().colours.card };
-  const warnings = bannerWarnings(report.warnings, watch, now);
-  const { clearAsOf, couldNotCheck } = report;
+  return () => navigation.navigate('Tabs', { screen: 'Warnings' });
+};
+
+export const isUrgent = (warning: Warning, now: number) =>
+  warning.level !== 'yellow' && isActive(warning, now);
+
+/** Every warning of the place. Those more than a day off are quieter. */
+export const WarningBanner = ({ timeline }: { timeline: Warning[] }) => {
+  const format = useFormat();
+  const now = useWarningClock();
+  const open = useOpenWarnings();
+  if (timeline.length === 0) return null;
+  const rank = (warning: Warning) =>
+    -Number(isUrgent(warning, now)) - Number(isImminent(warning, now));
   return (
-    <>
-      {warnings.length > 0 && (
-        <Touchable
-          testID="warning-banner"
-          onPress={() => navigation.navigate('Warnings')}
-          style={[styles.banner, fill]}>
-          {warnings.slice(0, MAX_SHOWN).map((warning) => (
-            <LevelBand
-              key={warning.id}
-              leadsOn
-              warning={warning}
-              when={
-                statusOf(warning, now) === 'active'
-                  ? t('warnings.until', { time: moment(warning.endsAt, now) })
-                  : t('warnings.from', { time: moment(warning.startsAt, now) })
-              }
-            />
-          ))}
-          {warnings.length > MAX_SHOWN && (
-            <Caption style={styles.more}>
-              {t('warnings.more', { count: warnings.length - MAX_SHOWN })}
-            </Caption>
-          )}
-        </Touchable>
+    <Banner testID="warning-banner" onPress={open}>
+      {sortBy(timeline, rank).map((warning) =>
+        isImminent(warning, now) ? (
+          <LevelBand
+            key={warning.id}
+            leadsOn
+            warning={warning}
+            when={nextTurn(warning, format, now)}
+            gist={warningGist(warning, format, now)}
+          />
+        ) : (
+          <WarningLine key={warning.id} warning={warning} />
+        )
       )}
-      <UncheckedNotice testID="warnings-unchecked" report={report} />
-      {warnings.length === 0 && !couldNotCheck && (
-        <Row testID="warnings-status" style={layout.centred}>
-          {clearAsOf !== undefined && (
-            <Icon name="clear" size={16} tone="secondary" />
-          )}
-          <Caption style={layout.shrink}>
-            {clearAsOf === undefined
-              ? t('warnings.checking')
-              : t('warnings.noneSoon', { time: moment(clearAsOf, now) })}
-          </Caption>
-        </Row>
-      )}
-    </>
+    </Banner>
   );
 };
 
-const styles = StyleSheet.create({
-  banner: { borderRadius: 10, overflow: 'hidden', gap: 1 },
-  more: { padding: 12 },
-});
+export const SeaWarning = () => {
+  const { t } = useFormat();
+  const warning = useAppSelector(selectShownSeaWarning);
+  const open = useOpenWarnings();
+  return (
+    warning && (
+      <Banner testID="sea-warning" onPress={open}>
+        <WarningLine warning={warning} where={t('warnings.sea')} />
+      </Banner>
+    )
+  );
+};

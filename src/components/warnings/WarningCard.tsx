@@ -1,79 +1,69 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import type { Warning } from '@domain/model';
-import { watchesUnder, type Watch } from '@domain/warnings/areas';
-import { statusOf } from '@domain/warnings/status';
-import { inLanguage } from '@domain/wording/language';
-import { watchName } from '@domain/wording/warnings';
-import { useFormat, useNow } from '@hooks/runtime';
-import { unique } from '@utils/lists';
-import { AppText, Caption } from '../common/AppText';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE } from '@assets/theme';
+import type { ListedWarning } from '@domain/warnings/sections';
+import { isActive } from '@domain/warnings/timeline';
+import { watchName } from '@domain/wording/places';
+import { warningDetails, warningHours } from '@domain/wording/warnings';
+import { useFormat } from '@hooks/store';
+import { capitalise } from '@utils/text';
 import { Stack } from '../common/layout';
+import { BodyText, Caption } from '../common/text';
 import { LevelBand } from './LevelBand';
 
-export const WarningCard = memo(
-  ({ warning, watches }: { warning: Warning; watches: Watch[] }) => {
-    const format = useFormat();
-    const { t, language } = format;
-    const now = useNow();
-    const fill = { backgroundColor: useTheme().colours.card };
-    const places = watchesUnder(warning, watches).map((watch) =>
-      watchName(watch, format)
-    );
-    const parts = warning.parts
-      .map((part) => ({
-        ...part,
-        text: inLanguage(part.description, language),
-      }))
-      .filter((part) => part.text !== '' && statusOf(part, now) !== 'expired');
-    const instructions = unique(
-      warning.parts.map(({ instruction }) => inLanguage(instruction, language))
-    ).filter(Boolean);
-    const headline = inLanguage(warning.headline, language);
-    const isActive = statusOf(warning, now) === 'active';
+const Frame = styled.View(({ theme }) => ({
+  overflow: 'hidden',
+  borderRadius: RADIUS.card,
+  backgroundColor: theme.colours.card,
+}));
 
-    return (
-      <View testID="warning" style={[styles.card, fill]}>
-        <LevelBand
-          warning={warning}
-          when={t(isActive ? 'warnings.active' : 'warnings.upcoming')}
-        />
-        <Stack style={styles.body}>
-          <Stack $gap={2}>
-            <AppText weight="bold">{format.period(warning, now)}</AppText>
-            <Caption>
-              {warning.areas.map(({ name }) => name).join(', ')}
+const Content = styled(Stack)({ padding: SPACE.m });
+
+export const WarningCard = ({
+  warning,
+  now,
+}: {
+  warning: ListedWarning;
+  now: number;
+}) => {
+  const format = useFormat();
+  const { t } = format;
+  const places = warning.watches.map((watch) => watchName(watch, format));
+  const { areas, parts, instructions } = warningDetails(warning, format, now);
+  return (
+    <Frame testID="warning">
+      <LevelBand
+        warning={warning}
+        when={t(
+          isActive(warning, now) ? 'warnings.active' : 'warnings.upcoming'
+        )}
+      />
+      <Content $gap="m">
+        <Stack $gap="hair">
+          <BodyText $weight="bold">
+            {capitalise(warningHours(warning, format, now))}
+          </BodyText>
+          {areas && <Caption>{areas}</Caption>}
+          {places.length > 0 && (
+            <Caption $tone="title" $weight="medium">
+              {t('warnings.yourPlaces', { places: places.join(', ') })}
             </Caption>
-            {places.length > 0 && (
-              <Caption tone="title" weight="medium">
-                {t('warnings.yourPlaces', { places: places.join(', ') })}
-              </Caption>
-            )}
-          </Stack>
-          {parts.map((part, index) => (
-            <Stack key={index} $gap={0}>
-              {warning.parts.length > 1 && (
-                <Caption weight="medium">{format.period(part, now)}</Caption>
-              )}
-              <AppText>{part.text}</AppText>
-            </Stack>
-          ))}
-          {parts.length === 0 && headline !== '' && (
-            <AppText>{headline}</AppText>
           )}
-          {instructions.map((text) => (
-            <AppText key={text} tone="secondary">
-              {text}
-            </AppText>
-          ))}
         </Stack>
-      </View>
-    );
-  }
-);
-
-const styles = StyleSheet.create({
-  card: { borderRadius: 10, overflow: 'hidden' },
-  body: { padding: 12 },
-});
+        {parts.map(({ label, text }) => (
+          <Stack key={label + text} $gap="none">
+            {label !== '' && <Caption $weight="medium">{label}</Caption>}
+            {text !== '' && <BodyText>{text}</BodyText>}
+          </Stack>
+        ))}
+        {instructions.length > 0 && (
+          <Stack $gap="none">
+            <BodyText $weight="bold">{t('warnings.whatToDo')}</BodyText>
+            {instructions.map((text) => (
+              <BodyText key={text}>{text}</BodyText>
+            ))}
+          </Stack>
+        )}
+      </Content>
+    </Frame>
+  );
+};

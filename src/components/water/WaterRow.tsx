@@ -1,12 +1,16 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { OBSERVATION_OLD_AFTER } from '@config/limits';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
 import type { WaterStation } from '@domain/model';
+import { isOldObservation } from '@domain/weather/age';
 import { MISSING } from '@domain/wording/formatter';
-import { useFormat, useNow } from '@hooks/runtime';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
-import { AppText, Caption } from '../common/AppText';
+import { BodyText, Caption, Lead } from '../common/text';
 import { TextButton } from '../common/buttons';
+import { useRetry } from '../common/CardStatus';
 import { Row } from '../common/layout';
 import { Skeleton } from '../common/Skeleton';
 
@@ -17,48 +21,44 @@ interface Props {
   inView: boolean;
 }
 
+const Line = styled(Row)({
+  minHeight: 64,
+  paddingVertical: SPACE.s,
+  justifyContent: 'flex-end',
+});
+const Name = styled.View({ flexGrow: 1, flexShrink: 1, flexBasis: 150 });
+
 export const WaterRow = memo(({ station, km, inView }: Props) => {
   const { t, temperature, moment, distance } = useFormat();
-  const now = useNow();
-  const { value, failure, refresh } = useResource(
-    'waterReading',
-    station.code,
-    inView
-  );
+  const now = useHour();
+  const reading = useResource('waterReading', station.code, inView);
+  const { value, failure, loading } = reading;
+  const retry = useRetry(reading);
   return (
-    <Row $wrap testID={`water-${station.code}`} style={styles.row}>
-      <View accessible style={styles.name}>
-        <AppText weight="bold">{station.name}</AppText>
+    <Line $wrap testID={`water-${station.code}`}>
+      <Name accessible>
+        <BodyText $weight="bold">{station.name}</BodyText>
         <Caption>{`${station.waterBody} · ${distance(km)}`}</Caption>
-      </View>
+      </Name>
       {value && (
         <View accessible>
-          <AppText
-            size={20}
-            weight="medium"
-            align="right"
-            tone={now - value.time > OBSERVATION_OLD_AFTER ? 'old' : 'title'}>
+          <Lead
+            $weight="medium"
+            $align="right"
+            $tone={isOldObservation(value.time, now) ? 'old' : 'title'}>
             {temperature(value.waterTemp, 1)}
-          </AppText>
-          <Caption align="right">{moment(value.time, now)}</Caption>
+          </Lead>
+          <Caption $align="right">{moment(value.time, now)}</Caption>
         </View>
       )}
       {value === null && <Caption>{t('common.noData')}</Caption>}
-      {value === undefined &&
-        !failure &&
+      {loading &&
         (inView ? (
           <Skeleton height={36} width={56} />
         ) : (
           <Caption>{MISSING}</Caption>
         ))}
-      {failure && (failure !== 'offline' || value === undefined) && (
-        <TextButton label={t('common.retry')} onPress={refresh} />
-      )}
-    </Row>
+      {failure && <TextButton {...retry} />}
+    </Line>
   );
-});
-
-const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingVertical: 8, justifyContent: 'flex-end' },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -1,18 +1,19 @@
 import type { Place } from '@domain/model';
+import { isOldObservation } from '@domain/weather/age';
 import { uvBand } from '@domain/weather/uv';
-import { OBSERVATION_OLD_AFTER } from '@config/limits';
-import { useFormat, useNow } from '@hooks/runtime';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
 import { dateOf } from '@utils/clock';
+import { CardStatus } from '../common/CardStatus';
 import { Card, Stack } from '../common/layout';
 import { ValueRow } from '../common/ListRow';
-import { FailureNotice } from '../common/Notice';
 import { SectionHead } from '../common/SectionHead';
 import { Skeleton } from '../common/Skeleton';
 
 export const AirCard = ({ place }: { place: Place }) => {
   const { t, number } = useFormat();
-  const now = useNow();
+  const now = useHour();
   const uv = useResource('uv', place.code);
   const air = useResource('airQuality', place.code);
 
@@ -22,16 +23,13 @@ export const AirCard = ({ place }: { place: Place }) => {
     `${number(uv.value.maxUv)} · ${t(`air.uvBands.${uvBand(uv.value.maxUv)}`)}`;
   const airText =
     air.value &&
-    now - air.value.time <= OBSERVATION_OLD_AFTER &&
+    !isOldObservation(air.value.time, now) &&
     `${number(air.value.index)} · ${t(`air.categories.${air.value.category}`)}`;
-  const failed = [uv, air].find(
-    ({ failure }) => failure && failure !== 'offline'
-  );
+  const failed = [uv, air].find(({ failure }) => failure);
 
-  if ([uv, air].some(({ value, failure }) => value === undefined && !failure)) {
-    return <Skeleton height={54} />;
-  }
-  if (!uvText && !airText && !failed) {
+  if (uv.loading || air.loading) return <Skeleton height={54} />;
+  // A live build asks nobody for these, so being offline is not why they lack.
+  if (!uvText && !airText && (!failed || failed.failure?.kind === 'offline')) {
     return (
       <Card testID="air-card">
         <ValueRow label={t('air.title')} value={noData} />
@@ -39,9 +37,9 @@ export const AirCard = ({ place }: { place: Place }) => {
     );
   }
   return (
-    <Stack $gap={12} testID="air-card">
+    <Stack $gap="m" testID="air-card">
       <SectionHead title={t('air.title')} />
-      {failed && <FailureNotice of={failed} />}
+      {failed && <CardStatus of={failed} />}
       <Card $fill="tinted">
         <ValueRow label={t('air.uv')} value={uvText || noData} />
         <ValueRow label={t('air.quality')} value={airText || noData} />

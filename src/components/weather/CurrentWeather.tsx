@@ -1,63 +1,72 @@
-import { StyleSheet, View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
 import { isLithuanian, type Place } from '@domain/model';
 import { isDaylight } from '@domain/sky';
 import { conditionOf } from '@domain/weather/conditions';
+import type { CurrentWeather as Current } from '@domain/weather/current';
 import { currentStep } from '@domain/weather/steps';
 import { stationLabel } from '@domain/wording/places';
-import { useFormat, useText, useNow } from '@hooks/runtime';
+import { useClock, useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
 import type { PlaceWeather } from '@hooks/usePlaceWeather';
-import { clockTime } from '@utils/clock';
-import { layout } from '../common/layout';
-import { FailureNotice, Notice } from '../common/Notice';
+import { clockTime, dateOf } from '@utils/clock';
+import { CardStatus } from '../common/CardStatus';
+import { Ground } from '../common/Ground';
+import { Column, Stack } from '../common/layout';
+import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 import { Headline } from './Headline';
+import { Outlook } from './Outlook';
 
 interface Props {
   place: Place;
   weather: PlaceWeather;
 }
 
-const Observed = ({ place, weather: { current, readings } }: Props) => {
+const Observed = ({ place, current }: { place: Place; current: Current }) => {
   const format = useFormat();
-  const { t } = format;
-  const now = useNow();
-  if (readings.value === undefined && !readings.failure) {
-    return <Skeleton onSky height={124} width={220} />;
-  }
-  if (!current) {
-    const caption = readings.failure ? '' : t('home.noObservation');
-    return (
-      <Headline
-        testID="no-temperature"
-        temperature={null}
-        condition={null}
-        daylight
-        caption={caption}
-      />
-    );
-  }
-
+  const now = useHour();
   const { point } = current.temperature;
-  const time = format.moment(point.time, now);
-  const when = current.old
-    ? t('home.observedOld', { time, age: format.age(point.time, now) })
-    : t('home.observed', { time });
+  const daylight = useClock((minute) =>
+    isDaylight(current.old ? point.time : minute, place)
+  );
+  const recent = dateOf(point.time) === dateOf(now) ? 'observed' : 'observedOn';
+  const when = format.t(`home.${current.old ? 'observedOld' : recent}`, {
+    time: format.moment(point.time, now),
+    age: format.age(point.time, now),
+  });
+  return (
+    <Ground name={current.old ? 'oldSky' : 'sky'}>
+      <Headline
+        testID="current-temperature"
+        temperature={point.airTemp}
+        condition={conditionOf(current.condition?.point.conditionCode ?? null)}
+        daylight={daylight}
+        caption={`${when} · ${stationLabel(current.temperature, format)}`}
+      />
+    </Ground>
+  );
+};
+
+const Observation = ({ place, weather: { current, readings } }: Props) => {
+  const { t } = useFormat();
+  if (current) return <Observed place={place} current={current} />;
+  if (readings.loading) return <Skeleton height={124} width={220} />;
   return (
     <Headline
-      testID="current-temperature"
-      temperature={point.airTemp}
-      condition={conditionOf(current.condition?.point.conditionCode ?? null)}
-      daylight={isDaylight(current.old ? point.time : now, place)}
-      caption={`${when} · ${stationLabel(current.temperature, format)}`}
-      old={current.old}
+      testID="no-temperature"
+      temperature={null}
+      condition={null}
+      daylight
+      caption={readings.failure ? '' : t('home.noObservation')}
     />
   );
 };
 
 /** Abroad there is only the forecast, and it is labelled as one. */
 const Forecast = ({ place, weather: { forecast } }: Props) => {
-  const t = useText();
-  const step = currentStep(forecast.value?.points ?? [], useNow());
+  const { t } = useFormat();
+  const step = currentStep(forecast.value?.points ?? [], useHour());
   return (
     step && (
       <Headline
@@ -71,29 +80,28 @@ const Forecast = ({ place, weather: { forecast } }: Props) => {
   );
 };
 
+const Frame = styled(Column)({ gap: SPACE.s, paddingBottom: SPACE.m });
+const Centre = styled(Stack)({ minHeight: 160, paddingTop: SPACE.xs });
+
 export const CurrentWeather = (props: Props) => {
-  const t = useText();
+  const { t } = useFormat();
+  const { forecast, readings } = props.weather;
   const atHome = isLithuanian(props.place);
   return (
-    <View style={[layout.column, styles.frame]}>
-      <View style={[layout.centred, styles.headline]}>
-        {atHome ? <Observed {...props} /> : <Forecast {...props} />}
-      </View>
+    <Frame>
+      <Centre $centred>
+        {atHome ? <Observation {...props} /> : <Forecast {...props} />}
+        {forecast.value && <Outlook points={forecast.value.points} />}
+      </Centre>
       {atHome ? (
-        <FailureNotice
-          onSky
+        <CardStatus
           testID="observation-failure"
           subject={`${t('home.observations')}:`}
-          of={props.weather.readings}
+          of={readings}
         />
       ) : (
-        <Notice onSky testID="abroad-notice" text={t('home.abroad')} />
+        <Notice testID="abroad-notice" text={t('home.abroad')} />
       )}
-    </View>
+    </Frame>
   );
 };
-
-const styles = StyleSheet.create({
-  frame: { paddingBottom: 12 },
-  headline: { minHeight: 164, paddingVertical: 12 },
-});

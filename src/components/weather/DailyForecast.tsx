@@ -1,44 +1,58 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '@hooks/runtime';
+import { warningsOn, type Warning } from '@domain/warnings/timeline';
+import { useFormat } from '@hooks/store';
 import type { PlaceWeather } from '@hooks/usePlaceWeather';
-import { Caption } from '../common/AppText';
+import { CardStatus } from '../common/CardStatus';
 import { Stack } from '../common/layout';
-import { FailureNotice, Notice } from '../common/Notice';
+import { Notice } from '../common/Notice';
 import { SectionHead } from '../common/SectionHead';
-import { Skeleton } from '../common/Skeleton';
-import { DayRow } from './DayRow';
+import { Caption } from '../common/text';
+import { DAY_ROW_HEIGHT, DayRow } from './DayRow';
+import { ForecastAge } from './ForecastAge';
 
 const FIRST_ROWS = 3;
 
 interface Props {
   weather: PlaceWeather;
+  timeline: Warning[];
   onRefresh(): void;
 }
 
 export const DailyForecast = ({
   weather: { forecast, days },
+  timeline,
   onRefresh,
 }: Props) => {
   const { t, dayMonth } = useFormat();
-  const { value, fetchedAt, failure } = forecast;
+  const { value } = forecast;
   // The rows below the fold are drawn just after the first frame.
   const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
   const last = days[days.length - 1];
   return (
-    <Stack>
-      <SectionHead
-        title={t('forecast.title')}
-        updated={
-          fetchedAt === undefined ? undefined : { at: fetchedAt, onRefresh }
-        }
+    <Stack $gap="xs">
+      <SectionHead title={t('forecast.title')}>
+        {value && (
+          <ForecastAge
+            testID="refresh"
+            issuedAt={value.issuedAt}
+            onRefresh={onRefresh}
+          />
+        )}
+      </SectionHead>
+      <CardStatus
+        testID="forecast-failure"
+        of={forecast}
+        height={7 * DAY_ROW_HEIGHT}
       />
-      <FailureNotice testID="forecast-failure" of={forecast} />
-      {!value && !failure && <Skeleton height={7 * 72} />}
       {value && !last && <Notice text={t('common.noData')} />}
       <View>
         {days.slice(0, rowCount).map((day) => (
-          <DayRow key={day.date} day={day} />
+          <DayRow
+            key={day.date}
+            day={day}
+            warning={warningsOn(timeline, day.date)[0]}
+          />
         ))}
       </View>
       {last && (

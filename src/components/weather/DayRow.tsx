@@ -1,84 +1,115 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
+import type { Warning } from '@domain/warnings/timeline';
+import { isStrongGust } from '@domain/weather/conditions';
 import type { Day } from '@domain/weather/days';
 import { spokenDay } from '@domain/wording/spoken';
-import { useFormat, useNow } from '@hooks/runtime';
-import { useRoomForText } from '@hooks/useRoomForText';
-import { dateOf } from '@utils/clock';
-import { capitalise } from '@utils/text';
-import { AppText, Caption } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Row } from '../common/layout';
+import { warningLabel } from '@domain/wording/warnings';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
+import { Row, Stack } from '../common/layout';
 import { SpokenButton } from '../common/Spoken';
+import { BodyText, Caption, Footnote } from '../common/text';
+import { WarningBadge } from '../warnings/WarningBadge';
+import { DegreeRange } from './Degrees';
 import { PrecipBar } from './PrecipBar';
 import { WeatherSymbol } from './WeatherSymbol';
+import { StrongGust } from './wind';
 
-export const DayRow = memo(({ day }: { day: Day }) => {
-  const format = useFormat();
-  const { t } = format;
-  const { colours, fontScale } = useTheme();
-  const navigation = useNavigation();
-  const room = useRoomForText();
-  const isToday = day.date === dateOf(useNow());
-  return (
-    <SpokenButton
-      testID={`day-${day.date}`}
-      as={spokenDay(day, format)}
-      onPress={() => navigation.navigate('Day', { date: day.date })}
-      style={[styles.row, { borderBottomColor: colours.hairline }]}>
-      <View style={{ width: 76 * fontScale }}>
-        <AppText weight="bold" tone="title">
-          {isToday
-            ? capitalise(t('dates.today'))
-            : format.weekdayShort(day.date)}
-        </AppText>
-        <Caption size={13}>{format.dayMonth(day.date, 'monthsShort')}</Caption>
-      </View>
-      <WeatherSymbol
-        condition={day.condition}
-        daylight={day.daytime}
-        size={44}
-      />
-      <View style={[styles.range, { flexBasis: 80 * fontScale }]}>
-        <AppText weight="bold" size={room < 360 ? 16 : 18}>
-          {format.range(day)}
-        </AppText>
-        {day.coverage !== 'whole' && (
-          <Caption size={12} align="center">
-            {t(`forecast.${day.coverage}`)}
-          </Caption>
-        )}
-      </View>
-      {room > 500 && (
-        <Row style={{ width: 110 * fontScale }}>
-          <Icon name="wind" size={18} />
-          <AppText>{format.wind(day.maxWind)}</AppText>
+export const DAY_ROW_HEIGHT = 64;
+
+const Line = styled(SpokenButton)(({ theme }) => ({
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  alignContent: 'center',
+  justifyContent: 'flex-end',
+  gap: SPACE.xs,
+  minHeight: DAY_ROW_HEIGHT,
+  paddingVertical: SPACE.s,
+  borderBottomWidth: 1,
+  borderBottomColor: theme.colours.hairline,
+}));
+
+/** A column that keeps its width from row to row, and grows with the text. */
+const Slot = styled.View<{ $width: number; $grows?: boolean }>(
+  ({ theme, $width, $grows }) => ({
+    minWidth: $width * theme.fontScale,
+    flexGrow: $grows ? 1 : 0,
+    alignItems: $grows ? 'center' : 'flex-start',
+  })
+);
+const Figures = styled(Stack)(({ theme }) => ({
+  minWidth: 56 * theme.fontScale,
+  alignItems: 'flex-end',
+}));
+const Corner = styled.View({
+  position: 'absolute',
+  top: -SPACE.s,
+  right: -SPACE.s,
+});
+
+export const DayRow = memo(
+  ({ day, warning }: { day: Day; warning?: Warning }) => {
+    const format = useFormat();
+    const { t } = format;
+    const navigation = useNavigation<StackNavigation<'Weather'>>();
+    const now = useHour();
+    return (
+      <Line
+        testID={`day-${day.date}`}
+        says={spokenDay(day, format, warning && warningLabel(warning, format))}
+        onPress={() => navigation.navigate('Day', { date: day.date })}>
+        <Slot $width={80}>
+          <BodyText $weight="bold" $tone="title">
+            {format.dayName(day.date, now)}
+          </BodyText>
+          <Footnote>{format.dayMonth(day.date, 'monthsShort')}</Footnote>
+        </Slot>
+        <View>
+          <WeatherSymbol
+            condition={day.condition}
+            daylight={day.daytime}
+            size={40}
+          />
+          {warning && (
+            <Corner>
+              <WarningBadge
+                testID={`badge-${warning.level}`}
+                level={warning.level}
+                size={20}
+              />
+            </Corner>
+          )}
+        </View>
+        <Slot $width={80} $grows>
+          <BodyText $weight="bold">
+            <DegreeRange min={day.min} max={day.max} />
+          </BodyText>
+          {day.coverage !== 'whole' && (
+            <Footnote>{t(`forecast.${day.coverage}`)}</Footnote>
+          )}
+        </Slot>
+        <Row $gap="xs">
+          <Figures $gap="xs">
+            <Caption $tone={day.precip ? 'text' : 'secondary'}>
+              {format.precip(day.precip, day.precipAtLeast)}
+            </Caption>
+            <PrecipBar hours={day.hourlyPrecip} />
+          </Figures>
+          <Figures $gap="none">
+            <Caption>{format.wind(day.maxWind)}</Caption>
+            {isStrongGust(day.maxGust) && (
+              <StrongGust>
+                {t('forecast.gusts', { value: format.windValue(day.maxGust) })}
+              </StrongGust>
+            )}
+          </Figures>
         </Row>
-      )}
-      <View style={styles.precip}>
-        <Caption tone={day.precip ? 'text' : 'secondary'}>
-          {format.precip(day.precip)}
-        </Caption>
-        <PrecipBar hours={day.hourlyPrecip} />
-      </View>
-    </SpokenButton>
-  );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    gap: 4,
-    minHeight: 72,
-    paddingVertical: 8,
-    borderBottomWidth: 1,
-  },
-  range: { flexGrow: 1, alignItems: 'center' },
-  precip: { alignItems: 'flex-end', gap: 4 },
-});
+      </Line>
+    );
+  }
+);

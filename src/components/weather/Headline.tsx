@@ -1,29 +1,21 @@
-import { StyleSheet } from 'react-native';
-import { fixed } from '@assets/theme';
+import { styled } from 'styled-components/native';
 import type { Condition } from '@domain/weather/conditions';
 import { sentence } from '@domain/wording/spoken';
-import { useFormat } from '@hooks/runtime';
-import { AppText } from '../common/AppText';
+import { useFormat } from '@hooks/store';
 import { Row } from '../common/layout';
 import { Spoken } from '../common/Spoken';
+import { Caption, Display, Lead } from '../common/text';
 import { WeatherSymbol } from './WeatherSymbol';
-
-export const HERO_MAX_SCALE = 1.5;
-
-const OLD_INK = {
-  cloud: fixed.onSkyOld,
-  sun: fixed.onSkyOld,
-  water: fixed.onSkyOld,
-};
 
 interface Props {
   temperature: number | null;
   condition: Condition | null;
   daylight: boolean;
   caption: string;
-  old?: boolean;
   testID: string;
 }
+
+const Centred = styled(Spoken)({ alignItems: 'center' });
 
 /** The hero's large temperature, with its sky and where it is from. */
 export const Headline = ({
@@ -31,52 +23,27 @@ export const Headline = ({
   condition,
   daylight,
   caption,
-  old,
   testID,
 }: Props) => {
   const format = useFormat();
   const words = condition && format.condition(condition);
-  const ink = {
-    color: old ? fixed.onSkyOld : fixed.onSky,
-    maxScale: HERO_MAX_SCALE,
-    align: 'center',
-  } as const;
   return (
-    <Spoken
-      as={sentence([format.spokenTemperature(temperature), words, caption])}
-      style={styles.headline}>
+    <Centred
+      says={sentence([format.spokenTemperature(temperature), words, caption])}>
       {words && (
-        <AppText size={18} weight="medium" {...ink}>
+        <Lead $weight="medium" $align="center">
           {words}
-        </AppText>
+        </Lead>
       )}
-      <Row $gap={12}>
+      <Row $gap="m">
         {condition && (
-          <WeatherSymbol
-            condition={condition}
-            daylight={daylight}
-            size={84}
-            ink={old ? OLD_INK : fixed.skySymbol}
-          />
+          <WeatherSymbol condition={condition} daylight={daylight} size={80} />
         )}
-        <AppText
-          testID={testID}
-          size={72}
-          weight="light"
-          {...ink}
-          maxScale={1.2}>
+        <Display testID={testID} maxFontSizeMultiplier={1.2}>
           {format.temperature(temperature)}
-        </AppText>
+        </Display>
       </Row>
-      {caption !== '' && (
-        <AppText size={14} {...ink}>
-          {caption}
-        </AppText>
-      )}
-    </Spoken>
+      {caption !== '' && <Caption $align="center">{caption}</Caption>}
+    </Centred>
   );
 };
-
-const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: 2 },
-});

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { fixed } from '@assets/theme';
+import { memo } from 'react';
+import { styled } from 'styled-components/native';
 import type { Place } from '@domain/model';
 import type { PlaceWeather } from '@hooks/usePlaceWeather';
 import { Gradient } from '../common/Gradient';
+import { Ground } from '../common/Ground';
 import { Guard } from '../common/Guard';
 import { Skeleton } from '../common/Skeleton';
 import { CurrentWeather } from './CurrentWeather';
@@ -15,25 +16,28 @@ interface Props {
   sky: string[];
 }
 
-export const Hero = ({ place, weather, sky }: Props) => {
+const Band = styled.View(({ theme }) => ({
+  backgroundColor: theme.colours.tinted,
+}));
+
+export const Hero = memo(({ place, weather, sky }: Props) => {
   const { current, forecast } = weather;
   return (
-    <Gradient colors={sky}>
-      <Guard>
-        <CurrentWeather place={place} weather={weather} />
-      </Guard>
-      <View style={styles.band}>
-        <Guard>{current && <ObservedFacts current={current} />}</Guard>
+    <Ground name="sky">
+      <Gradient colors={sky}>
         <Guard>
-          {forecast.value ? (
-            <HourlyStrip points={forecast.value.points} place={place} />
-          ) : (
-            !forecast.failure && <Skeleton onSky height={120} />
-          )}
+          <CurrentWeather place={place} weather={weather} />
         </Guard>
-      </View>
-    </Gradient>
+        <Band>
+          <Guard>{current && <ObservedFacts current={current} />}</Guard>
+          <Guard>
+            {forecast.loading && <Skeleton height={150} />}
+            {forecast.value && (
+              <HourlyStrip points={forecast.value.points} place={place} />
+            )}
+          </Guard>
+        </Band>
+      </Gradient>
+    </Ground>
   );
-};
-
-const styles = StyleSheet.create({ band: { backgroundColor: fixed.skyShade } });
+});

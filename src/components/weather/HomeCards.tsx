@@ -1,9 +1,10 @@
 import { memo, useDeferredValue } from 'react';
 import type { ForecastSnapshot } from '@domain/model';
 import type { Watch } from '@domain/warnings/areas';
-import { useNow, useRuntime } from '@hooks/runtime';
-import { dateOf } from '@utils/clock';
+import { useToday } from '@hooks/clock';
+import { useBuild } from '@hooks/store';
 import { Guard } from '../common/Guard';
+import { NotifyOffer } from '../warnings/NotifyOffer';
 import { AirCard } from './AirCard';
 import { SummaryCard } from './SummaryCard';
 import { SunAndMoon } from './SunAndMoon';
@@ -16,11 +17,12 @@ interface Props {
 
 /** The cards below the forecast, drawn after the weather is on screen. */
 export const HomeCards = memo(({ watch, snapshot }: Props) => {
-  const { hasSummary } = useRuntime();
-  const today = dateOf(useNow());
+  const { hasSummary } = useBuild();
+  const today = useToday();
   if (!useDeferredValue(true, false)) return null;
   return (
     <>
+      <NotifyOffer />
       <Guard>
         {hasSummary && snapshot && (
           <SummaryCard watch={watch} snapshot={snapshot} />
@@ -30,10 +32,10 @@ export const HomeCards = memo(({ watch, snapshot }: Props) => {
         <SunAndMoon place={watch.place} date={today} />
       </Guard>
       <Guard>
-        <AirCard place={watch.place} />
+        <TodayLinks today={today} />
       </Guard>
       <Guard>
-        <TodayLinks today={today} />
+        <AirCard place={watch.place} />
       </Guard>
     </>
   );

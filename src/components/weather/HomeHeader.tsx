@@ -1,59 +1,70 @@
 import { useNavigation } from '@react-navigation/native';
-import { fixed } from '@assets/theme';
+import { memo } from 'react';
+import { styled } from 'styled-components/native';
 import type { Watch } from '@domain/warnings/areas';
-import { placeArea } from '@domain/wording/places';
-import { useFormat } from '@hooks/runtime';
-import { useLocating } from '@hooks/useLocating';
-import { AppText, Caption } from '../common/AppText';
+import { myLocationLabel, placeArea } from '@domain/wording/places';
+import { useAppDispatch, useFormat } from '@hooks/store';
+import { followMyLocation } from '@store/location/locationThunks';
 import { IconButton } from '../common/buttons';
+import { Ground } from '../common/Ground';
 import { Icon } from '../common/Icon';
-import { layout, Row } from '../common/layout';
+import { Row } from '../common/layout';
 import { TopBar } from '../common/Screen';
+import { Caption, Lead } from '../common/text';
 import { Touchable } from '../common/Touchable';
 
-const ink = {
-  color: fixed.onSky,
-  maxScale: 1.4,
-  align: 'center',
-  style: layout.shrink,
-} as const;
+const PlaceButton = styled(Touchable)({ flex: 1 });
 
-export const HomeHeader = ({ watch, sky }: { watch: Watch; sky: string }) => {
-  const format = useFormat();
-  const { t } = format;
-  const navigation = useNavigation();
-  const { follow } = useLocating();
-  const { place, isMyLocation } = watch;
-  const area = isMyLocation ? t('location.mine') : placeArea(place, format);
-  return (
-    <TopBar sky={sky}>
-      <IconButton
-        onSky
-        testID="locate"
-        icon="locate"
-        label={t('location.use')}
-        onPress={follow}
-      />
-      <Touchable
-        testID="open-places"
-        aria-label={`${place.name}, ${area}. ${t('places.title')}`}
-        onPress={() => navigation.navigate('Places')}
-        style={[layout.fill, layout.centred]}>
-        <AppText testID="place-name" size={18} weight="bold" {...ink}>
-          {place.name}
-        </AppText>
-        <Row $gap={4}>
-          {isMyLocation && <Icon name="pin" size={13} color={fixed.onSky} />}
-          <Caption {...ink}>{area}</Caption>
-        </Row>
-      </Touchable>
-      <IconButton
-        onSky
-        testID="open-search"
-        icon="search"
-        label={t('search.title')}
-        onPress={() => navigation.navigate('Search')}
-      />
-    </TopBar>
-  );
-};
+export const HomeHeader = memo(
+  ({ watch, sky }: { watch: Watch; sky: string }) => {
+    const format = useFormat();
+    const { t } = format;
+    const dispatch = useAppDispatch();
+    const navigation = useNavigation();
+    const { place, isMyLocation } = watch;
+    const area = isMyLocation
+      ? myLocationLabel(watch, format)
+      : placeArea(place, format);
+    return (
+      <Ground name="sky">
+        <TopBar sky={sky}>
+          <IconButton
+            round
+            testID="locate"
+            icon="locate"
+            label={t('location.use')}
+            onPress={() => dispatch(followMyLocation())}
+          />
+          <PlaceButton
+            testID="open-places"
+            aria-label={`${place.name}, ${area}. ${t('places.title')}`}
+            onPress={() => navigation.navigate('Places')}>
+            <Row $centred $gap="hair">
+              <Lead
+                testID="place-name"
+                $flex="shrink"
+                $align="center"
+                numberOfLines={2}>
+                {place.name}
+              </Lead>
+              <Icon name="expand" size={18} />
+            </Row>
+            <Row $centred $gap="xs">
+              {isMyLocation && <Icon name="pin" size={13} />}
+              <Caption $flex="shrink" $align="center" numberOfLines={2}>
+                {area}
+              </Caption>
+            </Row>
+          </PlaceButton>
+          <IconButton
+            round
+            testID="open-search"
+            icon="search"
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </TopBar>
+      </Ground>
+    );
+  }
+);

@@ -1,112 +1,74 @@
-import { memo, useMemo } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { fixed } from '@assets/theme';
+import { memo, useMemo, useState } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
 import type { Place, WeatherPoint } from '@domain/model';
-import { isDaylight } from '@domain/sky';
-import { conditionOf } from '@domain/weather/conditions';
-import { upcomingSteps, type Step } from '@domain/weather/steps';
-import { sentence, spokenHour } from '@domain/wording/spoken';
-import { useFormat, useText, useNow } from '@hooks/runtime';
-import { clockTime, dateOf, startOfHour } from '@utils/clock';
-import { AppText } from '../common/AppText';
-import { Spoken } from '../common/Spoken';
-import { HERO_MAX_SCALE } from './Headline';
-import { WeatherSymbol } from './WeatherSymbol';
+import { upcomingSteps } from '@domain/weather/steps';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
+import { dateOf } from '@utils/clock';
+import { Row, Stack } from '../common/layout';
+import { Footnote } from '../common/text';
+import { StripHour } from './StripHour';
 
-const COLUMN_WIDTH = 60;
-const ink = { color: fixed.onSky, maxScale: HERO_MAX_SCALE, numberOfLines: 1 };
-// Keeps a line's height where it has nothing to say.
-const BLANK = '\u00a0';
+const COLUMN_WIDTH = 62;
 
-interface HourProps {
-  step: Step;
-  place: Place;
-  startsDay: boolean;
-  width: number;
-}
-
-const Hour = memo(({ step, place, startsDay, width }: HourProps) => {
-  const format = useFormat();
-  const { t } = format;
-  const { time, hours, precip } = step;
-  const date = dateOf(time);
-  const note = [
-    startsDay && format.weekdayShort(date),
-    hours > 1 && t('units.hours', { hours }),
-  ];
-  return (
-    <Spoken
-      testID="hour"
-      as={sentence([
-        startsDay && format.weekday(date),
-        ...spokenHour(step, precip, format),
-        hours > 1 && t('spoken.step', { hours }),
-      ])}
-      style={[styles.hour, { width }, startsDay && styles.dayStart]}>
-      <AppText size={12} weight="bold" {...ink}>
-        {note.filter(Boolean).join(' ') || BLANK}
-      </AppText>
-      <AppText size={14} {...ink}>
-        {clockTime(time)}
-      </AppText>
-      <WeatherSymbol
-        condition={conditionOf(step.conditionCode)}
-        daylight={isDaylight(time, place)}
-        size={38}
-        ink={fixed.skySymbol}
-      />
-      <AppText weight="bold" {...ink}>
-        {format.temperature(step.airTemp)}
-      </AppText>
-      <AppText size={12} {...ink}>
-        {precip ? format.precip(precip) : BLANK}
-      </AppText>
-    </Spoken>
-  );
-});
+const Frame = styled(Stack)({ paddingVertical: SPACE.s });
+const Key = styled(Row)({ paddingHorizontal: SPACE.m });
 
 export const HourlyStrip = memo(
   ({ points, place }: { points: WeatherPoint[]; place: Place }) => {
-    const t = useText();
-    const hour = startOfHour(useNow());
-    const steps = useMemo(() => upcomingSteps(points, hour), [points, hour]);
-    const width = COLUMN_WIDTH * Math.min(useTheme().fontScale, HERO_MAX_SCALE);
+    const format = useFormat();
+    const { t } = format;
+    const now = useHour();
+    const steps = useMemo(() => upcomingSteps(points, now), [points, now]);
+    const width = COLUMN_WIDTH * useTheme().fontScale;
     const inView = Math.ceil(useWindowDimensions().width / width);
+    const dateAt = (index: number) => dateOf(steps[index]?.time ?? now);
+    // The column at the left edge, whose day stays named above the strip.
+    const [first, setFirst] = useState(0);
+    if (steps.length === 0) return null;
+
     return (
-      <FlatList
-        horizontal
-        testID="hourly-strip"
-        role="group"
-        aria-label={t('home.next48')}
-        tabIndex={0}
-        data={steps}
-        // What is in view is drawn first, and the rest in small batches after it.
-        initialNumToRender={inView}
-        maxToRenderPerBatch={inView}
-        getItemLayout={(_, index) => ({
-          length: width,
-          offset: width * index,
-          index,
-        })}
-        keyExtractor={({ time }) => String(time)}
-        showsHorizontalScrollIndicator={false}
-        renderItem={({ item, index }) => (
-          <Hour
-            step={item}
-            place={place}
-            width={width}
-            startsDay={
-              dateOf(item.time) !== dateOf(steps[index - 1]?.time ?? hour)
-            }
-          />
-        )}
-      />
+      <Frame $gap="xs">
+        <Key $spread aria-hidden>
+          <Footnote testID="strip-day" $weight="bold">
+            {format.dayName(dateAt(first), now, 'weekdays')}
+          </Footnote>
+          <Footnote $flex="shrink" $align="right">
+            {t('home.stripKey', { unit: format.windUnitLabel })}
+          </Footnote>
+        </Key>
+        <FlatList
+          horizontal
+          testID="hourly-strip"
+          role="group"
+          accessibilityLabel={t('home.next48')}
+          tabIndex={0}
+          data={steps}
+          // What is in view is drawn first, and the rest in small batches after it.
+          initialNumToRender={inView}
+          maxToRenderPerBatch={inView}
+          getItemLayout={(_, index) => ({
+            length: width,
+            offset: width * index,
+            index,
+          })}
+          keyExtractor={({ time }) => String(time)}
+          showsHorizontalScrollIndicator={false}
+          onScroll={({ nativeEvent }) =>
+            setFirst(Math.round(nativeEvent.contentOffset.x / width))
+          }
+          renderItem={({ item, index }) => (
+            <StripHour
+              step={item}
+              place={place}
+              width={width}
+              startsDay={dateAt(index) !== dateAt(index - 1)}
+            />
+          )}
+        />
+      </Frame>
     );
   }
 );
-
-const styles = StyleSheet.create({
-  hour: { alignItems: 'center', marginVertical: 6 },
-  dayStart: { borderLeftWidth: 1, borderLeftColor: fixed.skyRule },
-});

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { fixed } from '@assets/theme';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
 import {
   borrowedValues,
   feelsLikeSource,
@@ -9,13 +8,13 @@ import {
 } from '@domain/weather/current';
 import { stationLabel } from '@domain/wording/places';
 import { sentence, spokenWind } from '@domain/wording/spoken';
-import { useFormat, useNow } from '@hooks/runtime';
-import { capitalise } from '@utils/text';
-import { AppText } from '../common/AppText';
-import { layout, Row } from '../common/layout';
+import { useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
+import { Ground } from '../common/Ground';
+import { Column, Row } from '../common/layout';
 import { Spoken } from '../common/Spoken';
-import { HERO_MAX_SCALE } from './Headline';
-import { WindArrow } from './WindArrow';
+import { Caption, Footnote } from '../common/text';
+import { WindArrow } from './wind';
 
 interface Fact {
   name: 'feelsLike' | 'wind' | 'gusts' | 'humidity' | 'pressure';
@@ -24,18 +23,47 @@ interface Fact {
   before?: ReactNode;
 }
 
+const Frame = styled(Column)({
+  gap: SPACE.xs,
+  paddingTop: SPACE.s,
+  paddingHorizontal: SPACE.xs,
+});
+const Facts = styled(Row)({
+  justifyContent: 'space-evenly',
+  columnGap: SPACE.s,
+});
+const Labelled = styled(Spoken)({ alignItems: 'center' });
+
+/** One short line a station. Only a screen reader lists every value. */
+const Borrowed = ({ current }: { current: CurrentWeather }) => {
+  const format = useFormat();
+  const { t } = format;
+  const now = useHour();
+  return borrowedValues(current).map(({ source, values }) => {
+    const names = values.map((value) => t(`measures.${value}`));
+    const [first] = names;
+    const origin = `${stationLabel(source, format)}, ${format.moment(source.point.time, now)}`;
+    return (
+      <Spoken
+        key={values.join()}
+        testID="borrowed"
+        says={`${names.join(', ')}: ${origin}`}>
+        <Footnote $align="center">
+          {`${names.length > 1 ? t('home.andMore', { first }) : first}: ${origin}`}
+        </Footnote>
+      </Spoken>
+    );
+  });
+};
+
 export const ObservedFacts = memo(
   ({ current }: { current: CurrentWeather }) => {
     const format = useFormat();
     const { t } = format;
-    const now = useNow();
-    const room = {
-      minWidth: 44 * Math.min(useTheme().fontScale, HERO_MAX_SCALE),
-    };
-    const color = current.old ? fixed.onSkyOld : fixed.onSky;
-    const ink = { color, maxScale: HERO_MAX_SCALE, align: 'center' } as const;
-
     const wind = current.wind?.point;
+    const direction = format.windDirection(wind);
+    const letters =
+      direction === null ? '' : `${format.windFrom(direction, 'short')} `;
     const feelsLike = feelsLikeSource(current)?.point.feelsLike;
     const facts: Fact[] = [
       {
@@ -45,14 +73,9 @@ export const ObservedFacts = memo(
       },
       {
         name: 'wind',
-        text: format.wind(wind?.windSpeed),
+        text: letters + format.wind(wind?.windSpeed),
         spoken: spokenWind(wind, format),
-        before: (
-          <WindArrow
-            from={wind?.windSpeed ? wind.windDir : null}
-            color={color}
-          />
-        ),
+        before: <WindArrow of={wind} />,
       },
       {
         name: 'gusts',
@@ -70,49 +93,25 @@ export const ObservedFacts = memo(
     ];
 
     return (
-      <View style={[layout.column, styles.frame]}>
-        <View style={styles.facts}>
-          {facts.map(({ name, text, spoken = text, before }) => (
-            <Spoken
-              key={name}
-              testID={`fact-${name}`}
-              as={sentence([t(`measures.${name}`), spoken])}
-              style={[styles.fact, room]}>
-              <AppText size={13} {...ink}>
-                {t(`measures.${name}`)}
-              </AppText>
-              <Row $gap={3}>
-                {before}
-                <AppText size={15} weight="bold" {...ink}>
-                  {text}
-                </AppText>
-              </Row>
-            </Spoken>
-          ))}
-        </View>
-        {borrowedValues(current).map(({ source, values }) => (
-          <AppText key={values.join()} testID="borrowed" size={13} {...ink}>
-            {capitalise(
-              values
-                .map((value) => t(`measures.${value}`).toLowerCase())
-                .join(', ')
-            )}
-            {`: ${stationLabel(source, format)}, ${format.moment(source.point.time, now)}`}
-          </AppText>
-        ))}
-      </View>
+      <Ground name={current.old ? 'oldSky' : 'sky'}>
+        <Frame>
+          <Facts $wrap>
+            {facts.map(({ name, text, spoken = text, before }) => (
+              <Labelled
+                key={name}
+                testID={`fact-${name}`}
+                says={sentence([t(`measures.${name}`), spoken])}>
+                <Footnote>{t(`measures.${name}`)}</Footnote>
+                <Row $gap="hair">
+                  {before}
+                  <Caption $weight="bold">{text}</Caption>
+                </Row>
+              </Labelled>
+            ))}
+          </Facts>
+          <Borrowed current={current} />
+        </Frame>
+      </Ground>
     );
   }
 );
-
-const styles = StyleSheet.create({
-  frame: { gap: 6, paddingTop: 12, paddingHorizontal: 8 },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    columnGap: 6,
-    rowGap: 8,
-  },
-  fact: { alignItems: 'center' },
-});

@@ -1,8 +1,17 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
+import { RADIUS } from '@assets/theme';
 
 // Millimetres an hour at which the next, heavier colour begins.
 const INTENSITIES = [0.3, 1, 2.5, 5, 10];
+
+const Bar = styled.View({
+  flexDirection: 'row',
+  width: 52,
+  height: 8,
+  borderRadius: RADIUS.field,
+  overflow: 'hidden',
+});
 
 /** A day's hours as cells, coloured by how hard it rains and grey where unknown. */
 export const PrecipBar = ({ hours }: { hours: (number | null)[] }) => {
@@ -20,20 +29,10 @@ export const PrecipBar = ({ hours }: { hours: (number | null)[] }) => {
     else runs.push({ backgroundColor, flex: 1 });
   }
   return (
-    <View style={styles.bar}>
+    <Bar>
       {runs.map((run, index) => (
         <View key={index} style={run} />
       ))}
-    </View>
+    </Bar>
   );
 };
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    width: 72,
-    height: 10,
-    borderRadius: 2,
-    overflow: 'hidden',
-  },
-});

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { nameDaysOn } from '@domain/calendar';
-import { useText } from '@hooks/runtime';
+import { useFormat } from '@hooks/store';
 import { ListRow } from '../common/ListRow';
 
 export const TodayLinks = ({ today }: { today: string }) => {
-  const t = useText();
-  const navigation = useNavigation();
+  const { t } = useFormat();
+  const navigation = useNavigation<StackNavigation<'Weather'>>();
   return (
     <View>
       <ListRow

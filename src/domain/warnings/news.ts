@@ -1,109 +1,141 @@
-// Decides which warnings are news to the user. The feed has no ids, so a storm
-// is recognised by its phenomenon, hours and municipalities.
+// Turns the news of all the user's places into storms, one notification each.
 import * as v from 'valibot';
-import { DAY, HOUR } from '@config/durations';
-import { groupBy, unique } from '@utils/lists';
-import { LEVELS, period, type Warning } from '../model';
+import { HOUR } from '@config/durations';
+import { groupBy, sortBy } from '@utils/lists';
+import { watchCode, type Watch } from './areas';
+import type { Alert } from './report';
+import { sharedByPlaces, type ListedWarning } from './sections';
 import {
-  municipalitiesUnder,
-  watchesIn,
-  watchesUnder,
-  type Watch,
-} from './areas';
-import { gapBetween, spanning, touches, touchingRuns } from './merge';
-import { severityOf, warningsFor } from './status';
+  overlap,
+  runsOf,
+  severityOf,
+  timelineOf,
+  type Warning,
+} from './timeline';
+import { compareSpells, heardOf, Spell, spellsOf } from './told';
 
-export const SeenStorm = v.object({
-  phenomenon: v.string(),
-  level: v.picklist(LEVELS),
+export const ToldPlace = v.object({
+  /** Null where it is known only which municipalities were told. */
+  code: v.nullable(v.string()),
   municipalities: v.array(v.string()),
-  ...period,
+  spells: v.array(Spell),
 });
-export type SeenStorm = v.InferOutput<typeof SeenStorm>;
+export type ToldPlace = v.InferOutput<typeof ToldPlace>;
 
-// A storm still to come may be put off this far and stay the same storm.
-const MAX_POSTPONEMENT = 12 * HOUR;
-// A reissue starts at its issue time, which may be just past the old end.
-const MAX_LAPSE = HOUR;
-// An ended storm is remembered a while, in case it is extended.
-const KEPT_AFTER_END = DAY;
-
-/** One warning for all area groups that share phenomenon, level and hours. */
-export const stormsFor = (warnings: Warning[], watches: Watch[], now: number) =>
-  [
-    ...groupBy(
-      warningsFor(warnings, watches, now),
-      ({ phenomenon, level }) => `${phenomenon}|${level}`
-    ).values(),
-  ]
-    .flatMap(touchingRuns)
-    .map((run): Warning => ({
-      ...run[0],
-      ...spanning(run),
-      areas: run.flatMap(({ areas }) => areas),
-    }));
-
-interface Context {
-  seen: SeenStorm[];
-  storms: Warning[];
-  watches: Watch[];
-  now: number;
+export interface Storm {
+  worst: Warning;
+  /** Worst first, each with the places that have it at those hours. */
+  warnings: ListedWarning[];
+  /** What the places know once they have been told of it. */
+  spells: { code: string; spell: Spell }[];
 }
 
-const earlierSightings = (
-  storm: Warning,
-  { seen, storms, watches, now }: Context
+// A storm that crosses the country reaches the next place within this time.
+const MAX_PASSAGE = 12 * HOUR;
+
+/** A place that is new to the record knows what its municipality was told. */
+const toldTo = (watch: Watch, spells: Spell[], told: ToldPlace[]) => {
+  const own = told.find(({ code }) => code === watchCode(watch));
+  if (own) return own.spells;
+  const nearby = told
+    .filter(({ municipalities }) =>
+      municipalities.some((code) => watch.municipalities.includes(code))
+    )
+    .flatMap((each) => each.spells);
+  return [...heardOf(spells, nearby), ...nearby];
+};
+
+const isIn = (spell: Spell, warning: Warning) =>
+  warning.phenomenon === spell.phenomenon &&
+  severityOf(warning.level) >= severityOf(spell.level) &&
+  overlap(warning, spell);
+
+interface PlaceNews {
+  watch: Watch;
+  timeline: Warning[];
+  news: Spell[];
+}
+
+const stormsIn = (places: PlaceNews[]): Storm[] => {
+  const visits = places.flatMap(({ watch, timeline, news }) =>
+    [...groupBy(news, ({ phenomenon }) => phenomenon)].flatMap(
+      ([phenomenon, spells]) =>
+        runsOf(spells, 0).map((run) => ({
+          ...run,
+          phenomenon,
+          watch,
+          timeline,
+        }))
+    )
+  );
+  const storms: (typeof visits)[] = [];
+  for (const visit of sortBy(visits, ({ startsAt }) => startsAt)) {
+    const passing = storms.find(
+      (storm) =>
+        storm.every(
+          ({ phenomenon, watch }) =>
+            phenomenon === visit.phenomenon && watch !== visit.watch
+        ) && storm.some(({ endsAt }) => visit.startsAt - endsAt <= MAX_PASSAGE)
+    );
+    if (passing) passing.push(visit);
+    else storms.push([visit]);
+  }
+  return storms.flatMap((storm) => {
+    const warnings = sharedByPlaces(
+      storm.flatMap(({ parts, timeline, watch }) =>
+        timeline
+          .filter((warning) => parts.some((spell) => isIn(spell, warning)))
+          .map((warning) => ({ warning, watch }))
+      )
+    );
+    const spells = storm.flatMap(({ parts, watch }) =>
+      parts.map((spell) => ({ code: watchCode(watch), spell }))
+    );
+    return warnings[0] ? [{ worst: warnings[0], warnings, spells }] : [];
+  });
+};
+
+/** Compares the feed, as it was read at `readAt`, with what has been told. */
+export const findNews = (
+  alerts: Alert[],
+  watches: Watch[],
+  told: ToldPlace[],
+  readAt: number
 ) => {
-  const covered = watchesUnder(storm, watches);
-  const separate = storms.filter(
-    (each) =>
-      each.phenomenon === storm.phenomenon &&
-      !touches(each, storm) &&
-      watchesUnder(each, covered).length > 0
-  );
-  // A record has not moved while a separate storm still fills its hours.
-  const wasMoved = (record: SeenStorm) =>
-    gapBetween(record, storm) <=
-      (record.endsAt > now ? MAX_POSTPONEMENT : MAX_LAPSE) &&
-    !separate.some((each) => touches(each, record));
-  return seen.filter(
-    (record) =>
-      record.phenomenon === storm.phenomenon &&
-      (touches(record, storm) || wasMoved(record))
-  );
-};
-
-export interface Sighting {
-  /** True where a place under the storm has not been told of it at this level. */
-  isNews: boolean;
-  /** The records once the user knows of the storm. */
-  seen: SeenStorm[];
-}
-
-export const sight = (storm: Warning, context: Context): Sighting => {
-  const { seen, watches } = context;
-  const municipalities = municipalitiesUnder(storm);
-  const earlier = earlierSightings(storm, context);
-  const told = earlier
-    .filter(({ level }) => severityOf(level) >= severityOf(storm.level))
-    .flatMap((record) => watchesIn(record.municipalities, watches));
-  const same = earlier.filter(({ level }) => level === storm.level);
-  const record: SeenStorm = {
-    phenomenon: storm.phenomenon,
-    level: storm.level,
-    municipalities: unique([
-      ...same.flatMap((each) => each.municipalities),
-      ...municipalities,
-    ]),
-    ...spanning([storm, ...same]),
-  };
+  const places = watches.map((watch) => {
+    const timeline = timelineOf(alerts, watch, readAt);
+    const spells = spellsOf(timeline);
+    const earlier = toldTo(watch, spells, told);
+    return { watch, timeline, ...compareSpells(spells, earlier, readAt) };
+  });
+  // A deleted place fades as a lifted warning does, so Undo repeats nothing.
+  const fading = told
+    .filter(({ code }) => !watches.some((watch) => watchCode(watch) === code))
+    .map((each) => ({
+      ...each,
+      spells: compareSpells([], each.spells, readAt).kept,
+    }))
+    .filter(({ spells }) => spells.length > 0);
   return {
-    isNews: watchesIn(municipalities, watches).some(
-      (watch) => !told.includes(watch)
-    ),
-    seen: [...seen.filter((each) => !same.includes(each)), record],
+    storms: stormsIn(places),
+    told: [
+      ...places.map(({ watch, kept }) => ({
+        code: watchCode(watch),
+        municipalities: watch.municipalities,
+        spells: kept,
+      })),
+      ...fading,
+    ],
   };
 };
 
-export const pruneSeen = (seen: SeenStorm[], now: number) =>
-  seen.filter(({ endsAt }) => now - endsAt < KEPT_AFTER_END);
+export const withStormTold = (told: ToldPlace[], storm: Storm) =>
+  told.map((place) => ({
+    ...place,
+    spells: [
+      ...storm.spells
+        .filter(({ code }) => code === place.code)
+        .map(({ spell }) => spell),
+      ...place.spells,
+    ],
+  }));

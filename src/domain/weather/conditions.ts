@@ -1,5 +1,7 @@
 import type { SymbolName } from '@assets/symbols';
 import type { Sky } from '@assets/theme';
+import { STRONG_GUST } from '@config/limits';
+import { round } from '@utils/numbers';
 
 interface Look {
   day: SymbolName;
@@ -78,6 +80,24 @@ const BY_CODE = new Map<string | null, Condition>([
 export const conditionOf = (code: string | null) => BY_CODE.get(code) ?? null;
 
 export const weightOf = (condition: Condition) => LOOKS[condition].weight;
+
+export type Fall = 'rain' | 'sleet' | 'snow';
+export type Hazard = 'thunder' | 'hail' | 'ice';
+
+export const fallOf = (condition: Condition | null): Fall | null => {
+  if (condition?.includes('sleet')) return 'sleet';
+  if (condition?.includes('snow')) return 'snow';
+  return /rain|thunderstorms|hail/.test(condition ?? '') ? 'rain' : null;
+};
+
+export const hazardOf = (condition: Condition | null): Hazard | null => {
+  if (condition?.includes('thunder')) return 'thunder';
+  if (condition === 'freezing-rain') return 'ice';
+  return condition === 'hail' ? 'hail' : null;
+};
+
+export const isStrongGust = (ms: number | null) =>
+  round(ms ?? 0) >= STRONG_GUST;
 
 export const skyOf = (condition: Condition | null): Sky =>
   condition ? LOOKS[condition].sky : 'broken';

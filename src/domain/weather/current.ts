@@ -1,19 +1,18 @@
-import { HOUR } from '@config/durations';
-import { OBSERVATION_OLD_AFTER } from '@config/limits';
 import { isPresent, sortBy } from '@utils/lists';
 import type { StationReadings, WeatherPoint } from '../model';
+import { isAhead, isOldObservation } from './age';
 import { conditionOf } from './conditions';
 import type { Extra } from './stations';
 
 /** The hour of one station that a value is taken from. */
-export interface Source extends StationReadings {
+export interface StationHour extends StationReadings {
   point: WeatherPoint;
 }
 
 type Measure = Extra | 'temperature' | 'humidity';
 
-export type CurrentWeather = Record<Measure, Source | null> & {
-  temperature: Source;
+export type CurrentWeather = Record<Measure, StationHour | null> & {
+  temperature: StationHour;
   old: boolean;
 };
 
@@ -25,21 +24,18 @@ const HAS: Record<Measure, (point: WeatherPoint) => boolean> = {
   condition: (point) => conditionOf(point.conditionCode) !== null,
 };
 
-// The device's clock may run a little behind the station's.
-const CLOCK_SLACK = HOUR;
-
 const latestOfEach = (all: StationReadings[], measure: Measure, now: number) =>
   sortBy(all, ({ km }) => km)
     .map((readings) => {
       const point = readings.points
-        .filter((each) => each.time < now + CLOCK_SLACK && HAS[measure](each))
+        .filter((each) => !isAhead(each.time, now) && HAS[measure](each))
         .pop();
       return point && { ...readings, point };
     })
     .filter(isPresent);
 
-const isRecent = ({ point }: Source, at: number) =>
-  at - point.time <= OBSERVATION_OLD_AFTER;
+const isRecent = ({ point }: StationHour, at: number) =>
+  !isOldObservation(point.time, at);
 
 export const hasRecent = (
   all: StationReadings[],
@@ -83,16 +79,16 @@ export type Borrowed = Exclude<Measure, 'temperature'> | 'feelsLike';
 
 /** The values that come from another station or hour than the temperature. */
 export const borrowedValues = (weather: CurrentWeather) => {
-  const sources: [Borrowed, Source | null][] = [
-    ['condition', weather.condition],
+  const sources: [Borrowed, StationHour | null][] = [
     ['wind', weather.wind],
+    ['condition', weather.condition],
     ['feelsLike', feelsLikeSource(weather)],
     ['humidity', weather.humidity],
     ['pressure', weather.pressure],
   ];
   const groups = new Map<
     WeatherPoint,
-    { source: Source; values: Borrowed[] }
+    { source: StationHour; values: Borrowed[] }
   >();
   for (const [value, source] of sources) {
     if (!source || source.point === weather.temperature.point) continue;

@@ -4,14 +4,14 @@ import {
   addDays,
   dateOf,
   endOfDay,
-  hourOf,
   startOfDay,
   startOfHour,
 } from '@utils/clock';
-import { groupBy, isPresent, range, sortBy } from '@utils/lists';
+import { groupBy, range } from '@utils/lists';
 import { highest, lowest, total } from '@utils/numbers';
 import type { WeatherPoint } from '../model';
-import { conditionOf, DECISIVE, weightOf, type Condition } from './conditions';
+import type { Condition } from './conditions';
+import { daySymbol } from './daySymbol';
 import { forecastSteps, observedSteps, type Step } from './steps';
 
 export interface Day {
@@ -20,9 +20,12 @@ export interface Day {
   min: number | null;
   max: number | null;
   precip: number | null;
+  /** Some hours of the part that the day stands for have no amount. */
+  precipAtLeast: boolean;
   /** One amount for each of the day's 23 to 25 hours; null where unknown. */
   hourlyPrecip: (number | null)[];
   maxWind: number | null;
+  maxGust: number | null;
   condition: Condition | null;
   /** False where the symbol stands for an evening or night alone. */
   daytime: boolean;
@@ -31,36 +34,8 @@ export interface Day {
 }
 
 const MIN_HOURS_OF_LAST_DAY = 12;
-const DAYTIME = { from: 8, to: 19 };
 // A station may lag this many hours before today counts as having a hole.
 const TOLERATED_GAP_HOURS = 3;
-
-const commonest = (conditions: Condition[]) =>
-  sortBy(
-    [...groupBy(conditions, (condition) => condition)],
-    ([condition, uses]) => -uses.length - weightOf(condition) / 10
-  )[0]?.[0] ?? null;
-
-const conditionsOf = (steps: Step[]) =>
-  steps.map((step) => conditionOf(step.conditionCode)).filter(isPresent);
-
-const daySymbol = (allSteps: Step[]) => {
-  // A station that reports no sky leaves today's symbol to the forecast.
-  const steps = allSteps.filter((step) => conditionOf(step.conditionCode));
-  const daytimeSteps = steps.filter(({ time }) => {
-    const hour = hourOf(time);
-    return hour >= DAYTIME.from && hour <= DAYTIME.to;
-  });
-  const daytime = daytimeSteps.length > 0;
-  const [worst] = sortBy(conditionsOf(steps), (each) => -weightOf(each));
-  if (worst && weightOf(worst) >= DECISIVE)
-    return { condition: worst, daytime };
-
-  const deciding = conditionsOf(daytime ? daytimeSteps : steps);
-  const wet = deciding.filter((condition) => weightOf(condition) > 0);
-  const isWetDay = wet.length * 3 >= deciding.length;
-  return { condition: commonest(isWetDay ? wet : deciding), daytime };
-};
 
 /** Each covered hour's share of its step's precipitation, by the hour's start. */
 const precipByHour = (steps: Step[]) => {
@@ -79,7 +54,8 @@ const precipByHour = (steps: Step[]) => {
 const summarise = (
   date: string,
   steps: Step[],
-  amounts: Map<number, number | null>
+  amounts: Map<number, number | null>,
+  symbolFrom: number
 ): Day => {
   const start = startOfDay(date);
   const hours = range((endOfDay(date) - start) / HOUR).map(
@@ -90,25 +66,38 @@ const summarise = (
   const temperatures = steps.map((step) => step.airTemp);
   const observed = steps.some((step) => step.observed);
   const tolerance = observed ? TOLERATED_GAP_HOURS : 0;
+  const isWhole = hoursCovered + tolerance >= hours.length;
+  // Today's symbol is for the hours still to come, and so are the winds.
+  const toCome = steps.filter(({ time }) => time >= symbolFrom);
   return {
     date,
     steps,
     min: lowest(temperatures),
     max: highest(temperatures),
     precip: total(hourlyPrecip),
+    precipAtLeast: hours.some(
+      (hour, index) =>
+        hourlyPrecip[index] === null && (isWhole || amounts.has(hour))
+    ),
     hourlyPrecip,
-    maxWind: highest(steps.map((step) => step.windSpeed)),
-    ...daySymbol(steps),
+    maxWind: highest(toCome.map((step) => step.windSpeed)),
+    maxGust: highest(toCome.map((step) => step.windGust)),
+    ...daySymbol(
+      toCome,
+      hours
+        .filter((time) => time >= symbolFrom)
+        .map((time) => ({ time, mm: amounts.get(time) ?? null }))
+    ),
     hoursCovered,
-    coverage: hoursCovered + tolerance >= hours.length ? 'whole' : 'partial',
+    coverage: isWhole ? 'whole' : 'partial',
   };
 };
 
 /** Every Vilnius day that the steps touch, oldest first. */
-export const rollUpDays = (steps: Step[]) => {
+export const rollUpDays = (steps: Step[], symbolFrom = -Infinity) => {
   const amounts = precipByHour(steps);
   return [...groupBy(steps, ({ time }) => dateOf(time))].map(([date, own]) =>
-    summarise(date, own, amounts)
+    summarise(date, own, amounts, symbolFrom)
   );
 };
 
@@ -123,8 +112,8 @@ export const forecastDays = (
 ): Day[] => {
   const today = dateOf(now);
   const observed = observedSteps(readings).filter(
-    ({ time, airTemp }) =>
-      airTemp !== null && time >= startOfDay(today) && time <= now
+    ({ time, airTemp, precip }) =>
+      (airTemp ?? precip) !== null && time >= startOfDay(today) && time <= now
   );
   const lastObserved = observed[observed.length - 1]?.time;
   const ahead = forecastSteps(forecast).filter(({ time }) =>
@@ -132,7 +121,7 @@ export const forecastDays = (
   );
   if (ahead.length === 0) return [];
 
-  const days = rollUpDays([...observed, ...ahead])
+  const days = rollUpDays([...observed, ...ahead], startOfHour(now))
     .filter(({ date }) => date < addDays(today, MAX_FORECAST_DAYS))
     .map((day): Day =>
       day.date === today && observed.length === 0
@@ -145,28 +134,4 @@ export const forecastDays = (
       day.date === today ||
       day.hoursCovered >= MIN_HOURS_OF_LAST_DAY
   );
-};
-
-export interface DayRow {
-  time: number;
-  /** Null in the closing row, which only carries the last hours' rain. */
-  step: Step | null;
-  /** Since the row above; undefined at midnight, where the day has none yet. */
-  precip: number | null | undefined;
-}
-
-/** A day as table rows whose precipitation adds up to the day's total. */
-export const dayRows = (day: Day): DayRow[] => {
-  const start = startOfDay(day.date);
-  const rows = [
-    ...day.steps.map((step) => ({ time: step.time, step })),
-    { time: endOfDay(day.date), step: null },
-  ];
-  return rows
-    .map((row, index) => {
-      const from = ((rows[index - 1]?.time ?? start) - start) / HOUR;
-      const hours = day.hourlyPrecip.slice(from, (row.time - start) / HOUR);
-      return { ...row, precip: hours.length > 0 ? total(hours) : undefined };
-    })
-    .filter(({ step, precip }) => step !== null || isPresent(precip));
 };

@@ -1,12 +1,10 @@
-// Every number and time that the app shows or speaks is worded here.
+// Every number that the app shows or speaks is worded here.
 import { translatorFor } from '@i18n/index';
-import { DAY, HOUR } from '@config/durations';
-import { addDays, clockTime, dateOf, dateParts } from '@utils/clock';
 import { compassPoint } from '@utils/geo';
 import { round } from '@utils/numbers';
-import { capitalise } from '@utils/text';
-import type { Language, Period, WindUnit } from '../model';
+import type { Language, WindUnit } from '../model';
 import type { Condition } from '../weather/conditions';
+import { createDateWording } from './dates';
 
 export const MISSING = '–';
 const KMH_PER_MS = 3.6;
@@ -20,54 +18,28 @@ const ifPresent =
 
 export const createFormatter = (language: Language, windUnit: WindUnit) => {
   const t = translatorFor(language);
-  // Read once: i18next translates a whole list at each look-up.
-  const names = t('dates', { returnObjects: true });
-  const nameIn = (
-    list: 'weekdays' | 'weekdaysShort' | 'months' | 'monthsShort',
-    number: number
-  ) => names[list][number - 1] ?? '';
-
   const number = ifPresent((value, digits) =>
     round(value, digits)
       .toFixed(digits)
+      .replace('-', '−')
       .replace('.', language === 'lt' ? ',' : '.')
   );
   const inWindUnit = (ms: number) =>
     windUnit === 'kmh' ? ms * KMH_PER_MS : ms;
-  const windValue = ifPresent((ms) => number(inWindUnit(ms)));
-  const windUnitLabel = t(`units.${windUnit}`);
-  const precipValue = ifPresent((mm) =>
-    mm > 0 && round(mm, 1) === 0
-      ? `<${number(0.1, 1)}`
-      : number(mm, mm > 0 ? 1 : 0)
+  const windValue = ifPresent((ms, digits) =>
+    number(inWindUnit(ms), windUnit === 'kmh' ? 0 : digits)
   );
-
-  const dayMonth = (
-    date: string,
-    style: 'months' | 'monthsShort' = 'months'
-  ) => {
-    const { month, day } = dateParts(date);
-    return t('dates.dayMonth', { month: nameIn(style, month), day });
-  };
-  const weekday = (date: string) => nameIn('weekdays', dateParts(date).weekday);
-
-  const relativeDay = (date: string, now: number) => {
-    const today = dateOf(now);
-    if (date === today) return t('dates.today');
-    if (date === addDays(today, 1)) return t('dates.tomorrow');
-    return date === addDays(today, -1) ? t('dates.yesterday') : null;
-  };
-
-  /** The day and time; given `now`, a near day is called by name. */
-  const dated = (time: number, now?: number) => {
-    const date = dateOf(time);
-    const day =
-      (now && relativeDay(date, now)) || dayMonth(date, 'monthsShort');
-    return `${day} ${clockTime(time)}`;
+  const windUnitLabel = t(`units.${windUnit}`);
+  /** `atLeast` where some of the hours that it sums are unknown. */
+  const precipValue = (mm: Value, atLeast = false) => {
+    if (mm === null || mm === undefined) return MISSING;
+    if (mm > 0 && round(mm, 1) === 0 && !atLeast) return `<${number(0.1, 1)}`;
+    return `${atLeast ? '≥' : ''}${number(mm, mm > 0 ? 1 : 0)}`;
   };
   const temperature = ifPresent((value, digits) => `${number(value, digits)}°`);
 
   return {
+    ...createDateWording(t, language),
     t,
     language,
     number,
@@ -86,46 +58,29 @@ export const createFormatter = (language: Language, windUnit: WindUnit) => {
     windValue,
     windUnitLabel,
     wind: ifPresent(
-      (ms, digits) =>
-        `${number(inWindUnit(ms), windUnit === 'kmh' ? 0 : digits)} ${windUnitLabel}`
+      (ms, digits) => `${windValue(ms, digits)} ${windUnitLabel}`
     ),
     spokenWind: (ms: Value) =>
       ms === null || ms === undefined
         ? t('common.noData')
         : t(`units.${windUnit}Spoken`, { count: round(inWindUnit(ms)) }),
-    windFrom: (degrees: number) => t(`compass.from.${compassPoint(degrees)}`),
+    /** A wind that reads as 0 has no direction. */
+    windDirection: (point?: { windSpeed: Value; windDir: number | null }) =>
+      round(inWindUnit(point?.windSpeed ?? 0)) > 0
+        ? (point?.windDir ?? null)
+        : null,
+    windFrom: (degrees: number, style: 'from' | 'short' = 'from') =>
+      t(`compass.${style}.${compassPoint(degrees)}`),
     precipValue,
-    precip: ifPresent((mm) => `${precipValue(mm)} mm`),
+    precip: (mm: Value, atLeast = false) =>
+      mm === null || mm === undefined
+        ? MISSING
+        : `${precipValue(mm, atLeast)} mm`,
     percent: ifPresent((value) => t('units.percent', { value: number(value) })),
     pressure: ifPresent((value) => `${number(value)} hPa`),
     distance: (km: number) => `${number(km, km < 0.95 ? 1 : 0)} km`,
     condition: (condition: Condition | null) =>
       t(`conditions.${condition ?? 'unknown'}`),
-
-    dayMonth,
-    weekday,
-    weekdayShort: (date: string) =>
-      nameIn('weekdaysShort', dateParts(date).weekday),
-    /** "Today", "Tomorrow" or the weekday. */
-    dayName: (date: string, now: number) =>
-      capitalise(relativeDay(date, now) ?? weekday(date)),
-    longDate: (date: string) =>
-      capitalise(
-        t('dates.long', { weekday: weekday(date), date: dayMonth(date) })
-      ),
-    dated,
-    /** The time, with its day unless that is today. */
-    moment: (time: number, now: number) =>
-      dateOf(time) === dateOf(now) ? clockTime(time) : dated(time, now),
-    period: ({ startsAt, endsAt }: Period, now?: number) => {
-      const sameDay = dateOf(startsAt) === dateOf(endsAt);
-      const end = sameDay ? clockTime(endsAt) : dated(endsAt, now);
-      return capitalise(`${dated(startsAt, now)} – ${end}`);
-    },
-    age: (time: number, now: number) =>
-      now - time < 2 * DAY
-        ? t('dates.hoursAgo', { count: Math.floor((now - time) / HOUR) })
-        : t('dates.daysAgo', { count: Math.floor((now - time) / DAY) }),
   };
 };
 

@@ -1,6 +1,7 @@
-import { isLithuanian, type Place } from '../model';
+import { isLithuanian, type Place, type Station } from '../model';
 import { municipalityOf } from '../places/municipalities';
 import { namesakeHint } from '../places/namesakes';
+import type { Watch } from '../warnings/areas';
 import type { NearbyStation } from '../weather/stations';
 import type { Formatter } from './formatter';
 
@@ -32,7 +33,20 @@ export const placeDetail = (
   })}`;
 };
 
+/** LHMT's "AMS" is short for automatic weather station. */
+export const stationName = ({ name }: Station, { t }: Formatter) =>
+  name.replace(/ AMS$/, ` ${t('common.station')}`);
+
+/** Abroad, "My location" is only the nearest place in Lithuania. */
+export const myLocationLabel = ({ fromAbroad }: Watch, { t }: Formatter) =>
+  t(fromAbroad ? 'location.nearest' : 'location.mine');
+
+export const watchName = (watch: Watch, format: Formatter) =>
+  watch.isMyLocation
+    ? `${myLocationLabel(watch, format)} (${watch.place.name})`
+    : watch.place.name;
+
 export const stationLabel = (
   { station, km }: NearbyStation,
   format: Formatter
-) => `${station.name}, ${format.distance(km)}`;
+) => `${stationName(station, format)}, ${format.distance(km)}`;

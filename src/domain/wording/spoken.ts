@@ -1,5 +1,5 @@
 // An hour or a day as one sentence, for screen readers.
-import { clockTime } from '@utils/clock';
+import { clockTime, repeatedHour } from '@utils/clock';
 import { isPresent } from '@utils/lists';
 import type { WeatherPoint } from '../model';
 import { conditionOf } from '../weather/conditions';
@@ -11,49 +11,59 @@ export const sentence = (parts: (string | false | null | undefined)[]) =>
 
 export const spokenPrecip = (
   mm: number | null | undefined,
-  format: Formatter
-) =>
-  isPresent(mm) &&
-  (mm > 0
-    ? format.t('spoken.precip', { amount: format.precip(mm) })
-    : format.t('spoken.dry'));
+  { t, precip }: Formatter,
+  atLeast = false
+) => {
+  if (!isPresent(mm)) return null;
+  if (mm === 0) return t(atLeast ? 'spoken.precipUnknown' : 'spoken.dry');
+  return t(atLeast ? 'spoken.precipAtLeast' : 'spoken.precip', {
+    amount: precip(mm),
+  });
+};
 
 export const spokenWind = (
   point: WeatherPoint | undefined,
   format: Formatter
 ) => {
   const speed = format.spokenWind(point?.windSpeed);
-  return point?.windSpeed && point.windDir !== null
-    ? `${speed} ${format.windFrom(point.windDir)}`
-    : speed;
+  const direction = format.windDirection(point);
+  return direction === null ? speed : `${speed} ${format.windFrom(direction)}`;
 };
 
-export const spokenHour = (
-  point: WeatherPoint,
-  precip: number | null | undefined,
-  format: Formatter
-) => [
-  clockTime(point.time),
+const spokenClock = (time: number, { t }: Formatter) => {
+  const season = repeatedHour(time);
+  return season
+    ? `${clockTime(time)} ${t(`dates.${season}`)}`
+    : clockTime(time);
+};
+
+const spokenGusts = (ms: number | null, format: Formatter) =>
+  ms !== null && format.t('spoken.gusts', { speed: format.spokenWind(ms) });
+
+export const spokenHour = (point: WeatherPoint, format: Formatter) => [
+  spokenClock(point.time, format),
   point.conditionCode !== null &&
     format.condition(conditionOf(point.conditionCode)),
   format.spokenTemperature(point.airTemp),
   point.windSpeed !== null &&
     format.t('spoken.wind', { speed: spokenWind(point, format) }),
-  point.windGust !== null &&
-    format.t('spoken.gusts', { speed: format.spokenWind(point.windGust) }),
-  spokenPrecip(precip, format),
+  spokenGusts(point.windGust, format),
 ];
 
-export const spokenDay = (day: Day, format: Formatter) =>
+export const spokenDay = (day: Day, format: Formatter, warning?: string) =>
   sentence([
     format.longDate(day.date),
+    warning,
     day.coverage !== 'whole' && format.t(`forecast.${day.coverage}`),
     day.condition && format.condition(day.condition),
     format.t('spoken.range', {
       min: format.spokenTemperature(day.min),
       max: format.spokenTemperature(day.max),
     }),
-    spokenPrecip(day.precip, format),
+    spokenPrecip(day.precip, format, day.precipAtLeast),
+    day.maxWind !== null &&
+      format.t('spoken.windUpTo', { speed: format.spokenWind(day.maxWind) }),
+    spokenGusts(day.maxGust, format),
   ]);
 
 export const spokenChart = (day: Day, format: Formatter) => {
@@ -66,6 +76,6 @@ export const spokenChart = (day: Day, format: Formatter) => {
     maxTime: timeOf(day.max),
     min: format.spokenTemperature(day.min),
     minTime: timeOf(day.min),
-    precip: format.precip(day.precip),
+    precip: format.precip(day.precip, day.precipAtLeast),
   });
 };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Place, Station, WaterStation } from '@domain/model';
-import { lastPerKey, optionalText, requireRows } from './rows';
+import { readEnvelope } from '../failure';
+import { anyList, lastPerKey, optionalText, usableRows } from './rows';
 
 const degrees = (limit: number) =>
   v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
@@ -12,9 +13,17 @@ const Located = v.object({
   coordinates: v.object({ latitude: degrees(90), longitude: degrees(180) }),
 });
 
+const Directory = v.pipe(anyList, v.nonEmpty('The list is empty'));
+// A list is kept for a month, so one that is mostly unusable is refused.
+const LEAST_USABLE_SHARE = 0.5;
+
 const readLocated = <E extends v.ObjectEntries>(extra: E, body: unknown) =>
   lastPerKey(
-    requireRows(v.intersect([Located, v.object(extra)]), body),
+    usableRows(
+      v.intersect([Located, v.object(extra)]),
+      readEnvelope(Directory, body),
+      LEAST_USABLE_SHARE
+    ),
     ({ code }) => code
   );
 

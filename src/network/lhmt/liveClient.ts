@@ -1,16 +1,14 @@
-import {
-  API_URL,
-  RADAR_URL_PREFIX,
-  WARNING_INDEX_URL,
-} from '@config/endpoints';
+import type { BuildSettings } from '@config/build';
+import { API_URL, RADAR_URL_PREFIX } from '@config/endpoints';
 import { climateDay } from '@domain/weather/climate';
 import { radarTimes } from '@domain/weather/radar';
 import { addDays } from '@utils/clock';
 import { orIfNotFound } from '../failure';
-import { createRequestGate, type Priority } from '../requestGate';
+import { readWith, requestJson } from '../http';
+import { createRequestGate, type Pauses, type Priority } from '../requestGate';
 import type { WeatherClient } from '../weatherClient';
 import { mapPlaces, mapStations, mapWaterStations } from './listMappers';
-import { mapWarnings, newestWarningFile } from './warningMapper';
+import { readWarningFeed } from './warningFeed';
 import {
   mapForecast,
   mapObservations,
@@ -20,63 +18,71 @@ import {
 const radarStamp = (time: number) =>
   new Date(time).toISOString().slice(0, 16).replace(/\D/g, '');
 
-export const createLiveClient = (proxyPrefix: string | null): WeatherClient => {
+export const createLiveClient = (
+  {
+    proxyPrefix,
+    requestHeaders,
+  }: Pick<BuildSettings, 'proxyPrefix' | 'requestHeaders'>,
+  pauses: Pauses = new Map(),
+  request = requestJson
+): WeatherClient => {
   // A gate for each host, so a throttled API does not hold up warnings.
-  const [apiGate, siteGate] = [createRequestGate(), createRequestGate()];
-  const routed = (url: string) =>
-    proxyPrefix ? url.replace('https://', proxyPrefix) : url;
-  const api = (path: string[], priority?: Priority) =>
+  const gateTo = (host: string) =>
+    createRequestGate(host, pauses, (url) =>
+      request(proxyPrefix ? url.replace('https://', proxyPrefix) : url, {
+        headers: requestHeaders,
+      })
+    );
+  const [apiGate, siteGate] = [gateTo('api'), gateTo('site')];
+  const api = <T>(
+    path: string[],
+    map: (json: unknown) => T,
+    priority?: Priority
+  ) =>
     apiGate(
-      routed([API_URL, ...path.map(encodeURIComponent)].join('/')),
+      [API_URL, ...path.map(encodeURIComponent)].join('/'),
       priority
-    );
-  const site = (url: string) => siteGate(routed(url));
+    ).then(readWith(map));
 
-  const stations = () => api(['stations']).then(mapStations);
+  const stations = () => api(['stations'], mapStations);
   const hours = (station: string, day: string, priority?: Priority) =>
-    orIfNotFound(
-      api(['stations', station, 'observations', day], priority).then(
-        mapObservations
-      ),
-      []
-    );
+    api(['stations', station, 'observations', day], mapObservations, priority);
 
   return {
-    places: () => api(['places']).then(mapPlaces),
+    places: () => api(['places'], mapPlaces),
     stations,
-    forecast: async (code) =>
-      mapForecast(await api(['places', code, 'forecasts', 'long-term']), code),
+    forecast: (code) =>
+      api(['places', code, 'forecasts', 'long-term'], (json) =>
+        mapForecast(json, code)
+      ),
     observations: (station) => hours(station, 'latest'),
-
-    warnings: async () => {
-      const file = newestWarningFile(await site(WARNING_INDEX_URL));
-      return file
-        ? mapWarnings(await site(file))
-        : { warnings: [], complete: true };
-    },
+    warnings: (lastFile) => readWarningFeed(siteGate, lastFile),
 
     climateDay: async (station, date) => {
       // The provider's days are UTC days, and a Vilnius day spans two.
       const days = await Promise.all(
-        [addDays(date, -1), date].map((day) => hours(station, day, 'bulk'))
+        [addDays(date, -1), date].map((day) =>
+          orIfNotFound(hours(station, day, 'bulk'), [])
+        )
       );
       return climateDay(date, days.flat());
     },
 
-    waterStations: () => api(['hydro-stations']).then(mapWaterStations),
+    waterStations: () => api(['hydro-stations'], mapWaterStations),
     waterReading: (station) =>
       orIfNotFound(
         api(
           ['hydro-stations', station, 'observations', 'measured', 'latest'],
+          mapWaterReading,
           'bulk'
-        ).then(mapWaterReading),
+        ),
         null
       ),
 
     // LHMT has no road sensors: its weather stations stand on the map instead.
     roadStations: stations,
     roadReading: async (station) => {
-      const points = await hours(station, 'latest');
+      const points = await orIfNotFound(hours(station, 'latest'), []);
       const latest = points.filter(({ airTemp }) => airTemp !== null).pop();
       return latest
         ? {

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { parseInstant } from '@utils/clock';
-import { RequestFailure } from '../failure';
+import { describeIssue, readEnvelope, RequestFailure } from '../failure';
 
 export const instant = v.pipe(
   v.string(),
   v.transform(parseInstant),
-  v.number()
+  v.number('Not a time')
 );
 
 /** A missing, mistyped or impossible measurement is null; its row stays. */
@@ -17,34 +17,37 @@ export const measurement = (least: number, most: number) =>
 
 export const optionalText = v.fallback(v.string(), '');
 
-export const readEnvelope = <S extends v.GenericSchema>(
-  schema: S,
-  body: unknown
-) => {
-  const result = v.safeParse(schema, body);
-  if (!result.success) throw new RequestFailure('unreadable');
-  return result.output;
-};
-
 export const anyList = v.array(v.unknown());
 
-/** The rows that fit the schema; a bad one never spoils the rest. */
-export const goodRows = <S extends v.GenericSchema>(
+/** The rows that fit the schema, and what is wrong with each of the others. */
+export const readRows = <S extends v.GenericSchema>(
   schema: S,
   rows: unknown[]
-) =>
-  rows.flatMap((row) => {
-    const result = v.safeParse(schema, row);
-    return result.success ? [result.output] : [];
-  });
-
-/** As `goodRows`, where having none means the response is broken. */
-export const requireRows = <S extends v.GenericSchema>(
-  schema: S,
-  rows: unknown
 ) => {
-  const good = goodRows(schema, readEnvelope(anyList, rows));
-  if (good.length === 0) throw new RequestFailure('unreadable');
+  const good: v.InferOutput<S>[] = [];
+  const issues: string[] = [];
+  for (const row of rows) {
+    const result = v.safeParse(schema, row);
+    if (result.success) good.push(result.output);
+    else issues.push(describeIssue(result.issues[0]));
+  }
+  return { good, issues };
+};
+
+/** A bad row never spoils the rest, unless no more than `leastShare` is left. */
+export const usableRows = <S extends v.GenericSchema>(
+  schema: S,
+  list: unknown,
+  leastShare = 0
+) => {
+  const rows = readEnvelope(anyList, list);
+  const { good, issues } = readRows(schema, rows);
+  if (issues.length > 0 && good.length <= rows.length * leastShare) {
+    throw new RequestFailure(
+      'unreadable',
+      `${issues.length} of ${rows.length} rows: ${issues[0]}`
+    );
+  }
   return good;
 };
 

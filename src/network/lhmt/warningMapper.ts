@@ -1,123 +1,145 @@
 import * as v from 'valibot';
-import type { Level, WarningReport } from '@domain/model';
-import { areaCode, areaName } from '@domain/warnings/areas';
-import { mergeAlerts, type Alert } from '@domain/warnings/merge';
+import { HOUR, MINUTE } from '@config/durations';
+import { OPEN_WARNING_SPAN } from '@config/limits';
+import type { Bilingual, Level } from '@domain/model';
+import { areaCode, areaName, isPlaced } from '@domain/warnings/areas';
 import { bareName } from '@domain/warnings/phenomena';
-import { RequestFailure } from '../failure';
-import {
-  anyList,
-  goodRows,
-  instant,
-  lastPerKey,
-  optionalText,
-  readEnvelope,
-} from './rows';
+import type { Alert } from '@domain/warnings/report';
+import { readEnvelope } from '../failure';
+import { anyList, instant, lastPerKey, optionalText, readRows } from './rows';
 
-// A pattern, since React Native's URL class does not parse as browsers do.
-const LHMT_FILE = /^https?:\/\/((?:[a-z0-9-]+\.)*meteo\.lt\/[\w./%?=&-]*)$/i;
+const list = v.nullish(anyList, []);
+const word = v.pipe(optionalText, v.trim(), v.toLowerCase());
+const time = v.nullish(
+  v.pipe(
+    v.string(),
+    v.transform((text) => text || null),
+    v.nullable(instant)
+  ),
+  null
+);
+const texts = v.fallback(
+  v.union([
+    v.object({ lt: optionalText, en: optionalText }),
+    v.pipe(
+      v.string(),
+      v.transform((lt) => ({ lt, en: '' }))
+    ),
+  ]),
+  { lt: '', en: '' }
+);
 
-/** The newest file's URL, or null where the index lists none. */
-export const newestWarningFile = (index: unknown) => {
-  const [newest] = readEnvelope(anyList, index);
-  if (newest === undefined) return null;
-  const address = typeof newest === 'string' && LHMT_FILE.exec(newest)?.[1];
-  if (!address) throw new RequestFailure('unreadable');
-  return `https://${address}`;
-};
-
-const texts = v.fallback(v.object({ lt: optionalText, en: optionalText }), {
-  lt: '',
-  en: '',
+const Content = v.object({
+  phenomenon: v.nullish(v.pipe(v.string(), v.trim(), v.toLowerCase()), ''),
+  severity: word,
+  headline: texts,
+  description: texts,
+  instruction: texts,
 });
 
-const NotAWarning = v.union([
+const isBlank = ({ lt, en }: Bilingual) => `${lt}${en}`.trim() === '';
+
+const Placeholder = v.union([
   v.object({ response_type: v.object({ none: v.literal(true) }) }),
-  v.object({ phenomenon: v.nullish(v.literal('')) }),
-]);
-
-const AlertRow = v.pipe(
-  v.object({
-    phenomenon: v.string(),
-    severity: optionalText,
-    t_from: instant,
-    t_to: instant,
-    headline: texts,
-    description: texts,
-    instruction: texts,
-  }),
-  v.check((row) => row.t_from <= row.t_to)
-);
-
-const Area = v.pipe(
-  v.object({ id: optionalText, name: optionalText }),
-  v.check(({ id, name }) => id !== '' || name !== '')
-);
-const AreaGroup = v.object({ areas: anyList, single_alerts: anyList });
-const PhenomenonGroup = v.object({ area_groups: anyList });
-const WarningFile = v.union([
-  v.object({ phenomenon_groups: anyList }),
-  // With nothing to warn of, the file may be an empty list.
   v.pipe(
-    v.strictTuple([]),
-    v.transform(() => ({ phenomenon_groups: [] }))
+    Content,
+    v.check(
+      ({ phenomenon, severity, headline, description, instruction }) =>
+        phenomenon === 'none' ||
+        (severity === 'minor' && isBlank(description)) ||
+        (!phenomenon && [headline, description, instruction].every(isBlank))
+    )
   ),
 ]);
 
-const levelOf = (severity: string): Level => {
-  const name = severity.trim().toLowerCase();
-  if (name === 'extreme') return 'red';
-  return name === 'severe' ? 'orange' : 'yellow';
+const AlertRow = v.pipe(
+  v.object({ ...Content.entries, t_from: time, t_to: time }),
+  v.check(
+    ({ t_from, t_to }) => (t_from ?? -Infinity) <= (t_to ?? Infinity),
+    't_to is before t_from'
+  )
+);
+type AlertRow = v.InferOutput<typeof AlertRow>;
+
+const Area = v.object({ id: optionalText, name: optionalText });
+const AreaGroup = v.object({ areas: list, single_alerts: list });
+const PhenomenonGroup = v.object({
+  phenomenon_category: word,
+  area_groups: list,
+});
+// Without this key, a reply is not known to be a warning file at all.
+const WarningFile = v.object({ phenomenon_groups: v.nullable(anyList, []) });
+
+export const LEVEL_OF_SEVERITY = new Map<string, Level>([
+  ['moderate', 'yellow'],
+  ['severe', 'orange'],
+  ['extreme', 'red'],
+]);
+
+const levelOf = ({ severity, phenomenon }: AlertRow) =>
+  LEVEL_OF_SEVERITY.get(severity) ??
+  LEVEL_OF_SEVERITY.get(phenomenon.split('-')[0] ?? '') ??
+  'yellow';
+
+/** The feed ends its parts a second or a minute short: 11:59 means 12:00. */
+const roundedEnd = (end: number) => {
+  const minutes = Math.ceil(end / MINUTE);
+  return (minutes % 60 === 59 ? minutes + 1 : minutes) * MINUTE;
 };
 
-const toAlert = (
-  row: v.InferOutput<typeof AlertRow>,
-  areas: Alert['areas']
-): Alert => {
-  const period = { startsAt: row.t_from, endsAt: row.t_to };
+const hoursOf = ({ t_from, t_to }: AlertRow, readAt: number) => {
+  // The clock on screen may be a minute behind, and must find it active.
+  const startsAt = t_from ?? Math.min(readAt, t_to ?? readAt) - 2 * MINUTE;
   return {
-    ...period,
-    phenomenon: bareName(row.phenomenon),
-    headline: row.headline,
-    level: levelOf(row.severity),
-    areas,
-    parts: [
-      { ...period, description: row.description, instruction: row.instruction },
-    ],
+    startsAt,
+    endsAt:
+      t_to === null
+        ? Math.max(readAt + OPEN_WARNING_SPAN, startsAt + HOUR)
+        : roundedEnd(t_to),
+    noStart: t_from === null,
+    noEnd: t_to === null,
   };
 };
 
-export const mapWarnings = (body: unknown): WarningReport => {
-  let complete = true;
+const toArea = ({ id, name }: v.InferOutput<typeof Area>) => {
+  const code = areaCode(id, name);
+  return { code, name: name || (areaName(code) ?? id) };
+};
+
+/** `doubts` says what was not understood; the rest is still read. */
+export const mapWarnings = (body: unknown, readAt: number) => {
+  const alerts: Alert[] = [];
+  const doubts: string[] = [];
   const read = <S extends v.GenericSchema>(schema: S, rows: unknown[]) => {
-    const good = goodRows(schema, rows);
-    if (good.length < rows.length) complete = false;
+    const { good, issues } = readRows(schema, rows);
+    doubts.push(...issues);
     return good;
   };
 
-  const groups = read(
-    PhenomenonGroup,
-    readEnvelope(WarningFile, body).phenomenon_groups
-  );
-  const alerts = groups
-    .flatMap((group) => read(AreaGroup, group.area_groups))
-    .flatMap((group) => {
-      const rows = read(
-        AlertRow,
-        group.single_alerts.filter((row) => !v.is(NotAWarning, row))
-      );
-      const areas = read(Area, group.areas).map(({ id, name }) => {
-        const code = areaCode(id, name);
-        return { code, name: name || (areaName(code) ?? id) };
-      });
-      if (rows.length > 0 && areas.length === 0) complete = false;
-      return rows.map((row) =>
-        toAlert(
-          row,
-          lastPerKey(areas, ({ code }) => code)
-        )
-      );
-    });
+  // With nothing to warn of, the file may be an empty list.
+  const groups = v.is(v.strictTuple([]), body)
+    ? []
+    : readEnvelope(WarningFile, body).phenomenon_groups;
+  for (const group of read(PhenomenonGroup, groups)) {
+    for (const { areas, single_alerts } of read(AreaGroup, group.area_groups)) {
+      const rows = single_alerts.filter((row) => !v.is(Placeholder, row));
+      for (const row of read(AlertRow, rows)) {
+        alerts.push({
+          ...hoursOf(row, readAt),
+          phenomenon: bareName(row.phenomenon || group.phenomenon_category),
+          level: levelOf(row),
+          areas: lastPerKey(read(Area, areas).map(toArea), ({ code }) => code),
+          headline: row.headline,
+          description: row.description,
+          instruction: row.instruction,
+        });
+      }
+    }
+  }
 
-  if (!complete && alerts.length === 0) throw new RequestFailure('unreadable');
-  return { warnings: mergeAlerts(alerts), complete };
+  const unplaced = alerts
+    .filter((alert) => alert.endsAt > readAt && !isPlaced(alert))
+    .map(({ areas }) => areas.map(({ name }) => name).join(', '))
+    .map((names) => `Unknown area in: ${names || '(none listed)'}`);
+  return { alerts, doubts: [...doubts, ...unplaced] };
 };

@@ -5,15 +5,14 @@ import type {
   WeatherPoint,
 } from '@domain/model';
 import { sortBy } from '@utils/lists';
-import { RequestFailure } from '../failure';
+import { readEnvelope, RequestFailure } from '../failure';
 import {
   anyList,
-  goodRows,
   instant,
   lastPerKey,
   measurement,
-  readEnvelope,
-  requireRows,
+  readRows,
+  usableRows,
 } from './rows';
 
 const temperature = measurement(-90, 70);
@@ -74,13 +73,13 @@ export const mapForecast = (
 ): ForecastSnapshot => {
   const envelope = readEnvelope(Forecast, body);
   const points = oldestFirst(
-    goodRows(ForecastRow, envelope.forecastTimestamps).map((row) =>
+    usableRows(ForecastRow, envelope.forecastTimestamps).map((row) =>
       toPoint(row, row.forecastTimeUtc, row.totalPrecipitation)
     )
   );
   // A forecast of nothing but nulls must not replace a good one.
   const first = points.find(({ airTemp }) => airTemp !== null);
-  if (!first) throw new RequestFailure('unreadable');
+  if (!first) throw new RequestFailure('unreadable', 'No temperatures');
   return {
     placeCode,
     issuedAt: envelope.forecastCreationTimeUtc ?? first.time,
@@ -98,7 +97,7 @@ const ObservationRow = v.object({
 
 export const mapObservations = (body: unknown): WeatherPoint[] =>
   oldestFirst(
-    requireRows(
+    usableRows(
       ObservationRow,
       readEnvelope(Observations, body).observations
     ).map((row) => toPoint(row, row.observationTimeUtc, row.precipitation))
@@ -112,7 +111,7 @@ const WaterRow = v.object({
 /** The latest hour that has a temperature; none is measured under ice. */
 export const mapWaterReading = (body: unknown): WaterReading | null =>
   oldestFirst(
-    goodRows(WaterRow, readEnvelope(Observations, body).observations).map(
+    readRows(WaterRow, readEnvelope(Observations, body).observations).good.map(
       (row) => ({
         time: row.observationTimeUtc,
         waterTemp: row.waterTemperature,

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import { inLanguage } from '@domain/wording/language';
+import { OPEN_WARNING_SPAN } from '@config/limits';
 import { forecastDays } from '@domain/weather/days';
 import { upcomingSteps } from '@domain/weather/steps';
 import { round } from '@utils/numbers';
-import { requestJson } from '../http';
-import { readEnvelope } from '../lhmt/rows';
+import { readEnvelope } from '../failure';
+import { readWith, requestJson } from '../http';
 import type { SummaryService } from './summaryService';
 
 const Reply = v.object({
@@ -21,10 +21,11 @@ const iso = (time: number) => new Date(time).toISOString();
 
 /** Sends no place, area or position: see docs/summary-endpoint.md. */
 export const createHttpSummaryService = (url: string): SummaryService => ({
-  summarise: async ({ issuedAt, points }, warnings, language) => {
+  summarise: async ({ issuedAt, points }, warnings, language, options) => {
     const now = Date.now();
-    const reply = await requestJson(url, {
+    const body = {
       language,
+      ...options,
       forecast: {
         issuedAt: iso(issuedAt),
         hours: upcomingSteps(points, now).map((step) => ({
@@ -44,16 +45,14 @@ export const createHttpSummaryService = (url: string): SummaryService => ({
           conditionCode: day.condition,
         })),
       },
-      warnings: warnings.map((warning) => ({
-        phenomenon: warning.phenomenon,
-        level: warning.level,
-        startsAt: iso(warning.startsAt),
-        endsAt: iso(warning.endsAt),
-        text: warning.parts
-          .map(({ description }) => inLanguage(description, language))
-          .join('\n'),
+      warnings: warnings.map(({ startsAt, endsAt, ...warning }) => ({
+        ...warning,
+        startsAt: iso(startsAt ?? now),
+        endsAt: iso(endsAt ?? now + OPEN_WARNING_SPAN),
+        untilFurtherNotice: endsAt === null,
       })),
-    });
-    return readEnvelope(Reply, reply).text;
+    };
+    const reply = await requestJson(url, { body });
+    return readWith((json) => readEnvelope(Reply, json).text)(reply);
   },
 });

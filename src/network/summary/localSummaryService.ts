@@ -12,7 +12,9 @@ export const createLocalSummaryService = (
 ): SummaryService => ({
   summarise: async (_snapshot, _warnings, language) => {
     if (scenario.includes('summary-down'))
-      throw new RequestFailure('unavailable');
+      throw new RequestFailure('unavailable', 'The summary-down scenario', {
+        status: 500,
+      });
     return TEXT[language];
   },
 });

@@ -35,6 +35,10 @@ export const createBrowserPlatform = (): Platform => ({
   connectivity,
   // A browser has no home-screen widgets.
   publishWidget: async () => {},
+  share: (text) =>
+    navigator.share?.({ text }) ?? navigator.clipboard.writeText(text),
+  openUrl: async (url) => window.open(url, '_blank', 'noopener'),
+  onFailure: () => {},
   languageTag: () => navigator.language,
   version,
   ownFontScale:

@@ -2,14 +2,13 @@ import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { MINUTE } from '@config/durations';
 import { BACKGROUND_INTERVAL } from '@config/limits';
+import { reportedAs } from './failures';
 
 /** Has the system run `refresh` while the app is closed, also after a reboot. */
 export const registerBackgroundTask = (refresh: () => Promise<void>) => {
   const run = (taskId: string) =>
     refresh()
-      .catch(() => {
-        // There is nobody to tell; the next run tries again.
-      })
+      .catch(reportedAs('run in the background', null))
       .then(() => BackgroundFetch.finish(taskId));
 
   let scheduled = false;
@@ -26,9 +25,7 @@ export const registerBackgroundTask = (refresh: () => Promise<void>) => {
       },
       run,
       (taskId) => BackgroundFetch.finish(taskId)
-    ).catch(() => {
-      // Background refresh is off in system settings; the open app still checks.
-    });
+    ).catch(reportedAs('schedule background checks', null));
   };
 
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking, Share } from 'react-native';
 import Config from 'react-native-config';
 import { getVersion } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
 import type { Platform } from '../types';
 import { createConnectivity } from './connectivity';
+import { onFailure } from './failures';
 import { location } from './location';
 import { createNotifier } from './notifier';
 import { publishWidget } from './widget/widgets';
@@ -15,6 +17,8 @@ export const createPhonePlatform = (): Platform => ({
     summaryUrl: Config.SUMMARY_URL || null,
     privacyUrl: Config.PRIVACY_URL || null,
     proxyPrefix: null,
+    // The system's HTTP cache would pass an old reply, and its old Date, as new.
+    requestHeaders: { 'Cache-Control': 'no-cache' },
   },
   // The default instance, which iOS leaves out of iCloud backups.
   storage: AsyncStorage,
@@ -22,6 +26,9 @@ export const createPhonePlatform = (): Platform => ({
   notifier: createNotifier(),
   connectivity: createConnectivity(),
   publishWidget,
+  share: (message) => Share.share({ message }),
+  openUrl: (url) => Linking.openURL(url),
+  onFailure,
   languageTag: () => getLocales()[0]?.languageTag,
   version: getVersion(),
   ownFontScale: 1,

@@ -5,6 +5,7 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 import type { Notifier } from '../types';
+import { reportedAs } from './failures';
 
 /** A notification's `data`. It tells apart two showings of one id. */
 export const showingData = () => ({ shownAt: String(Date.now()) });
@@ -32,7 +33,9 @@ export const listenForTaps = (): Notifier['onTap'] => {
     if (type === EventType.PRESS) tapped(detail.notification);
   };
   const askForStartingTap = async () => {
-    const initial = await notifee.getInitialNotification().catch(() => null);
+    const initial = await notifee
+      .getInitialNotification()
+      .catch(reportedAs('read the starting tap', null));
     // With no press action it comes from the activity's intent, which Android
     // keeps and hands to a restored process days later.
     if (initial?.pressAction) tapped(initial.notification);

@@ -7,7 +7,8 @@ import notifee, {
   type NotificationSettings,
 } from 'react-native-notify-kit';
 import { openSettings } from 'react-native-permissions';
-import type { Notice, Notifier } from '../types';
+import type { LocalNotification, Notifier } from '../types';
+import { reportedAs } from './failures';
 import { listenForTaps, showingData } from './notificationTaps';
 
 // A channel's sound cannot be changed, and release 1.0.0 made its own with none.
@@ -36,20 +37,22 @@ const asPlainText = (text: string) =>
 /** iOS has no `onlyAlertOnce`. In doubt, the notification sounds. */
 const isShownOnIos = async (id: string) =>
   Platform.OS === 'ios' &&
-  (await notifee.getDisplayedNotifications().catch(() => [])).some(
-    (shown) => shown.id === id
-  );
+  (
+    await notifee
+      .getDisplayedNotifications()
+      .catch(reportedAs('list notifications', []))
+  ).some((shown) => shown.id === id);
 
-const show = async ({ id, title, body, channelName }: Notice) => {
+const show = async ({ id, title, body, channelName }: LocalNotification) => {
   await notifee.createChannel({
     id: CHANNEL,
     name: channelName,
     importance: AndroidImportance.HIGH,
     sound: SOUND,
   });
-  await notifee.deleteChannel(SILENT_CHANNEL).catch(() => {
-    // It is only an unused row in system settings.
-  });
+  await notifee
+    .deleteChannel(SILENT_CHANNEL)
+    .catch(reportedAs('delete a channel', null));
   await notifee.displayNotification({
     id,
     title: asPlainText(title),

@@ -2,43 +2,64 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { MINUTE } from '@config/durations';
 import type { Language } from '@domain/model';
 
-export type StorageProblem = 'unreadable' | 'newer' | 'unsaved';
-
-export interface DeviceState {
+interface DeviceState {
   /** Moves once a minute and on resume. */
   now: number;
   online: boolean;
-  /** False while the app is in the background. */
-  active: boolean;
+  /** `closed`: the process runs for the background task alone. */
+  phase: 'closed' | 'background' | 'active';
+  /** When the app last came to the front or back online. */
+  wokeAt: number;
   language: Language;
   notificationsBlocked: boolean;
-  storageProblem: StorageProblem | null;
 }
 
 const initialState: DeviceState = {
   now: 0,
   online: true,
-  active: true,
+  phase: 'closed',
+  wokeAt: 0,
   language: 'en',
   notificationsBlocked: false,
-  storageProblem: null,
 };
 
 export const deviceSlice = createSlice({
   name: 'device',
   initialState,
   reducers: {
-    deviceChanged: (
-      state,
-      { payload }: PayloadAction<Partial<DeviceState>>
-    ) => {
-      const { now = state.now, ...rest } = payload;
-      Object.assign(state, rest);
-      // Nothing shown is finer than a minute, and most of the screen depends on it.
+    clockRead: (state, { payload: now }: PayloadAction<number>) => {
+      // Nothing shown is finer than a minute.
       if (Math.floor(now / MINUTE) !== Math.floor(state.now / MINUTE))
         state.now = now;
+    },
+    languageRead: (state, { payload }: PayloadAction<Language>) => {
+      state.language = payload;
+    },
+    connectivityRead: (state, { payload: online }: PayloadAction<boolean>) => {
+      if (online && !state.online) state.wokeAt = state.now;
+      state.online = online;
+    },
+    notificationAccessRead: (
+      state,
+      { payload }: PayloadAction<'allowed' | 'blocked'>
+    ) => {
+      state.notificationsBlocked = payload === 'blocked';
+    },
+    appResumed: (state) => {
+      state.phase = 'active';
+      state.wokeAt = state.now;
+    },
+    appSuspended: (state) => {
+      state.phase = 'background';
     },
   },
 });
 
-export const { deviceChanged } = deviceSlice.actions;
+export const {
+  appResumed,
+  appSuspended,
+  clockRead,
+  connectivityRead,
+  languageRead,
+  notificationAccessRead,
+} = deviceSlice.actions;

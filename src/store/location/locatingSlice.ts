@@ -1,48 +1,80 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+// Every state that locating can be in, and the events that move it.
+import { createSlice } from '@reduxjs/toolkit';
 import { placeChosen } from '../places/placesSlice';
-
-export type LocationProblem =
-  /** Refused, but the system would ask again. */
-  | 'denied'
-  /** Refused for good: only system settings can change it. */
-  | 'blocked'
-  /** Location is switched off on the device. */
-  | 'off'
-  /** No usable position within the time limit. */
-  | 'noFix'
-  /** There is a position, but no place list to name it from. */
-  | 'noList';
+import {
+  choosingBegan,
+  fixRequested,
+  isRefusal,
+  located,
+  locatingFailed,
+  locationWanted,
+  permissionRequested,
+  permissionUnanswered,
+  revocationSeen,
+  type LocationProblem,
+} from './locationEvents';
 
 interface LocatingState {
   step: 'idle' | 'asking' | 'locating';
   /** How the last attempt ended; null after a fix. */
   problem: LocationProblem | null;
-  /** The user asked for "My location" and has chosen no place since. */
+  /** The user asked for "My location" and has turned to nothing else since. */
   wanted: boolean;
+  /** The user is choosing a first place, and a fix must not cut in. */
+  choosingFirst: boolean;
+  /** Home showed "My location" until its permission was taken away. */
+  revoked: boolean;
 }
 
 const initialState: LocatingState = {
   step: 'idle',
   problem: null,
   wanted: false,
+  choosingFirst: false,
+  revoked: false,
 };
 
 export const locatingSlice = createSlice({
   name: 'locating',
   initialState,
-  reducers: {
-    locatingChanged: (
-      state,
-      { payload }: PayloadAction<Partial<LocatingState>>
-    ) => {
-      Object.assign(state, payload);
-    },
-  },
-  extraReducers: (builder) => {
-    builder.addCase(placeChosen, (state) => {
-      state.wanted = false;
-    });
-  },
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(locationWanted, (state) => {
+        Object.assign(state, {
+          wanted: true,
+          choosingFirst: false,
+          revoked: false,
+        });
+      })
+      .addCase(permissionRequested, (state) => {
+        state.step = 'asking';
+      })
+      .addCase(permissionUnanswered, (state) => {
+        if (state.step === 'asking') state.step = 'idle';
+      })
+      .addCase(fixRequested, (state) => {
+        state.step = 'locating';
+      })
+      .addCase(located, (state) => ({
+        ...initialState,
+        choosingFirst: state.choosingFirst,
+      }))
+      .addCase(locatingFailed, (state, { payload: { problem, wasShown } }) => {
+        Object.assign(state, { step: 'idle', problem });
+        state.revoked ||= wasShown && isRefusal(problem);
+      })
+      .addCase(revocationSeen, (state) => {
+        state.revoked = false;
+      })
+      .addCase(choosingBegan, (state, { payload }) => {
+        Object.assign(state, { wanted: false, choosingFirst: payload.first });
+      })
+      .addCase(placeChosen, (state) => {
+        Object.assign(state, {
+          wanted: false,
+          choosingFirst: false,
+          revoked: false,
+        });
+      }),
 });
-
-export const { locatingChanged } = locatingSlice.actions;

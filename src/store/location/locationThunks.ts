@@ -1,42 +1,44 @@
-import { FIX_TIMEOUT } from '@config/limits';
+import { FIX_TIMEOUT, PROMPT_PATIENCE } from '@config/limits';
 import { isUsableFix, resolveFix } from '@domain/places/locate';
 import { within } from '@utils/async';
-import { introduced, locationFollowed } from '../places/placesSlice';
+import { reporting } from '../failures/failureThunks';
+import { selectShownWatch } from '../places/selectors';
 import { loadResource } from '../resources/resourceThunks';
 import type { Thunk } from '../state';
-import { locatingChanged, type LocationProblem } from './locatingSlice';
-import { located, locationForgotten } from './myLocationSlice';
+import {
+  fixRequested,
+  located,
+  locatingFailed,
+  locationWanted,
+  permissionRequested,
+  permissionUnanswered,
+  type LocationProblem,
+} from './locationEvents';
 
-const finish =
-  (problem: LocationProblem | null): Thunk<void> =>
-  (dispatch) => {
-    if (problem === 'denied' || problem === 'blocked') {
-      dispatch(locationForgotten());
-      dispatch(locationFollowed(false));
-    }
-    dispatch(locatingChanged({ step: 'idle', problem }));
-    dispatch(introduced());
+const fail =
+  (problem: LocationProblem): Thunk<void> =>
+  (dispatch, getState) => {
+    const wasShown = selectShownWatch(getState())?.isMyLocation === true;
+    dispatch(locatingFailed({ problem, wasShown }));
   };
 
 const takeFix =
   (): Thunk =>
   async (dispatch, getState, { platform }) => {
-    dispatch(locatingChanged({ step: 'locating' }));
-    const attempt = platform.location.fix().catch(() => 'noFix' as const);
+    dispatch(fixRequested());
+    const attempt = dispatch(
+      reporting('locate', platform.location.fix(), 'noFix')
+    );
     const list = dispatch(loadResource('places', null));
     const fix = await within(attempt, FIX_TIMEOUT, 'noFix');
-    if (typeof fix === 'string') return dispatch(finish(fix));
-    if (!isUsableFix(fix)) return dispatch(finish('noFix'));
+    if (typeof fix === 'string') return dispatch(fail(fix));
+    if (!isUsableFix(fix)) return dispatch(fail('noFix'));
 
     const places = await list;
     const previous = getState().myLocation.last?.place;
-    const mine = places && resolveFix(fix, places, previous, Date.now());
-    if (!mine) return dispatch(finish('noList'));
-
-    dispatch(located(mine));
-    if (getState().locating.wanted) dispatch(locationFollowed(true));
-    dispatch(locatingChanged({ wanted: false }));
-    dispatch(finish(null));
+    const location = places && resolveFix(fix, places, previous, Date.now());
+    if (!location) return dispatch(fail('noList'));
+    dispatch(located({ location, wanted: getState().locating.wanted }));
   };
 
 /** At start, on resume and on pull. It never prompts. */
@@ -44,8 +46,11 @@ export const relocate =
   (): Thunk =>
   async (dispatch, getState, { platform }) => {
     const isBusy = () => getState().locating.step === 'locating';
-    if (isBusy() || !getState().places.introduced) return;
-    const access = await platform.location.access().catch(() => null);
+    const { places, locating } = getState();
+    if (isBusy() || !(places.introduced || locating.wanted)) return;
+    const access = await dispatch(
+      reporting('check location', platform.location.access(), null)
+    );
     if (access === null || isBusy()) return;
     if (access === 'granted') return dispatch(takeFix());
 
@@ -53,35 +58,52 @@ export const relocate =
     // Android reads a blocked permission as merely denied until it is asked for.
     const known =
       access === 'denied' && problem === 'blocked' ? problem : access;
-    if (step === 'idle') dispatch(finish(known));
+    if (step === 'idle') dispatch(fail(known));
   };
 
 export const openLocationSettings =
   (reason: 'blocked' | 'off'): Thunk =>
-  async (_dispatch, _getState, { platform }) => {
-    await platform.location.openSettings?.(reason).catch(() => {});
+  async (dispatch, _getState, { platform: { location } }) => {
+    if (location.openSettings)
+      await dispatch(
+        reporting('open settings', location.openSettings(reason), null)
+      );
   };
 
 /** The user's tap on "Use my location". */
 export const followMyLocation =
   (): Thunk =>
   async (dispatch, getState, { platform }) => {
-    dispatch(locatingChanged({ wanted: true }));
-    if (getState().myLocation.last) dispatch(locationFollowed(true));
+    dispatch(locationWanted({ known: getState().myLocation.last !== null }));
     if (getState().locating.step === 'locating') return;
 
-    dispatch(locatingChanged({ step: 'asking' }));
-    const access = await platform.location
-      .requestAccess()
-      .catch(() => 'denied' as const);
+    dispatch(permissionRequested());
+    // A prompt may never answer; if it answers late, that still counts.
+    const timer = setTimeout(
+      () => dispatch(permissionUnanswered()),
+      PROMPT_PATIENCE
+    );
+    const access = await dispatch(
+      reporting('allow location', platform.location.requestAccess(), 'denied')
+    );
+    clearTimeout(timer);
     // Closing the prompt resumes the app, which may have begun to locate already.
     if (getState().locating.step === 'locating') return;
     if (access === 'granted') return dispatch(takeFix());
 
     // Whoever has only just said no is not sent on to system settings.
     const wasBlocked = getState().locating.problem === 'blocked';
-    dispatch(finish(access));
+    dispatch(fail(access));
     if (access === 'blocked' && wasBlocked) {
       await dispatch(openLocationSettings('blocked'));
     }
+  };
+
+/** The same from a list. True where "My location" is then what Home shows. */
+export const chooseMyLocation =
+  (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
+    const attempt = dispatch(followMyLocation());
+    // A known place opens at once, and is corrected when the fix comes.
+    if (!getState().myLocation.last) await attempt;
+    return getState().places.followLocation;
   };

@@ -1,96 +1,116 @@
 import { Mutex } from 'async-mutex';
 import { v4 as uuid } from 'uuid';
-import type { Warning } from '@domain/model';
-import { watchesUnder } from '@domain/warnings/areas';
-import { pruneSeen, sight, stormsFor } from '@domain/warnings/news';
-import { warningNotice } from '@domain/wording/warnings';
+import { findNews, withStormTold, type Storm } from '@domain/warnings/news';
+import { stormText } from '@domain/wording/notification';
 import type { Platform } from '@platform/types';
-import { deviceChanged } from '../device/deviceSlice';
+import { dateOf } from '@utils/clock';
+import { notificationAccessRead } from '../device/deviceSlice';
+import { reporting } from '../failures/failureThunks';
 import { selectWatches } from '../places/selectors';
 import { refreshResource } from '../resources/resourceThunks';
-import { selectResource } from '../resources/selectors';
 import { selectFormatter } from '../settings/selectors';
 import type { AppStore } from '../state';
+import { selectWarnings } from '../warnings/selectors';
 import { stormsSeen } from './seenStormsSlice';
 
-type WarningHandler = (warning: Warning) => Promise<void>;
+type WarningHandler = (storm: Storm & { id: string }) => Promise<void>;
 
 export interface PushGateway {
   /** Asks for permission. The token is null where the system refuses. */
   register(): Promise<string | null>;
-  /** Called once for each new warning; if it rejects, again at the next check. */
+  /** Called once for each new storm; if it rejects, again at the next check. */
   onWarning(handler: WarningHandler): void;
-  showLocal(warning: Warning): Promise<void>;
+  showLocal: WarningHandler;
+  /** There is no push vendor, so this is how it learns of warnings. */
+  poll(): Promise<void>;
 }
 
-/** There is no push vendor: this gateway learns of warnings by `poll`. */
+/**
+ * Where the record cannot be saved, `sent` stands still, so a later run gives
+ * the same storm the same id and replaces its notification in silence. The
+ * start is left out, since each reissue moves it.
+ */
+const idOf = ({ worst, warnings }: Storm, sent: number) => {
+  const end = Math.max(...warnings.map(({ endsAt }) => endsAt));
+  const lastDay = warnings.some(({ noEnd }) => noEnd) ? 'open' : dateOf(end);
+  return [worst.phenomenon, worst.level, lastDay, sent].join('|');
+};
+
 export const createLocalPushGateway = (
-  store: AppStore,
+  { dispatch, getState }: AppStore,
   { notifier, build }: Platform
-) => {
+): PushGateway => {
   const handlers: WarningHandler[] = [];
   // Foreground and background share one JavaScript runtime, and so this lock.
   const lock = new Mutex();
 
-  const announceNews = async () => {
-    const state = store.getState();
-    const now = Date.now();
-    let seen = pruneSeen(state.seenStorms.storms, now);
-    const allowed =
-      state.settings.notifyWarnings &&
-      (await notifier.isAllowed().catch(() => false));
-    if (state.settings.notifyWarnings) {
-      store.dispatch(deviceChanged({ notificationsBlocked: !allowed }));
-    }
-
-    const warnings =
-      selectResource(state, 'warnings', null).value?.warnings ?? [];
-    const watches = selectWatches(state);
-    const storms = allowed ? stormsFor(warnings, watches, now) : [];
-    for (const storm of storms) {
-      const sighting = sight(storm, { seen, storms, watches, now });
-      try {
-        if (sighting.isNews)
-          await Promise.all(handlers.map((handle) => handle(storm)));
-        seen = sighting.seen;
-      } catch {
-        // Left unseen, so the next check tries again.
-      }
-    }
-    store.dispatch(stormsSeen(seen));
+  const mayNotify = async () => {
+    if (!getState().settings.notifyWarnings) return false;
+    const allowed = await dispatch(
+      reporting('check notifications', notifier.isAllowed(), false)
+    );
+    dispatch(notificationAccessRead(allowed ? 'allowed' : 'blocked'));
+    return allowed;
   };
 
-  const gateway: PushGateway = {
+  const announceNews = async () => {
+    const allowed = await mayNotify();
+    const state = getState();
+    const { value, fetchedAt } = selectWarnings(state);
+    const { places, sent } = state.seenStorms;
+    if (!value || !fetchedAt || !(allowed || places.length > 0)) return;
+
+    const news = findNews(
+      value.alerts,
+      selectWatches(state),
+      places,
+      fetchedAt
+    );
+    const current = news.storms.filter(({ warnings }) =>
+      warnings.some(({ endsAt }) => endsAt > Date.now())
+    );
+    const seen = { places: news.told, sent };
+    const ids: string[] = [];
+    for (const storm of allowed ? current : []) {
+      const kind = idOf(storm, sent);
+      const id = `${kind}|${ids.filter((each) => each === kind).length}`;
+      ids.push(kind);
+      const showing = Promise.all(
+        handlers.map((handle) => handle({ ...storm, id }))
+      );
+      // One that fails is left untold, so the next check tries again.
+      if (await dispatch(reporting('notify', showing, null))) {
+        seen.places = withStormTold(seen.places, storm);
+        seen.sent = sent + 1;
+      }
+    }
+    dispatch(stormsSeen(seen));
+  };
+
+  return {
     register: async () => {
-      const granted = await notifier.requestPermission().catch(() => false);
+      const granted = await dispatch(
+        reporting('allow notifications', notifier.requestPermission(), false)
+      );
       return granted
-        ? (store.getState().settings.pushToken ?? `local-${uuid()}`)
+        ? (getState().settings.pushToken ?? `local-${uuid()}`)
         : null;
     },
     onWarning: (handler) => {
       handlers.push(handler);
     },
-    showLocal: (warning) => {
-      const state = store.getState();
-      const format = selectFormatter(state);
-      const { title, body } = warningNotice(
-        warning,
-        watchesUnder(warning, selectWatches(state)),
-        format
-      );
-      return notifier.show({
-        id: warning.id,
+    showLocal: async (storm) => {
+      const format = selectFormatter(getState());
+      const { title, body } = stormText(storm, format, Date.now());
+      await notifier.show({
+        id: storm.id,
         title: build.demo ? `${format.t('common.demo')} · ${title}` : title,
         body,
         channelName: format.t('tabs.warnings'),
       });
     },
-  };
-
-  return {
-    ...gateway,
     poll: async () => {
-      await store.dispatch(refreshResource('warnings', null));
+      await dispatch(refreshResource('warnings', null));
       await lock.runExclusive(announceNews);
     },
   };

@@ -1,20 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { SeenStorm } from '@domain/warnings/news';
+import { ToldPlace } from '@domain/warnings/news';
 
-export const SeenStorms = v.object({ storms: v.array(SeenStorm) });
+export const SeenStorms = v.object({
+  places: v.array(ToldPlace),
+  /** Checks that have notified, which keeps notifications' ids apart. */
+  sent: v.number(),
+});
+type SeenStorms = v.InferOutput<typeof SeenStorms>;
 
-const initialState: v.InferOutput<typeof SeenStorms> = { storms: [] };
+const initialState: SeenStorms = { places: [], sent: 0 };
 
 export const seenStormsSlice = createSlice({
   name: 'seenStorms',
   initialState,
   reducers: {
-    stormsSeen: (state, { payload }: PayloadAction<SeenStorm[]>) => {
-      // Most checks change nothing, and then nothing is written.
-      if (JSON.stringify(payload) !== JSON.stringify(state.storms))
-        state.storms = payload;
-    },
+    // Most checks change nothing, and then nothing is written.
+    stormsSeen: (state, { payload }: PayloadAction<SeenStorms>) =>
+      JSON.stringify(payload) === JSON.stringify(state) ? state : payload,
   },
 });
 

@@ -2,6 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { MAX_SAVED_PLACES } from '@config/limits';
 import { Place } from '@domain/model';
+import {
+  choosingBegan,
+  isRefusal,
+  located,
+  locatingFailed,
+  locationWanted,
+} from '../location/locationEvents';
 
 /** Holds its own copy of the place, so it outlives the provider's list. */
 export const SavedPlace = v.object({
@@ -51,9 +58,6 @@ export const placesSlice = createSlice({
   name: 'places',
   initialState,
   reducers: {
-    introduced: (state) => {
-      state.introduced = true;
-    },
     placeSaved: (state, { payload }: PayloadAction<SavedPlace>) => {
       insert(state, payload, state.saved.length);
     },
@@ -61,9 +65,6 @@ export const placesSlice = createSlice({
       state.currentCode = code;
       state.followLocation = false;
       state.introduced = true;
-    },
-    locationFollowed: (state, { payload }: PayloadAction<boolean>) => {
-      state.followLocation = payload;
     },
     placeRemoved: (state, { payload: code }: PayloadAction<string>) => {
       const index = indexOf(state, code);
@@ -86,11 +87,25 @@ export const placesSlice = createSlice({
       state.saved.splice(Math.max(0, payload.to), 0, ...moved);
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(locationWanted, (state, { payload }) => {
+        state.followLocation ||= payload.known;
+      })
+      .addCase(located, (state, { payload }) => {
+        state.followLocation ||= payload.wanted;
+        state.introduced = true;
+      })
+      .addCase(locatingFailed, (state, { payload }) => {
+        state.followLocation &&= !isRefusal(payload.problem);
+        state.introduced = true;
+      })
+      .addCase(choosingBegan, (state) => {
+        state.introduced = true;
+      }),
 });
 
 export const {
-  introduced,
-  locationFollowed,
   placeChosen,
   placeMoved,
   placeRemoved,

@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { watchOf, type Watch } from '@domain/warnings/areas';
+import { MY_LOCATION_CODE, watchOf, type Watch } from '@domain/warnings/areas';
 import { isPresent } from '@utils/lists';
-import { MY_LOCATION_CODE } from '../settings/settingsSlice';
 import type { RootState } from '../state';
 
-const selectMyLocationWatch = createSelector(
+export const selectMyLocationWatch = createSelector(
   (state: RootState) => state.myLocation.last?.place,
   (state: RootState) => state.myLocation.last?.municipalities,
-  (place, municipalities = []): Watch | null =>
-    place ? { place, municipalities, isMyLocation: true } : null
+  (state: RootState) => isPresent(state.myLocation.last?.abroadKm),
+  (place, municipalities = [], fromAbroad): Watch | null =>
+    place ? { place, municipalities, fromAbroad, isMyLocation: true } : null
 );
 
 const selectSavedWatches = createSelector(

@@ -2,37 +2,45 @@
 import * as v from 'valibot';
 import { parseJson } from '@utils/json';
 
-export const FORMAT_VERSION = 1;
+export type Fields = Record<string, unknown>;
+
+export interface RecordFormat {
+  schema: { entries: v.ObjectEntries };
+  /** The first takes version 1 to 2, and so on. A state may be damaged. */
+  migrations: ((state: Fields) => Fields)[];
+}
+
+const versionOf = ({ migrations }: RecordFormat) => migrations.length + 1;
 
 const Envelope = v.object({
-  version: v.pipe(v.number(), v.minValue(1)),
-  state: v.record(v.string(), v.unknown()),
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  state: v.fallback(v.record(v.string(), v.unknown()), {}),
 });
 
-export const encodeRecord = (state: object) =>
-  JSON.stringify({ version: FORMAT_VERSION, state });
+export const encodeRecord = (state: object, format: RecordFormat) =>
+  JSON.stringify({ version: versionOf(format), state });
 
 export interface DecodedRecord {
   /** Every field and list row that could be read. */
-  fields: Record<string, unknown>;
+  fields: Fields;
   condition: 'whole' | 'damaged' | 'newer';
 }
 
 export const decodeRecord = (
   text: string | null,
-  schema: v.ObjectEntries
+  format: RecordFormat
 ): DecodedRecord => {
   if (text === null) return { fields: {}, condition: 'whole' };
-  const stored = parseJson(text);
-  const isNewer = v.is(
-    v.object({ version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)) }),
-    stored
-  );
-  const state = v.is(Envelope, stored) ? stored.state : {};
+  const envelope = v.safeParse(Envelope, parseJson(text));
+  if (!envelope.success) return { fields: {}, condition: 'damaged' };
+  const { version } = envelope.output;
+  const state = format.migrations
+    .slice(version - 1)
+    .reduce((older, migrate) => migrate(older), envelope.output.state);
 
-  const fields: Record<string, unknown> = {};
+  const fields: Fields = {};
   let whole = true;
-  for (const [name, fieldSchema] of Object.entries(schema)) {
+  for (const [name, fieldSchema] of Object.entries(format.schema.entries)) {
     const value = state[name];
     if (v.safeParse(fieldSchema, value).success) {
       fields[name] = value;
@@ -43,6 +51,6 @@ export const decodeRecord = (
       Array.isArray(value) && value.filter((row) => v.is(fieldSchema, [row]));
     if (rows && v.is(fieldSchema, rows)) fields[name] = rows;
   }
-  if (isNewer) return { fields, condition: 'newer' };
+  if (version > versionOf(format)) return { fields, condition: 'newer' };
   return { fields, condition: whole ? 'whole' : 'damaged' };
 };

@@ -6,25 +6,15 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
+import { RECORD_PATIENCE } from '@config/limits';
+import type { ReportFailure } from '@domain/failure';
 import type { KeyValueStorage } from '@platform/types';
-import { deviceChanged, type StorageProblem } from '../device/deviceSlice';
-import { LastLocation } from '../location/myLocationSlice';
-import { SeenStorms } from '../notifications/seenStormsSlice';
-import { History } from '../places/historySlice';
-import { Places } from '../places/placesSlice';
-import { Settings } from '../settings/settingsSlice';
+import { within } from '@utils/async';
 import { rootReducer, type AppStore, type RootState } from '../state';
 import { decodeRecord, encodeRecord } from './recordFormat';
-
-const SCHEMAS = {
-  places: Places,
-  history: History,
-  settings: Settings,
-  myLocation: LastLocation,
-  seenStorms: SeenStorms,
-};
-type Name = keyof typeof SCHEMAS;
-const NAMES = Object.keys(SCHEMAS) as Name[];
+import { RECORDS, type RecordName } from './records';
+import { createRecordWriter } from './recordWriter';
+import { recordsChecked, type StorageProblem } from './storageSlice';
 
 const recordRestored = createAction<Partial<RootState>>('records/restored');
 
@@ -34,79 +24,105 @@ export const reducerWithRecords: Reducer<RootState> = (state, action) =>
     : rootReducer(state, action);
 
 interface Ledger {
+  name: RecordName;
   /** The state that the disk is known to hold; unset until it has been read. */
   onDisk?: unknown;
   /** Changes made before that, to be replayed over what the disk holds. */
   unreplayed: UnknownAction[];
   problem?: StorageProblem;
+  damage?: 'found' | 'accepted';
 }
+
+// The failure log is not worth a notice or a cache, and must not report itself.
+const isUsers = ({ name }: Ledger) => name !== 'failures';
 
 export const createRecordKeeper = (
   storage: KeyValueStorage,
   namespace: string,
-  freeSpace: () => Promise<void>
+  freeSpace: () => Promise<void>,
+  report: ReportFailure
 ) => {
   const lock = new Mutex();
   const blank = rootReducer(undefined, { type: 'records/blank' });
-  const ledgers = new Map<Name, Ledger>(
-    NAMES.map((name) => [name, { unreplayed: [] }])
+  const ledgers = (Object.keys(RECORDS) as RecordName[]).map(
+    (name): Ledger => ({ name, unreplayed: [] })
   );
-  const keyOf = (name: Name) => `${namespace}:user:${name}`;
+  const keyOf = ({ name }: Ledger) => `${namespace}:user:${name}`;
+  const insist = createRecordWriter(storage, freeSpace);
+  const write = (ledger: Ledger, text: string, suffix = '') =>
+    isUsers(ledger)
+      ? insist(keyOf(ledger) + suffix, text)
+      : storage.setItem(keyOf(ledger) + suffix, text);
 
-  const write = async (key: string, text: string) => {
-    const save = () => storage.setItem(key, text);
-    // On a full disk, weather that can be fetched again makes way.
-    await save().catch(() => freeSpace().then(save));
-  };
-
-  const read = async (store: AppStore, name: Name, ledger: Ledger) => {
-    const text = await storage.getItem(keyOf(name));
-    const { fields, condition } = decodeRecord(text, SCHEMAS[name].entries);
+  const read = async (store: AppStore, ledger: Ledger) => {
+    const { name } = ledger;
+    const text = await within(
+      storage.getItem(keyOf(ledger)),
+      RECORD_PATIENCE,
+      undefined
+    );
+    if (text === undefined) throw new Error('The read did not end');
+    const { fields, condition } = decodeRecord(text, RECORDS[name]);
+    const isDamaged = condition === 'damaged';
+    if (isDamaged && !ledger.damage)
+      report(`read ${name}`, 'The record is damaged');
+    ledger.damage = isDamaged ? (ledger.damage ?? 'found') : undefined;
     // Damage is believed only when read again before a write, and a copy is kept.
-    const settled =
-      condition === 'whole' ||
-      (condition === 'damaged' && ledger.unreplayed.length > 0);
-    if (condition === 'damaged' && settled) {
-      await write(`${keyOf(name)}:damaged`, text ?? '');
-    }
+    const isReplaced =
+      isDamaged &&
+      (ledger.unreplayed.length > 0 || ledger.damage === 'accepted');
+    if (isReplaced) await write(ledger, text ?? '', ':damaged');
+
     const stored = { ...blank, [name]: { ...blank[name], ...fields } };
     const replayed = ledger.unreplayed.reduce<RootState>(rootReducer, stored);
-    if (settled) {
-      ledger.onDisk = condition === 'whole' ? stored[name] : null;
+    if (condition === 'whole' || isReplaced) {
+      ledger.onDisk = isReplaced ? null : stored[name];
       ledger.unreplayed = [];
     }
+    ledger.problem = condition === 'newer' ? 'newer' : undefined;
     store.dispatch(recordRestored({ [name]: replayed[name] }));
-    return condition === 'newer' ? 'newer' : undefined;
   };
 
-  const reconcile = async (store: AppStore, name: Name, ledger: Ledger) => {
-    if (ledger.problem === 'newer') return;
-    if (ledger.onDisk === undefined) {
-      ledger.problem = await read(store, name, ledger).catch(
-        () => 'unreadable' as const
-      );
-    }
-    const state = store.getState()[name];
-    if (ledger.onDisk === undefined || ledger.onDisk === state) return;
-    try {
-      await write(keyOf(name), encodeRecord(state));
-      Object.assign(ledger, { onDisk: state, problem: undefined });
-    } catch {
-      ledger.problem = 'unsaved';
-    }
+  const save = async (store: AppStore, ledger: Ledger) => {
+    const state = store.getState()[ledger.name];
+    if (ledger.onDisk === state) return;
+    await write(ledger, encodeRecord(state, RECORDS[ledger.name]));
+    Object.assign(ledger, { onDisk: state, problem: undefined });
   };
 
-  /** Reads what is unread and writes what has changed. */
+  const reconcile = async (store: AppStore, ledger: Ledger) => {
+    const failing =
+      (task: string, problem: StorageProblem) => (error: unknown) => {
+        // Only at first: a report changes a record, and so leads here again.
+        const isNews = ledger.problem !== problem && isUsers(ledger);
+        ledger.problem = problem;
+        if (isNews) report(`${task} ${ledger.name}`, error);
+      };
+    if (ledger.onDisk === undefined && ledger.problem !== 'newer')
+      await read(store, ledger).catch(failing('read', 'unreadable'));
+    if (ledger.onDisk !== undefined)
+      await save(store, ledger).catch(failing('save', 'unsaved'));
+  };
+
+  const isDamaged = (name: RecordName) =>
+    ledgers.some((ledger) => ledger.name === name && ledger.damage === 'found');
+
   const sync = (store: AppStore) =>
     lock.runExclusive(async () => {
-      await Promise.all(
-        [...ledgers].map(([name, ledger]) => reconcile(store, name, ledger))
+      await Promise.all(ledgers.map((ledger) => reconcile(store, ledger)));
+      const troubled = ledgers.find((each) => each.problem && isUsers(each));
+      store.dispatch(
+        recordsChecked({
+          problem: troubled?.problem ?? null,
+          damagedPlaces: isDamaged('places'),
+          damagedSettings: isDamaged('settings'),
+        })
       );
-      const problem = [...ledgers.values()].find(
-        (ledger) => ledger.problem
-      )?.problem;
-      store.dispatch(deviceChanged({ storageProblem: problem ?? null }));
     });
+
+  const acceptDamage = () => {
+    for (const ledger of ledgers) ledger.damage &&= 'accepted';
+  };
 
   const middleware: Middleware<object, RootState> =
     (store) => (next) => (action) => {
@@ -114,10 +130,8 @@ export const createRecordKeeper = (
       const result = next(action);
       const changed = recordRestored.match(action)
         ? []
-        : [...ledgers].filter(
-            ([name]) => store.getState()[name] !== before[name]
-          );
-      for (const [, ledger] of changed) {
+        : ledgers.filter(({ name }) => store.getState()[name] !== before[name]);
+      for (const ledger of changed) {
         if (ledger.onDisk === undefined)
           ledger.unreplayed.push(action as UnknownAction);
       }
@@ -125,5 +139,5 @@ export const createRecordKeeper = (
       return result;
     };
 
-  return { middleware, sync };
+  return { middleware, sync, acceptDamage };
 };

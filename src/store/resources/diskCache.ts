@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { ReportFailure } from '@domain/failure';
 import type { KeyValueStorage } from '@platform/types';
 import { parseJson } from '@utils/json';
 import { sortBy } from '@utils/lists';
@@ -6,16 +7,23 @@ import { sortBy } from '@utils/lists';
 export interface Fetched<T> {
   value: T;
   fetchedAt: number;
+  /** A later attempt failed, which a restart must not forget. */
+  failedSince?: boolean;
 }
 
-const Stamped = v.object({ fetchedAt: v.number() });
+const Stamped = v.object({
+  fetchedAt: v.number(),
+  failedSince: v.optional(v.boolean()),
+});
 
 /** One key an entry, so a place is read without reading the other nineteen. */
 export const createDiskCache = (
   storage: KeyValueStorage,
-  namespace: string
+  namespace: string,
+  report: ReportFailure
 ) => {
   const prefix = `${namespace}:cache:`;
+  const writes = new Set<Promise<void>>();
   const keysUnder = async (start: string) =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(start));
 
@@ -35,29 +43,43 @@ export const createDiskCache = (
 
   return {
     /** Null for an entry that is missing, unreadable or of another shape. */
-    read: async <T>(key: string, schema: v.GenericSchema<unknown, T>) => {
-      const entry = parseJson(
-        await storage.getItem(prefix + key).catch(() => null)
-      );
+    read: async <T>(
+      key: string,
+      schema: v.GenericSchema<unknown, T>
+    ): Promise<Fetched<T> | null> => {
+      const text = await storage
+        .getItem(prefix + key)
+        .catch((error: unknown) => {
+          report('read the cache', error);
+          return null;
+        });
       const Entry = v.object({ ...Stamped.entries, value: schema });
-      return v.is(Entry, entry) ? (entry as Fetched<T>) : null;
+      const entry = v.safeParse(Entry, parseJson(text));
+      return entry.success ? entry.output : null;
     },
 
-    write: async (
+    /** Nobody waits for it: the value is in memory whatever the disk does. */
+    write: (
       key: string,
       entry: Fetched<unknown>,
       kind: string,
       limit: number
     ) => {
-      try {
-        await storage.setItem(prefix + key, JSON.stringify(entry));
-        await evictOldest(kind, limit);
-      } catch {
-        // The value is still in memory, and is fetched again when next needed.
-      }
+      const save = () => storage.setItem(prefix + key, JSON.stringify(entry));
+      const writing: Promise<void> = save()
+        .catch(save)
+        .then(() => evictOldest(kind, limit))
+        .catch((error: unknown) => report('write the cache', error))
+        .finally(() => writes.delete(writing));
+      writes.add(writing);
     },
 
-    clear: async () => storage.removeMany(await keysUnder(prefix)),
+    written: () => Promise.all(writes),
+
+    clear: async (spared?: string) =>
+      storage.removeMany(
+        (await keysUnder(prefix)).filter((key) => key !== `${prefix}${spared}`)
+      ),
   };
 };
 

@@ -1,5 +1,7 @@
+import type { ReportFailure } from '@domain/failure';
 import type { Place, Station, StationReadings } from '@domain/model';
-import { currentWeather, hasRecent } from '@domain/weather/current';
+import { isAhead } from '@domain/weather/age';
+import { hasRecent } from '@domain/weather/current';
 import {
   bestSupplier,
   EXTRAS,
@@ -7,11 +9,48 @@ import {
   stationsInRange,
   type NearbyStation,
 } from '@domain/weather/stations';
-import { failureKindOf } from '@network/failure';
+import { failureOf, RequestFailure } from '@network/failure';
 import type { WeatherClient } from '@network/weatherClient';
 import { isPresent } from '@utils/lists';
+import { highest } from '@utils/numbers';
 
 const MAX_STATIONS = 4;
+
+interface Context {
+  client: WeatherClient;
+  report: ReportFailure;
+  previous: StationReadings[] | undefined;
+}
+
+/** The latest hour with a temperature, or 0. */
+const latestOf = (all: StationReadings[]) =>
+  highest(
+    all
+      .flatMap(({ points }) => points)
+      .filter(
+        ({ time, airTemp }) => airTemp !== null && !isAhead(time, Date.now())
+      )
+      .map(({ time }) => time)
+  ) ?? 0;
+
+/** An older reply never replaces a newer one, but old hours never hide fresh ones. */
+const withEarlier = (
+  answers: StationReadings[],
+  previous: StationReadings[]
+) => {
+  const byStation = new Map(answers.map((each) => [each.station.code, each]));
+  for (const earlier of previous) {
+    const { code } = earlier.station;
+    const answered = latestOf(
+      answers.filter(({ station }) => station.code === code)
+    );
+    const farther = latestOf(answers.filter(({ km }) => km > earlier.km));
+    const latest = latestOf([earlier]);
+    if (latest > answered && (answered > 0 || latest >= farther))
+      byStation.set(code, earlier);
+  }
+  return [...byStation.values()];
+};
 
 /**
  * Reads the nearest station and one that supplies what it lacks. Further ones
@@ -20,21 +59,23 @@ const MAX_STATIONS = 4;
 export const gatherReadings = async (
   place: Place,
   stations: Station[],
-  client: WeatherClient,
-  previous: StationReadings[] = []
+  { client, report, previous = [] }: Context
 ) => {
   const inRange = stationsInRange(place, stations);
-  const readings: StationReadings[] = [];
+  const answers: StationReadings[] = [];
   const tried: NearbyStation[] = [];
   const failures: unknown[] = [];
 
   const read = async (nearby: NearbyStation) => {
     tried.push(nearby);
     try {
-      readings.push({
-        ...nearby,
-        points: await client.observations(nearby.station.code),
-      });
+      const points = await client.observations(nearby.station.code);
+      if (points[0] && isAhead(points[0].time, Date.now()))
+        throw new RequestFailure(
+          'unreadable',
+          'A station’s readings are dated ahead'
+        );
+      answers.push({ ...nearby, points });
     } catch (error) {
       failures.push(error);
     }
@@ -42,12 +83,12 @@ export const gatherReadings = async (
 
   const nextRound = () => {
     const untried = inRange.filter((nearby) => !tried.includes(nearby));
-    const nearest = hasRecent(readings, 'temperature', Date.now())
+    const nearest = hasRecent(answers, 'temperature', Date.now())
       ? undefined
       : untried[0];
     const missing = EXTRAS.filter(
       (extra) =>
-        !hasRecent(readings, extra, Date.now()) &&
+        !hasRecent(answers, extra, Date.now()) &&
         !(nearest && measures(nearest.station, extra))
     );
     return [nearest, bestSupplier(untried, missing)].filter(isPresent);
@@ -56,26 +97,17 @@ export const gatherReadings = async (
   // Other stations would only time out or be refused as well.
   const isHopeless = () =>
     failures.some((error) =>
-      ['timeout', 'busy'].includes(failureKindOf(error))
+      ['timeout', 'busy'].includes(failureOf(error).kind)
     );
 
   for (let round = nextRound(); round.length > 0; round = nextRound()) {
     await Promise.all(round.map(read));
     if (tried.length >= MAX_STATIONS || isHopeless()) break;
   }
-  if (failures.length > 0 && !currentWeather(readings, Date.now()))
-    throw failures[0];
-
-  // A station that gave nothing this time keeps the hours it gave before.
-  const answered = readings.filter(({ points }) =>
-    points.some(({ airTemp }) => airTemp !== null)
-  );
-  const kept = previous.filter(
-    ({ station: { code } }) =>
-      tried.some(({ station }) => station.code === code) &&
-      !answered.some(({ station }) => station.code === code)
-  );
-  const isKept = ({ station }: StationReadings) =>
-    kept.some((each) => each.station.code === station.code);
-  return [...readings.filter((each) => !isKept(each)), ...kept];
+  const isGain =
+    hasRecent(answers, 'temperature', Date.now()) ||
+    latestOf(answers) > latestOf(previous);
+  if (failures.length > 0 && !isGain) throw failures[0];
+  for (const error of failures) report('readings', error);
+  return withEarlier(answers, previous);
 };

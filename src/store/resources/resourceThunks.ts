@@ -1,79 +1,60 @@
-import { RETRY_PAUSE } from '@config/limits';
-import { RequestFailure } from '@network/failure';
-import { isOlderThan } from '@utils/clock';
+import {
+  addListener,
+  removeListener,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { CACHE_PATIENCE } from '@config/limits';
+import { within } from '@utils/async';
+import { reporting } from '../failures/failureThunks';
 import type { RootState, Thunk } from '../state';
-import { resourceApi } from './resourceApi';
-import { selectEntry, selectResource } from './selectors';
+import { isDue } from './freshness';
+import { resourceApi, resourceSelector, selectResource } from './resourceApi';
 import { keyOf, SOURCES, type ArgOf, type Kind, type ValueOf } from './sources';
 
 /** Brings the copy on disk into memory. It makes no request. */
 export const restoreResource =
   <K extends Kind>(kind: K, arg: ArgOf<K>): Thunk =>
   async (dispatch, getState, { diskCache }) => {
-    const key = keyOf(kind, arg);
-    if (selectEntry(getState(), key)) return;
-    const stored = await diskCache.read(key, SOURCES[kind].schema);
-    if (stored && !selectEntry(getState(), key)) {
+    const select = resourceSelector(kind, arg);
+    const isEmpty = () => {
+      const { value, fetching } = select(getState());
+      return value === undefined && !fetching;
+    };
+    if (!isEmpty() || select(getState()).lastFailure) return;
+    const restore = async () => {
+      const value = await diskCache.read(
+        keyOf(kind, arg),
+        SOURCES[kind].schema
+      );
+      if (!value || !isEmpty()) return;
       dispatch(
         resourceApi.util.upsertQueryEntries([
-          { endpointName: 'resource', arg: { key }, value: stored },
+          { endpointName: 'resource', arg: { kind, arg }, value },
         ])
       );
-    }
+    };
+    // A read that hangs holds up neither the screen nor the request.
+    await within(restore(), CACHE_PATIENCE, undefined);
   };
-
-const isDue = <K extends Kind>(state: RootState, kind: K, arg: ArgOf<K>) => {
-  const { value, fetchedAt, failure, fetching } = selectResource(
-    state,
-    kind,
-    arg
-  );
-  const source = SOURCES[kind];
-  const maxAge = (value === null && source.maxAgeOfNull) || source.maxAge;
-  if (fetching) return true;
-  if (failure === 'offline') return state.device.online;
-  if (failure) {
-    const triedAt = selectEntry(state, keyOf(kind, arg))?.startedTimeStamp ?? 0;
-    return isOlderThan(triedAt, RETRY_PAUSE, Date.now());
-  }
-  return (
-    fetchedAt === undefined ||
-    (maxAge < Infinity && isOlderThan(fetchedAt, maxAge, Date.now()))
-  );
-};
 
 /** Restores a resource, then fetches it if it is due or `force` is set. */
 export const refreshResource =
   <K extends Kind>(kind: K, arg: ArgOf<K>, force = false): Thunk =>
-  async (dispatch, getState, { client, summary, diskCache }) => {
+  async (dispatch, getState) => {
     await dispatch(restoreResource(kind, arg));
-    if (!force && !isDue(getState(), kind, arg)) return;
-
-    const key = keyOf(kind, arg);
-    const source = SOURCES[kind];
-    const loadStations = async () => {
-      const stations = await dispatch(loadResource('stations', null));
-      if (stations) return stations;
-      throw new RequestFailure(
-        selectResource(getState(), 'stations', null).failure ?? 'unavailable'
-      );
-    };
-    const fetch = async () => {
-      if (!getState().device.online) throw new RequestFailure('offline');
-      const previous = selectResource(getState(), kind, arg).value;
-      const value = await source.fetch(arg, {
-        client,
-        summary,
-        previous,
-        loadStations,
-      });
-      const entry = { value, fetchedAt: Date.now() };
-      await diskCache.write(key, entry, kind, source.limit);
-      return entry;
-    };
+    const isWanted = () =>
+      force ||
+      isDue(kind, selectResource(getState(), kind, arg), getState().device);
+    if (!isWanted()) return;
+    if (SOURCES[kind].needsStations?.(arg)) {
+      await dispatch(loadResource('stations', null));
+      // Meanwhile another caller may have fetched it, or the cache been cleared.
+      if (!isWanted() || selectResource(getState(), 'stations', null).loading)
+        return;
+    }
     await dispatch(
       resourceApi.endpoints.resource.initiate(
-        { key, fetch },
+        { kind, arg },
         { subscribe: false, forceRefetch: true }
       )
     );
@@ -93,15 +74,36 @@ export const loadResource =
     return selectResource(getState(), kind, arg).value;
   };
 
-/** False where the disk refused. Places, settings and seen warnings stay. */
+/** Keeps resources within their age while the app is in front, until stopped. */
+export const keepFresh =
+  <K extends Kind>(kind: K, args: ArgOf<K>[]): Thunk<() => void> =>
+  (dispatch, getState) => {
+    const refreshAll = () => {
+      const isActive = getState().device.phase === 'active';
+      for (const arg of args)
+        void dispatch(
+          (isActive ? refreshResource : restoreResource)(kind, arg)
+        );
+    };
+    refreshAll();
+    const listener = {
+      predicate: (action: UnknownAction, state: RootState, before: RootState) =>
+        state.device !== before.device ||
+        resourceApi.util.resetApiState.match(action),
+      effect: refreshAll,
+    };
+    dispatch(addListener.withTypes<RootState>()(listener));
+    return () => dispatch(removeListener.withTypes<RootState>()(listener));
+  };
+
+/** False where the disk refused. Places, settings and what was notified stay. */
 export const clearCache =
   (): Thunk<Promise<boolean>> =>
   async (dispatch, _getState, { diskCache }) => {
-    try {
-      await diskCache.clear();
-    } catch {
-      return false;
-    }
-    dispatch(resourceApi.util.resetApiState());
-    return true;
+    const clearing = diskCache.clear().then(() => true);
+    const cleared = await dispatch(
+      reporting('clear the cache', clearing, false)
+    );
+    if (cleared) dispatch(resourceApi.util.resetApiState());
+    return cleared;
   };

@@ -2,16 +2,26 @@
 import { v5 as uuidOf } from 'uuid';
 import * as v from 'valibot';
 import { DAY, HOUR, MINUTE } from '@config/durations';
+import type { ReportFailure } from '@domain/failure';
 import * as model from '@domain/model';
-import { inForce } from '@domain/warnings/status';
-import { keepIds } from '@domain/warnings/merge';
+import type { SummaryRequest } from '@domain/summary';
+import {
+  firstEnd,
+  updateReport,
+  type WarningReport,
+} from '@domain/warnings/report';
+import { isAhead } from '@domain/weather/age';
 import { RequestFailure } from '@network/failure';
 import type { Providers } from '@network/providers';
 import { gatherReadings } from './gatherReadings';
+import { StoredWarnings } from './storedWarnings';
 
 interface Context<Value> extends Providers {
   previous: Value | undefined;
-  loadStations(): Promise<model.Station[]>;
+  /** For a fault that does not fail the whole fetch. */
+  report: ReportFailure;
+  /** For a source that `needsStations`. It throws their failure. */
+  stations(): model.Station[];
 }
 
 export interface Source<Arg, Value> {
@@ -19,10 +29,11 @@ export interface Source<Arg, Value> {
   schema: v.GenericSchema<unknown, Value>;
   /** Older than this, it is fetched again. It stays on screen meanwhile. */
   maxAge: number;
-  /** Takes the place of `maxAge` while the value is null. */
-  maxAgeOfNull?: number;
+  /** A value's own, shorter limit. */
+  maxAgeOf?(value: Value, fetchedAt: number): number;
   /** The most entries kept on disk. */
   limit: number;
+  needsStations?(arg: Arg): boolean;
   fetch(arg: Arg, context: Context<Value>): Promise<Value>;
 }
 
@@ -43,11 +54,17 @@ const perCode = <Value>(
 
 const keyed = <Arg, Value>(source: Source<Arg, Value>) => source;
 
-export interface SummaryRequest {
-  snapshot: model.ForecastSnapshot;
-  warnings: model.Warning[];
-  language: model.Language;
-}
+/** An older reply never replaces a newer one, and nor does one from the future. */
+const newer = <Value>(
+  reply: Value,
+  previous: Value | undefined,
+  timeOf: (value: NonNullable<Value>) => number
+) => {
+  const rank = (time: number) => (isAhead(time, Date.now()) ? 0 : time);
+  return reply && previous && rank(timeOf(previous)) > rank(timeOf(reply))
+    ? previous
+    : reply;
+};
 
 const directory = <Row>(
   row: v.GenericSchema<unknown, Row>,
@@ -60,7 +77,10 @@ const directory = <Row>(
       const rows = await load(client);
       // Half the towns or stations do not vanish: such a list is a broken one.
       if (rows.length < previous.length / 2)
-        throw new RequestFailure('unreadable');
+        throw new RequestFailure(
+          'unreadable',
+          `${rows.length} rows, after ${previous.length}`
+        );
       return rows;
     },
   });
@@ -69,7 +89,7 @@ const definitions = {
   places: directory(model.Place, async (client) => {
     const places = await client.places();
     if (!places.some(model.isLithuanian))
-      throw new RequestFailure('unreadable');
+      throw new RequestFailure('unreadable', 'No place is in Lithuania');
     return places;
   }),
   stations: directory(model.Station, (client) => client.stations()),
@@ -77,30 +97,31 @@ const definitions = {
     schema: model.ForecastSnapshot,
     maxAge: 30 * MINUTE,
     limit: 60,
-    fetch: (code, { client }) => client.forecast(code),
+    fetch: async (code, { client, previous }) =>
+      newer(await client.forecast(code), previous, ({ issuedAt }) => issuedAt),
   }),
   readings: keyed<model.Place, model.StationReadings[]>({
     id: (place) => place.code,
     schema: v.array(model.StationReadings),
     maxAge: 10 * MINUTE,
     limit: 40,
-    fetch: async (place, { client, previous, loadStations }) =>
+    needsStations: model.isLithuanian,
+    fetch: async (place, { stations, ...context }) =>
       model.isLithuanian(place)
-        ? gatherReadings(place, await loadStations(), client, previous)
+        ? gatherReadings(place, stations(), context)
         : [],
   }),
-  warnings: single({
-    schema: model.WarningReport,
+  warnings: single<WarningReport>({
+    schema: StoredWarnings,
     maxAge: 10 * MINUTE,
-    fetch: async (_, { client, previous }): Promise<model.WarningReport> => {
-      const known = previous?.warnings ?? [];
-      const { warnings, complete } = await client.warnings();
-      const current = keepIds(warnings, known);
-      // A warning missing from a partly unreadable file may still stand.
-      const unconfirmed = inForce(complete ? [] : known, Date.now()).filter(
-        ({ id }) => !current.some((warning) => warning.id === id)
-      );
-      return { warnings: [...current, ...unconfirmed], complete };
+    // What was read while a warning ran says nothing of the time after it.
+    maxAgeOf: (report, fetchedAt) => firstEnd(report, fetchedAt) - fetchedAt,
+    fetch: async (_, { client, previous, report }) => {
+      const read = await client.warnings(previous?.file);
+      const updated = updateReport(previous, read, Date.now());
+      if (updated.doubts.length > 0)
+        report('warnings', updated.doubts.join('; '));
+      return updated;
     },
   }),
   climateDay: keyed<{ station: string; date: string }, model.ClimateDay | null>(
@@ -109,7 +130,7 @@ const definitions = {
       schema: v.nullable(model.ClimateDay),
       maxAge: Infinity,
       // A gap may be the provider's passing fault, and not the station's.
-      maxAgeOfNull: 6 * HOUR,
+      maxAgeOf: (day) => (day ? Infinity : 6 * HOUR),
       limit: 500,
       fetch: ({ station, date }, { client }) =>
         client.climateDay(station, date),
@@ -122,14 +143,16 @@ const definitions = {
     schema: v.nullable(model.WaterReading),
     maxAge: 30 * MINUTE,
     limit: 150,
-    fetch: (code, { client }) => client.waterReading(code),
+    fetch: async (code, { client, previous }) =>
+      newer(await client.waterReading(code), previous, ({ time }) => time),
   }),
   roadStations: directory(model.Station, (client) => client.roadStations()),
   roadReading: perCode({
     schema: v.nullable(model.RoadReading),
     maxAge: 10 * MINUTE,
     limit: 80,
-    fetch: (code, { client }) => client.roadReading(code),
+    fetch: async (code, { client, previous }) =>
+      newer(await client.roadReading(code), previous, ({ time }) => time),
   }),
   airQuality: perCode({
     schema: v.nullable(model.AirQuality),
@@ -144,18 +167,13 @@ const definitions = {
     fetch: (code, { client }) => client.uv(code),
   }),
   summary: keyed<SummaryRequest, string | null>({
-    id: ({ snapshot: { placeCode, issuedAt }, language, warnings }) =>
-      [
-        placeCode,
-        issuedAt,
-        language,
-        uuidOf(JSON.stringify(warnings), uuidOf.URL),
-      ].join(':'),
+    id: ({ snapshot: { placeCode, issuedAt }, ...rest }) =>
+      [placeCode, issuedAt, uuidOf(JSON.stringify(rest), uuidOf.URL)].join(':'),
     schema: v.nullable(v.string()),
     maxAge: Infinity,
     limit: 30,
-    fetch: async ({ snapshot, warnings, language }, { summary }) =>
-      summary?.summarise(snapshot, warnings, language) ?? null,
+    fetch: async ({ snapshot, warnings, language, ...added }, { summary }) =>
+      summary?.summarise(snapshot, warnings, language, added) ?? null,
   }),
 };
 

@@ -1,13 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-/** The widget place that stands for "My location"; no place code has a space. */
-export const MY_LOCATION_CODE = 'my location';
-
 export const Settings = v.object({
   theme: v.picklist(['system', 'light', 'dark']),
   windUnit: v.picklist(['ms', 'kmh']),
   notifyWarnings: v.boolean(),
+  /** Home offers notifications until they have been switched or declined. */
+  notifyOffered: v.boolean(),
   /** Null follows the place that Home shows. */
   widgetPlaceCode: v.nullable(v.string()),
   pushToken: v.nullable(v.string()),
@@ -18,6 +17,7 @@ const initialState: Settings = {
   theme: 'system',
   windUnit: 'ms',
   notifyWarnings: false,
+  notifyOffered: false,
   widgetPlaceCode: null,
   pushToken: null,
 };

@@ -2,8 +2,8 @@ import type { Place } from '@domain/model';
 import { widgetSnapshot } from '@domain/widgetSnapshot';
 import type { Platform } from '@platform/types';
 import { selectWidgetPlace } from '../places/selectors';
+import { selectResource } from '../resources/resourceApi';
 import { refreshResource } from '../resources/resourceThunks';
-import { selectResource } from '../resources/selectors';
 import { selectFormatter } from '../settings/selectors';
 import type { AppStore, RootState } from '../state';
 
@@ -31,7 +31,7 @@ const hasAnswers = (state: RootState, place: Place) =>
   [
     selectResource(state, 'forecast', place.code),
     selectResource(state, 'readings', place),
-  ].every(({ value, failure }) => value !== undefined || failure !== undefined);
+  ].every(({ loading }) => !loading);
 
 /** Gives a function that refreshes the widget's place and publishes any change. */
 export const createWidgetUpdater = (store: AppStore, platform: Platform) => {
@@ -52,8 +52,9 @@ export const createWidgetUpdater = (store: AppStore, platform: Platform) => {
     const json = JSON.stringify(snapshot);
     if (json === published) return;
     published = json;
-    await platform.publishWidget(snapshot).catch(() => {
+    await platform.publishWidget(snapshot).catch((error: unknown) => {
       published = undefined;
+      throw error;
     });
   };
 };

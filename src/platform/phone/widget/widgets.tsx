@@ -10,6 +10,7 @@ import { translatorFor } from '@i18n/index';
 import { WidgetSnapshot } from '@domain/widgetSnapshot';
 import { languageFor } from '@domain/wording/language';
 import { parseJson } from '@utils/json';
+import { reportedAs } from '../failures';
 import WidgetBridge from '../specs/NativeWidgetBridge';
 import { AndroidWidget } from './AndroidWidget';
 
@@ -44,7 +45,9 @@ export const registerAndroidWidget = () => {
   if (Platform.OS !== 'android') return;
   registerWidgetTaskHandler(async ({ renderWidget }) => {
     const stored = parseJson(
-      await AsyncStorage.getItem(SNAPSHOT_KEY).catch(() => null)
+      await AsyncStorage.getItem(SNAPSHOT_KEY).catch(
+        reportedAs('read the widget', null)
+      )
     );
     renderWidget(bothSchemes(v.is(WidgetSnapshot, stored) ? stored : null));
   });

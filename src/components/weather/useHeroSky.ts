@@ -3,17 +3,19 @@ import type { Place } from '@domain/model';
 import { isDaylight } from '@domain/sky';
 import { conditionOf, skyOf } from '@domain/weather/conditions';
 import { currentStep } from '@domain/weather/steps';
+import { useClock, useHour } from '@hooks/clock';
 import type { PlaceWeather } from '@hooks/usePlaceWeather';
 
 /** The backdrop alone may follow the forecast, where no station reports the sky. */
-export const heroSky = (
+export const useHeroSky = (
   { current, forecast }: PlaceWeather,
-  place: Place,
-  now: number
+  place: Place
 ) => {
+  const now = useHour();
+  const daylight = useClock((minute) => isDaylight(minute, place));
   if (current?.old) return OLD_SKY;
   const point =
     current?.condition?.point ?? currentStep(forecast.value?.points ?? [], now);
   const sky = SKIES[skyOf(conditionOf(point?.conditionCode ?? null))];
-  return isDaylight(now, place) ? sky.day : sky.night;
+  return daylight ? sky.day : sky.night;
 };

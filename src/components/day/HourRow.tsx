@@ -1,0 +1,118 @@
+import { memo } from 'react';
+import type { Place } from '@domain/model';
+import { isDaylight } from '@domain/sky';
+import { conditionOf, isStrongGust } from '@domain/weather/conditions';
+import type { TableHour } from '@domain/weather/dayTable';
+import type { Step } from '@domain/weather/steps';
+import { sentence, spokenHour, spokenPrecip } from '@domain/wording/spoken';
+import { useFormat } from '@hooks/store';
+import { clockTime, repeatedHour } from '@utils/clock';
+import { Stack } from '../common/layout';
+import { Cell, TableRow } from '../common/Table';
+import { BodyText, Caption, Footnote } from '../common/text';
+import { Degrees } from '../weather/Degrees';
+import { WeatherSymbol } from '../weather/WeatherSymbol';
+import { StrongGust, WindArrow } from '../weather/wind';
+
+export const GROW = {
+  time: 1.2,
+  symbol: 0.8,
+  temperature: 1.7,
+  wind: 1.6,
+  precip: 1.1,
+};
+
+const StepCells = ({
+  step,
+  place,
+  isNow,
+}: {
+  step: Step;
+  place: Place;
+  isNow: boolean;
+}) => {
+  const format = useFormat();
+  const { time, feelsLike, windGust } = step;
+  const season = repeatedHour(time);
+  const Gust = isStrongGust(windGust) ? StrongGust : Footnote;
+  return (
+    <>
+      <Cell $grow={GROW.time}>
+        <Stack $gap="none" $centred>
+          <Caption
+            $tone={isNow ? 'accent' : 'secondary'}
+            $weight={isNow ? 'bold' : 'regular'}>
+            {clockTime(time)}
+            {step.observed && '•'}
+          </Caption>
+          {season && <Footnote>{format.t(`dates.${season}Short`)}</Footnote>}
+          {isNow && <Footnote $tone="accent">{format.t('dates.now')}</Footnote>}
+        </Stack>
+      </Cell>
+      <Cell $grow={GROW.symbol}>
+        <WeatherSymbol
+          condition={conditionOf(step.conditionCode)}
+          daylight={isDaylight(time, place)}
+          size={34}
+        />
+      </Cell>
+      <Cell $grow={GROW.temperature}>
+        <BodyText $weight="bold">
+          <Degrees value={step.airTemp} />
+        </BodyText>
+        {feelsLike !== null && (
+          <Footnote>{`(${format.temperature(feelsLike)})`}</Footnote>
+        )}
+      </Cell>
+      <Cell $grow={GROW.wind}>
+        <WindArrow of={step} />
+        <BodyText>{format.windValue(step.windSpeed)}</BodyText>
+        {windGust !== null && <Gust>{`(${format.windValue(windGust)})`}</Gust>}
+      </Cell>
+    </>
+  );
+};
+
+interface Props {
+  row: TableHour;
+  place: Place;
+  striped: boolean;
+  isNow: boolean;
+}
+
+export const HourRow = memo(({ row, place, striped, isNow }: Props) => {
+  const format = useFormat();
+  const { t } = format;
+  const { step, precip, precipAtLeast } = row;
+  return (
+    <TableRow
+      testID="hour-row"
+      $striped={striped}
+      $outline={isNow ? 'accent' : undefined}
+      says={sentence([
+        isNow && t('dates.now'),
+        ...(step ? spokenHour(step, format) : [t('forecast.untilMidnight')]),
+        spokenPrecip(precip, format, precipAtLeast),
+        step?.observed && t('forecast.observed'),
+      ])}>
+      {step ? (
+        <StepCells step={step} place={place} isNow={isNow} />
+      ) : (
+        <Cell $grow={GROW.time + GROW.symbol + GROW.temperature + GROW.wind}>
+          <Caption $flex="fill" $align="right">
+            {t('forecast.untilMidnight')}
+          </Caption>
+        </Cell>
+      )}
+      <Cell $grow={GROW.precip}>
+        {precip !== undefined && (
+          <BodyText
+            $tone={precip ? 'water' : 'secondary'}
+            $weight={precip ? 'bold' : 'regular'}>
+            {format.precipValue(precip, precipAtLeast)}
+          </BodyText>
+        )}
+      </Cell>
+    </TableRow>
+  );
+});

@@ -1,0 +1,111 @@
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE, type Colour } from '@assets/theme';
+import { LEVELS } from '@domain/model';
+import type { Watch } from '@domain/warnings/areas';
+import { severityOf, warningsOn } from '@domain/warnings/timeline';
+import { watchName } from '@domain/wording/places';
+import { sentence } from '@domain/wording/spoken';
+import { useToday } from '@hooks/clock';
+import { useAppSelector, useFormat } from '@hooks/store';
+import { useWarnings } from '@hooks/useWarnings';
+import { selectShownTimeline } from '@store/warnings/selectors';
+import { addDays, dateParts } from '@utils/clock';
+import { range } from '@utils/lists';
+import { Icon } from '../common/Icon';
+import { Row, Stack } from '../common/layout';
+import { SectionHead } from '../common/SectionHead';
+import { Spoken } from '../common/Spoken';
+import { Table } from '../common/Table';
+import { BodyText, Caption } from '../common/text';
+import { inkOn, LevelDisc } from './WarningBadge';
+
+const DAYS = 5;
+const MARK_SIZE = 24;
+
+const DayCell = styled(Spoken)(({ theme }) => ({
+  flex: 1,
+  alignItems: 'center',
+  gap: SPACE.xs,
+  paddingVertical: SPACE.s,
+  paddingHorizontal: SPACE.xs,
+  borderRadius: RADIUS.card,
+  backgroundColor: theme.colours.tinted,
+}));
+const Mark = styled(Stack)(({ theme }) => ({
+  minHeight: (MARK_SIZE + 2) * theme.fontScale,
+}));
+const Scale = styled(Row)({ alignSelf: 'stretch' });
+const Segment = styled.View<{ $fill?: Colour }>(
+  ({ theme: { colours }, $fill }) => ({
+    flex: 1,
+    height: 8,
+    borderWidth: 1,
+    borderColor: $fill ? colours.secondary : colours.unknownCell,
+    backgroundColor: $fill && colours[$fill],
+  })
+);
+
+/** Each day's worst level as one to four segments, so never by colour alone. */
+export const FiveDays = ({ watch }: { watch: Watch }) => {
+  const format = useFormat();
+  const { t } = format;
+  const today = useToday();
+  const timeline = useAppSelector(selectShownTimeline);
+  const { state, otherwise } = useWarnings([watch]);
+  if (state === 'uncovered') return null;
+
+  const isClear = otherwise === 'clear';
+  const cell = (date: string) => {
+    const warnings = warningsOn(timeline, date);
+    const level = warnings[0]?.level;
+    const filled = level ? severityOf(level) + 2 : Number(isClear);
+    const quiet = t(isClear ? 'warnings.dayClear' : 'warnings.dayUnknown');
+    return (
+      <DayCell
+        key={date}
+        testID={`level-${date}`}
+        says={sentence([
+          format.longDate(date),
+          level ? t(`levels.${level}`) : quiet,
+        ])}>
+        <BodyText $weight="bold" $tone="title" $align="center">
+          {`${format.weekday(date, 'weekdaysShort')}\n`}
+          <Caption>{dateParts(date).day}</Caption>
+        </BodyText>
+        <Mark $centred>
+          {level && (
+            <LevelDisc $level={level} $size={MARK_SIZE}>
+              <Caption $tone={inkOn(level)} $weight="bold">
+                {warnings.length}
+              </Caption>
+            </LevelDisc>
+          )}
+          {!level &&
+            (isClear ? (
+              <Icon name="check" size={16} tone="secondary" />
+            ) : (
+              <Caption>?</Caption>
+            ))}
+        </Mark>
+        <Scale $gap="hair">
+          {range(LEVELS.length + 1).map((index) => (
+            <Segment
+              key={index}
+              $fill={index < filled ? (level ?? 'allClear') : undefined}
+            />
+          ))}
+        </Scale>
+      </DayCell>
+    );
+  };
+  return (
+    <Stack testID="five-days">
+      <SectionHead title={watchName(watch, format)} />
+      <Table>
+        <Row $gap="xs">
+          {range(DAYS).map((day) => cell(addDays(today, day)))}
+        </Row>
+      </Table>
+    </Stack>
+  );
+};

@@ -1,0 +1,25 @@
+import type { Watch } from '@domain/warnings/areas';
+import { useAppSelector } from '@hooks/store';
+import { useWarnings } from '@hooks/useWarnings';
+import { selectShownSeaWarning } from '@store/warnings/selectors';
+import { SeaWarning } from './WarningBanner';
+import { WarningStatus } from './WarningStatus';
+
+const TEST_IDS = {
+  clear: 'warnings-status',
+  checking: 'warnings-status',
+  unchecked: 'warnings-unchecked',
+};
+
+export const HomeWarningStatus = ({ watch }: { watch: Watch }) => {
+  const warnings = useWarnings([watch]);
+  const atSea = useAppSelector(selectShownSeaWarning) !== undefined;
+  return (
+    warnings.state !== 'uncovered' && (
+      <>
+        <WarningStatus of={warnings} testIDs={TEST_IDS} besideOthers={atSea} />
+        <SeaWarning />
+      </>
+    )
+  );
+};

@@ -1,0 +1,58 @@
+import { pauseText } from '@domain/wording/failures';
+import { useClock, useHour } from '@hooks/clock';
+import { useFormat } from '@hooks/store';
+import type { WarningsState } from '@hooks/useWarnings';
+import { useRetry } from '../common/CardStatus';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/layout';
+import { Notice } from '../common/Notice';
+import { Caption } from '../common/text';
+
+interface Props {
+  of: WarningsState;
+  testIDs: Record<WarningsState['otherwise'], string>;
+  /** There are warnings elsewhere on the screen, so "none" must say for whom. */
+  besideOthers?: boolean;
+}
+
+/** Checking, could not check, or the all-clear. */
+export const WarningStatus = ({
+  of: { feed, state, otherwise },
+  testIDs,
+  besideOthers,
+}: Props) => {
+  const format = useFormat();
+  const { t } = format;
+  const now = useHour();
+  const retry = useRetry(feed);
+  const pause = useClock((minute) => pauseText(feed.failure, format, minute));
+  const time = feed.fetchedAt && format.moment(feed.fetchedAt, now);
+
+  if (otherwise === 'unchecked') {
+    const wasWhole = feed.value?.doubts.length === 0;
+    const text = [
+      t('warnings.unchecked'),
+      pause,
+      wasWhole && t('warnings.lastChecked', { time }),
+    ];
+    return (
+      <Notice
+        testID={testIDs.unchecked}
+        icon="warning"
+        text={text.filter(Boolean).join(' ')}
+        action={retry}
+      />
+    );
+  }
+  if (state !== 'clear' && state !== 'checking') return null;
+  return (
+    <Row $centred testID={testIDs[state]}>
+      {state === 'clear' && <Icon name="clear" size={16} tone="secondary" />}
+      <Caption $flex="shrink">
+        {state === 'clear'
+          ? t(besideOthers ? 'warnings.noneMine' : 'warnings.none', { time })
+          : t('warnings.checking')}
+      </Caption>
+    </Row>
+  );
+};

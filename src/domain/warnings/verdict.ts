@@ -1,0 +1,42 @@
+// The one decision between warnings, checking, could not check and all-clear.
+import { isLithuanian } from '../model';
+import type { Watch } from './areas';
+import type { WarningReport } from './report';
+import { timelineOf } from './timeline';
+
+/** The last check of the feed. */
+export interface Check {
+  report: WarningReport | undefined;
+  /** Another check is due or under way. */
+  pending: boolean;
+  failed: boolean;
+}
+
+export interface Verdict {
+  /** `uncovered`: none of the places is in Lithuania. */
+  state: 'warnings' | 'uncovered' | Verdict['otherwise'];
+  /** What can be said beyond the warnings that are known. */
+  otherwise: 'checking' | 'unchecked' | 'clear';
+}
+
+export const verdictOn = (
+  { report, pending, failed }: Check,
+  watches: Watch[],
+  now: number
+): Verdict => {
+  const alerts = report?.alerts ?? [];
+  const covered = watches.filter(({ place }) => isLithuanian(place));
+  // No warning can be ruled out for a place whose municipality is unknown.
+  const unmatchable =
+    covered.some(({ municipalities }) => municipalities.length === 0) &&
+    alerts.some(({ endsAt }) => endsAt > now);
+  const isDoubted = failed || unmatchable || Boolean(report?.doubts.length);
+  const unlessDoubted = report && !pending ? 'clear' : 'checking';
+  const otherwise = isDoubted ? 'unchecked' : unlessDoubted;
+
+  if (covered.length === 0) return { state: 'uncovered', otherwise };
+  const isWarned = covered.some(
+    (watch) => timelineOf(alerts, watch, now).length > 0
+  );
+  return { state: isWarned ? 'warnings' : otherwise, otherwise };
+};

@@ -1,0 +1,44 @@
+import { useMemo, useState } from 'react';
+import type { ForecastSnapshot } from '@domain/model';
+import { summaryWarnings } from '@domain/summary';
+import type { Watch } from '@domain/warnings/areas';
+import { isOldForecast } from '@domain/weather/age';
+import { selectShownTimeline } from '@store/warnings/selectors';
+import { useClock } from './clock';
+import { useAppSelector, useFormat, useOnline } from './store';
+import { useResource } from './useResource';
+import { useWarningClock, useWarnings } from './useWarnings';
+
+export const useSummary = (watch: Watch, snapshot: ForecastSnapshot) => {
+  const { language } = useFormat();
+  const windUnit = useAppSelector((state) => state.settings.windUnit);
+  const timeline = useAppSelector(selectShownTimeline);
+  const now = useWarningClock();
+  const online = useOnline();
+  // Its "today" and "tomorrow" would no longer be ours.
+  const isOld = useClock((minute) => isOldForecast(snapshot.issuedAt, minute));
+
+  // While warnings are being checked, the last answer stands and nothing is asked.
+  const { state, otherwise } = useWarnings([watch]);
+  const isSettled = otherwise !== 'checking';
+  const isChecked = otherwise === 'clear' && state !== 'uncovered';
+  const [warningsChecked, setChecked] = useState(isChecked || !isSettled);
+  if (isSettled && warningsChecked !== isChecked) setChecked(isChecked);
+
+  const request = useMemo(
+    () => ({
+      snapshot,
+      warnings: summaryWarnings(timeline, language, now),
+      language,
+      warningsChecked,
+      windUnit,
+    }),
+    [snapshot, timeline, language, now, warningsChecked, windUnit]
+  );
+  const { value, failure } = useResource(
+    'summary',
+    request,
+    isSettled && online && !isOld
+  );
+  return { text: value, hidden: isOld || (failure !== undefined && !value) };
+};

@@ -1,0 +1,58 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { isAtSeaBy } from '@domain/warnings/areas';
+import type { Alert } from '@domain/warnings/report';
+import { timelineOf, warningsOf } from '@domain/warnings/timeline';
+import type { Check } from '@domain/warnings/verdict';
+import { selectShownWatch } from '../places/selectors';
+import { isStale } from '../resources/freshness';
+import { resourceSelector } from '../resources/resourceApi';
+import type { RootState } from '../state';
+
+const NONE: Alert[] = [];
+
+export const selectWarnings = resourceSelector('warnings', null);
+
+export const selectAlerts = (state: RootState) =>
+  selectWarnings(state).value?.alerts ?? NONE;
+
+/** The latest start or end that has passed: all that warnings need of the clock. */
+export const selectLastTurn = createSelector(
+  selectAlerts,
+  (state: RootState) => state.device.now,
+  (alerts, now) =>
+    alerts
+      .flatMap(({ startsAt, endsAt }) => [startsAt, endsAt])
+      .reduce((last, time) => (time <= now ? Math.max(last, time) : last), 0)
+);
+
+export const selectCheck = createSelector(
+  selectWarnings,
+  (state: RootState) =>
+    isStale('warnings', selectWarnings(state), state.device.now),
+  (state: RootState) => state.device.online,
+  ({ value, fetching, lastFailure }, stale, online): Check => ({
+    report: value,
+    pending: stale || fetching || lastFailure !== undefined,
+    failed: online
+      ? lastFailure !== undefined && lastFailure.kind !== 'offline'
+      : stale || lastFailure !== undefined,
+  })
+);
+
+export const selectShownTimeline = createSelector(
+  selectAlerts,
+  selectShownWatch,
+  selectLastTurn,
+  (alerts, watch, now) => (watch ? timelineOf(alerts, watch, now) : [])
+);
+
+export const selectShownSeaWarning = createSelector(
+  selectAlerts,
+  selectShownWatch,
+  selectLastTurn,
+  (alerts, watch, now) =>
+    warningsOf(
+      alerts.filter((alert) => watch && isAtSeaBy(alert, watch)),
+      now
+    )[0]
+);
