@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MAX_QUERY_LENGTH, MAX_SEARCH_RESULTS } from '@config/limits';
 import { isSearchable, searchPlaces } from '@domain/search/searchPlaces';
 import { range } from '@utils/lists';
-import { fakePlaces, village } from './placesFixtures';
+import { fakePlaces, LOOKALIKES, village } from './placesFixtures';
 
 const PLACES = [
   village('gudeliai', 'Gudeliai', 'Marijampolės', 54.52, 23.68),
@@ -17,6 +17,7 @@ const PLACES = [
   village('vilnius-p', 'Vilnius (Pašilaičiai)', 'Vilniaus miesto', 54.7, 25.2),
   village('saviciunai', 'Savičiūnai', 'Vilniaus rajono', 54.6, 25.5),
   village('tartokas', 'Tartokas', 'Prienų rajono', 54.6, 23.9),
+  ...LOOKALIKES,
   ...fakePlaces(),
 ];
 
@@ -33,11 +34,13 @@ describe.each(
       'kazlu-ruda': 'kazlu-ruda',
       kazluruda: 'kazlu-ruda',
       'k a u n a s': 'kaunas',
+      'v ilnius': 'vilnius',
     },
     'any word in any order': {
       nida: 'neringa-nida',
       'dainava kaunas': 'kaunas-dainava',
       'n. akmene': 'naujoji-akmene',
+      'Sen. Trakai': 'senieji-trakai',
       'Akmenė 3': 'akmene-iii',
     },
     'a municipality': {
@@ -64,6 +67,8 @@ describe.each(
       Naumiesčio: 'naumiestis',
       Papiškėse: 'papiskes',
       'Naujojoje Akmenėje': 'naujoji-akmene',
+      'Naująją Akmenę': 'naujoji-akmene',
+      Sventojoje: 'palanga-sventoji',
       'Kazlų Rūdoje': 'kazlu-ruda',
       Dainavoje: 'kaunas-dainava',
     },
@@ -72,6 +77,10 @@ describe.each(
       klaipdea: 'klaipeda',
       garlliava: 'garliava',
       druskon: 'druskininkai',
+      kaunass: 'kaunas',
+      kaunasd: 'kaunas',
+      kretings: 'kretinga',
+      gdueliai: 'gudeliai',
     },
     'other languages': {
       shiauliai: 'siauliai',
@@ -81,6 +90,35 @@ describe.each(
       Утяна: 'utena',
       Шауляй: 'siauliai',
       Taline: 'tallinn',
+      Шаулай: 'siauliai',
+      Shauliai: 'siauliai',
+      'Kowno Dainava': 'kaunas-dainava',
+    },
+    'filler words': {
+      'погода Вильнюс': 'vilnius',
+      'weather in Riga': 'riga',
+      'orai Kaune 10 dienų': 'kaunas',
+      'wether Utena': 'utena',
+      'Utena wea': 'utena',
+    },
+    'several of these at once': {
+      Каунасе: 'kaunas',
+      Паневежисе: 'panevezys',
+      'в Шауляе': 'siauliai',
+      'в Риге': 'riga',
+      Panavezyje: 'panevezys',
+      Kauo: 'kaunas',
+      Ndioje: 'neringa-nida',
+      'orai kazlu rda': 'kazlu-ruda',
+      'pogoda w Wilnie': 'vilnius',
+      'w Kłajpedzie': 'klaipeda',
+      'w Połądze': 'palanga',
+    },
+    "a village's full name, though a town's is near": {
+      Šauliai: 'sauliai',
+      sauliai: 'sauliai',
+      'погода Šauliai': 'sauliai',
+      Šventa: 'sventa',
     },
   })
 )('a query with %s', (_, cases) => {
@@ -94,6 +132,8 @@ describe('order', () => {
     expect(found('kaun')).toEqual([
       'kaunas',
       'kaunas-dainava',
+      'kaunas-sanciai',
+      'kaunas-eiguliai',
       'kaunas-aleksotas',
       'kaunatava',
     ]);
@@ -101,6 +141,11 @@ describe('order', () => {
 
   test('a whole name beats a longer one, even a seat', () => {
     expect(found('akmene')).toEqual(['akmene', 'naujoji-akmene', 'akmene-iii']);
+  });
+
+  test('a town one slip away comes before a name that starts so', () => {
+    expect(found('kretings')).toEqual(['kretinga', 'kretingsodis']);
+    expect(found('kretingso')[0]).toBe('kretingsodis');
   });
 
   test('foreign towns follow Lithuanian places', () => {
@@ -137,6 +182,8 @@ describe('limits', () => {
   test.each([
     'qqqqzzzz',
     'rajonas',
+    'погода в',
+    'gxdelxai',
     'constructor',
     'Gudeliai, Utenos r.',
     'x'.repeat(80),
@@ -146,8 +193,10 @@ describe('limits', () => {
     expect(found(query)).toEqual([]);
   });
 
-  test('no typo is forgiven while something matches as typed', () => {
+  test('a guess is left out beside a much better match', () => {
     expect(found('silut')).toEqual(['silute']);
+    expect(found('gailiun')).toEqual(['gailiunai']);
+    expect(found('vilka')).toEqual(['vilkaviskis']);
   });
 
   test('input past the longest query is ignored', () => {

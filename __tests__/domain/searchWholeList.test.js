@@ -4,10 +4,14 @@ import { municipalityOf, SEATS } from '@domain/places/municipalities';
 import { searchPlaces } from '@domain/search/searchPlaces';
 import { createFormatter } from '@domain/wording/formatter';
 import { placeDetail } from '@domain/wording/places';
+import { range } from '@utils/lists';
+import { fold } from '@utils/text';
 import { describeShared, readShared } from '../support/shared';
-import { fakePlaces, realPlaces } from './placesFixtures';
+import { fakePlaces, LOOKALIKES, realPlaces } from './placesFixtures';
 
-// In the order of SEATS.
+const RESORTS = ['palanga-sventoji', 'neringa-juodkrante'];
+
+// Model-labelled, in the order of SEATS and RESORTS.
 const IN_RUSSIAN = `
   Вильнюс Каунас Клайпеда Шяуляй Паневежис Алитус Мариямполе Мажейкяй Йонава
   Утена Кедайняй Таураге Тельшяй Укмерге Висагинас Паланга Плунге Кретинга
@@ -15,9 +19,16 @@ const IN_RUSSIAN = `
   Вилкавишкис Расейняй Аникщяй Пренай Йонишкис Варена Кайшядорис Науйойи-Акмяне
   Кельме Шальчининкай Пасвалис Купишкис Зарасай Тракай Ширвинтос Молетай
   Казлу-Руда Шакяй Скуодас Игналина Шилале Пакруойис Швенчёнис Лаздияй Калвария
-  Ретавас Бирштонас Пагегяй Нида`
+  Ретавас Бирштонас Пагегяй Нида Швянтойи Юодкранте`
   .trim()
   .split(/\s+/);
+
+const RUSSIAN_DECLENSIONS = [
+  [/й$/, 'е я ю ем'],
+  [/а$/, 'е ы у ой'],
+  [/я$/, 'и ю'],
+  [/с$/, 'се са су сом'],
+];
 
 // The end of a nominative, and its other cases. The first that fits applies.
 const DECLENSIONS = [
@@ -32,10 +43,11 @@ const DECLENSIONS = [
   [/os$/, 'ų oms as omis ose'],
   [/ė$/, 'ės ei ę e ėje ėj'],
   [/a$/, 'os ai ą oje oj on'],
+  [/oji$/, 'osios ajai ąją ojoje ojoj'],
 ];
 
-const inflections = (name) => {
-  const [end, endings] = DECLENSIONS.find(([each]) => each.test(name)) ?? [];
+const inflections = (name, declensions = DECLENSIONS) => {
+  const [end, endings] = declensions.find(([each]) => each.test(name)) ?? [];
   return (endings?.split(' ') ?? []).map((ending) =>
     name
       .replace(end, `|${ending}`)
@@ -48,21 +60,37 @@ const inflections = (name) => {
 const townName = ({ name }) => /\((.+)\)/.exec(name)?.[1] ?? name;
 const plain = (text) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 
-const typos = fc
-  .record({
-    seat: fc.constantFrom(...SEATS.filter((seat) => townName(seat).length > 5)),
-    position: fc.noBias(fc.nat()),
-    letter: fc.constantFrom(...'abcdefghijklmnoprstuvyz'),
-    edit: fc.nat(3),
-  })
-  .map(({ seat, position, letter, edit }) => {
-    const letters = [...plain(seat.name).toLowerCase()];
-    const at = position % letters.length;
-    const swapped = letters.slice(at, at + 2).reverse();
-    const edits = [[1], [0, letter], [1, letter], [2, ...swapped]];
-    letters.splice(at, ...edits[edit]);
-    return [letters.join(''), seat];
-  });
+const LATIN = 'abcdefghijklmnoprstuvyz';
+const CYRILLIC = 'абвгдежзиклмнопрстуя';
+
+/** Seeded queries with a letter dropped, doubled, added, wrong or swapped. */
+const withSlips = (pairs, alphabet = LATIN) =>
+  fc
+    .sample(
+      fc.noBias(
+        fc.tuple(
+          fc.constantFrom(...pairs),
+          fc.nat(),
+          fc.constantFrom(...alphabet),
+          fc.nat(4)
+        )
+      ),
+      { seed: 1, numRuns: 600 }
+    )
+    .map(([[query, place], position, letter, edit]) => {
+      const letters = [...query];
+      const at = position % letters.length;
+      const swapped = letters.slice(at, at + 2).reverse();
+      const edits = [
+        [1],
+        [0, letters[at]],
+        [0, letter],
+        [1, letter],
+        [2, ...swapped],
+      ];
+      letters.splice(at, ...edits[edit]);
+      return [letters.join(''), place];
+    });
 
 const holdsFor = (places) => {
   const lithuanian = places.filter(isLithuanian);
@@ -79,6 +107,15 @@ const holdsFor = (places) => {
     list.flatMap((place, index) =>
       [queriesOf(place, index)].flat().map((query) => [query, place])
     );
+  const towns = [...SEATS.map(({ code }) => code), ...RESORTS].map((code) =>
+    places.find((place) => place.code === code)
+  );
+  const inLithuanian = asked(towns, (town) => plain(townName(town)));
+  const declined = asked(towns, (town) => inflections(townName(town)));
+  const inRussian = asked(towns, (_, index) => [
+    IN_RUSSIAN[index],
+    ...inflections(IN_RUSSIAN[index], RUSSIAN_DECLENSIONS),
+  ]);
   const firstLetters = (count) =>
     asked(SEATS, (seat) => plain(townName(seat)).slice(0, count));
 
@@ -90,20 +127,68 @@ const holdsFor = (places) => {
     expect(missed(firstLetters(count), 1)).toEqual([]);
   });
 
-  test('each seat is first in every grammatical case', () => {
-    const pairs = asked(SEATS, (seat) => inflections(townName(seat)));
-    expect(pairs.length).toBeGreaterThan(5 * SEATS.length);
+  test('each town is first in every grammatical case', () => {
+    expect(declined.length).toBeGreaterThan(5 * towns.length);
+    expect(missed(declined, 1)).toEqual([]);
+  });
+
+  test('each town is first in Russian, in every case', () => {
+    expect(inRussian.length).toBeGreaterThan(4 * towns.length);
+    expect(missed(inRussian, 1)).toEqual([]);
+  });
+
+  test.each([
+    'orai _ rytoj',
+    'weather in _',
+    'погода в _ на завтра',
+    'pogoda w _',
+  ])('each town is first in "%s"', (phrase) => {
+    const pairs = [...declined, ...inRussian].map(([name, town]) => [
+      phrase.replace('_', name),
+      town,
+    ]);
     expect(missed(pairs, 1)).toEqual([]);
   });
 
-  test('each seat is first in Russian', () => {
-    const pairs = asked(SEATS, (_, index) => IN_RUSSIAN[index]);
-    expect(missed(pairs, 1)).toEqual([]);
+  test.each([
+    ['its name', 0.98, withSlips(inLithuanian)],
+    ['a declined name', 0.97, withSlips(declined)],
+    ['a Russian name', 0.93, withSlips(inRussian, CYRILLIC)],
+  ])(
+    'a town is first after a slip in %s, at a rate of %d',
+    (_, rate, pairs) => {
+      const share = 1 - missed(pairs, 1).length / pairs.length;
+      expect(share).toBeGreaterThanOrEqual(rate);
+    }
+  );
+
+  test("the start of a town's name lists at most three unrelated places", () => {
+    const starts = inLithuanian.flatMap(([name]) =>
+      range(name.length - 1).map((index) => name.slice(0, index + 2))
+    );
+    const unrelated = (start) =>
+      searchPlaces(places, start).filter(
+        ({ name }) => !fold(name).includes(fold(start).slice(0, 3))
+      );
+    expect(starts.filter((start) => unrelated(start).length > 3)).toEqual([]);
   });
 
-  test('95% of one-edit typos have the seat in the top three', () => {
-    const pairs = fc.sample(typos, { seed: 1, numRuns: 600 });
-    expect(missed(pairs, 3).length / pairs.length).toBeLessThanOrEqual(0.05);
+  test('gibberish finds nothing', () => {
+    const unit = fc.constantFrom(...'bcdfghjklmnpqrstvwxz');
+    const words = fc.sample(fc.string({ unit, minLength: 7 }), {
+      seed: 1,
+      numRuns: 300,
+    });
+    expect(words.flatMap((word) => searchPlaces(places, word))).toEqual([]);
+  });
+
+  test('a full name puts its place or a namesake first', () => {
+    const wrong = places.filter(({ name }) =>
+      [name, plain(name), `orai ${name}`].some(
+        (query) => fold(searchPlaces(places, query)[0].name) !== fold(name)
+      )
+    );
+    expect(wrong).toEqual([]);
   });
 
   test('every name typed without diacritics lists its place', () => {
@@ -140,7 +225,8 @@ const holdsFor = (places) => {
   });
 };
 
-describe('searching the made-up list', () => holdsFor(fakePlaces()));
+describe('searching the made-up list', () =>
+  holdsFor([...fakePlaces(), ...LOOKALIKES]));
 
 describeShared("searching LHMT's list", () => {
   const places = realPlaces();

@@ -1,12 +1,11 @@
-import { fold } from '@utils/text';
-import { stemOfName, stemsOfTyped } from './grammar';
+import { foldedWords } from '@utils/text';
 
 // Names in other languages that no spelling rule leads to, by place code.
 const NAMES: Record<string, string> = {
   vilnius: 'Wilno Wilna Vilna Viļņa Вильно Вильна Вільня',
   kaunas: 'Kowno Kovno Kauen Kauņa Ковно',
   klaipeda: 'Memel Kłajpeda Мемель',
-  siauliai: 'Szawle Schaulen Šauļi Шавли Шауляй',
+  siauliai: 'Szawle Schaulen Šauļi Шавли',
   panevezys: 'Poniewież Ponewiesch Поневеж',
   alytus: 'Olita',
   marijampole: 'Mariampol',
@@ -33,20 +32,8 @@ const NAMES: Record<string, string> = {
   augustow: 'Augustavas',
 };
 
-const CODES = new Map(
-  Object.entries(NAMES).flatMap(([code, names]) =>
-    names.split(' ').map((name) => [fold(name), code] as const)
-  )
+const BY_CODE = new Map(
+  Object.entries(NAMES).map(([code, names]) => [code, foldedWords(names)])
 );
 
-const CODES_BY_STEM = new Map(
-  [...CODES].map(([name, code]) => [stemOfName(name), code])
-);
-
-export const codeOfForeignName = (foldedName: string) => CODES.get(foldedName);
-
-/** "Rygoje", "Varšuvos". */
-export const codeOfInflectedForeignName = (foldedName: string) =>
-  stemsOfTyped(foldedName)
-    .map((stem) => CODES_BY_STEM.get(stem))
-    .find(Boolean);
+export const foreignNamesOf = (code: string) => BY_CODE.get(code) ?? [];

@@ -1,44 +1,49 @@
-// Lithuanian declension and spelling, on folded words.
-import { unique } from '@utils/lists';
+// By a folded name's ending: those of its other cases, spoken ones included.
+// Russian and Polish ones follow two spaces.
+const CASES: Record<string, string> = {
+  a: 'os ai oje oj on  e i u oi y ie',
+  ai: 'u ams us ais uose uos  ae aia aiu aem',
+  as: 'o ui a u e an',
+  e: 'es ei eje ej en  ach',
+  es: 'iu ems emis ese',
+  is: 'io iui i iu yje yj y ies',
+  os: 'u oms as omis ose',
+  us: 'aus ui u umi uje uj un',
+  ys: 'io iui i iu yje yj ims iams is ius imis iais yse iuose',
+  asis: 'ojo ajam aji uoju ajame',
+  ysis: 'iojo iajam iji iuoju iajame',
+  ieji: 'uju iuju iesiems uosius aisiais uosiuose iuosiuose',
+  oji: 'osios ajai aja ojoje ojoj ojon  oje',
+  osios: 'uju osioms asias osiomis osiose',
+  i: '  ach',
+  o: '  a e ie',
+  y: '  ach',
+};
+const ENDING = new RegExp(`(${Object.keys(CASES).join('|')})$`);
 
-const NOMINATIVE =
-  /(iai|iei|ieji|oji|asis|ysis|osios|ius|ios|ai|as|is|ys|us|os|es|ia|a|e|i|o|u)$/;
-
-// Genitive, dative, accusative, instrumental, locative and the spoken illative.
-const ENDINGS = new Set(
-  (
-    'a e i o u y ai as ei es ia ie io is iu on os oj ej yj ui uj us ys an in en ion ' +
-    'ais ams aus ems ims umi iai ias iui iuj ius ios ioj oje eje yje uje oms ose ese yse omis emis uos ' +
-    'iais iams iaus imis iumi iose ioje iuje uose uosna iuos iuose ' +
-    'ojo aja aji oji ojoje ojoj osios ajai ajame uju iuju uosiuose iuosiuose osiose'
-  ).split(' ')
-);
-const ENDING_LENGTHS = unique([...ENDINGS].map(({ length }) => length));
+// Russian and Polish add these to a final consonant: Каунасе.
+const ADDED = ['a', 'e', 'u', 'om', 'ie'];
 
 const MIN_STEM_LENGTH = 3;
 
-/** "č" and "dž" swap with "t" and "d" as a word declines: Naumiestis, Naumiesčio. */
-const harden = (stem: string) => stem.replace(/c$/, 't').replace(/dz$/, 'd');
+export const endingOf = (word: string) =>
+  ENDING.exec(word.slice(MIN_STEM_LENGTH))?.[0] ?? '';
 
-export const stemOfName = (word: string) => {
-  const stem = word.replace(NOMINATIVE, '');
-  return harden(stem.length >= MIN_STEM_LENGTH ? stem : word);
+/** Consonants that change before an ending: Naumiesčio, Pakruojo, Kłajpedzie. */
+const soften = (joint: string) =>
+  joint
+    .replace(/^t(?=i[aou])/, 'c')
+    .replace(/^d(?=i[aou]|ie$)/, 'dz')
+    .replace(/^ji(?=[aou])/, 'j')
+    .replace(/^gie$/, 'dze');
+
+export const inflections = (word: string) => {
+  const ending = endingOf(word);
+  const last = word.length - ending.length - 1;
+  return [
+    ...(CASES[ending]?.match(/\w+/g) ?? []).map(
+      (other) => word.slice(0, last) + soften(word.charAt(last) + other)
+    ),
+    ...(/[^aeiouy]$/.test(word) ? ADDED.map((added) => word + added) : []),
+  ];
 };
-
-/** Every stem that a typed word could be an inflection of. */
-export const stemsOfTyped = (word: string) =>
-  ENDING_LENGTHS.filter(
-    (length) =>
-      word.length - length >= MIN_STEM_LENGTH &&
-      ENDINGS.has(word.slice(-length))
-  ).map((length) => harden(word.slice(0, -length)));
-
-/** One spelling for the ways a name's sounds are written in other alphabets. */
-export const sound = (word: string) =>
-  word
-    .replace(/([scz])h|([sc])z/g, '$1$2')
-    .replace(/w/g, 'v')
-    .replace(/[yj]/g, 'i')
-    // Cyrillic writes "e" as "я" and "ie" as "е": Утяна, Пренай.
-    .replace(/e/g, 'ia')
-    .replace(/(.)\1+/g, '$1');

@@ -1,6 +1,6 @@
 import { sortBy } from '@utils/lists';
 import { fold } from '@utils/text';
-import { sound } from './grammar';
+import { sound } from './spelling';
 import { queryWords } from './query';
 
 export interface Segment {

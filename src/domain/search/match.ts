@@ -1,67 +1,85 @@
-import type { Entry } from './searchIndex';
+import { COST, NO_MATCH } from './costs';
+import { costOfIgnoring } from './query';
+import { read } from './readings';
+import type { Entry, SearchIndex, Word } from './searchIndex';
 
-export const NONE = 0;
-export const START = 1;
-export const WHOLE = 2;
-export type Fit = typeof NONE | typeof START | typeof WHOLE;
+// "Pol" is more likely a village's start than Połąga's.
+const MIN_LETTERS_OF_OTHER_NAME = 4;
+// The "r" of "Kauno r." alone names no place.
+const MIN_LETTERS_OF_NAME = 2;
+const MAX_VILLAGE_WORD_COST = COST.unfinished + COST.earlyGuess;
 
-/** One typed word, and how well it stands for a word of a name. */
-export interface Term {
+interface Term {
   text: string;
-  fit: (word: string) => Fit;
+  costs: Map<Word, number>;
+  costIfIgnored: number;
 }
 
-export const exactTerm = (text: string): Term => ({
-  text,
-  fit: (word) => {
-    if (!word.startsWith(text)) return NONE;
-    return word.length === text.length ? WHOLE : START;
-  },
-});
-
-export interface Match {
-  /** Every word of the name was typed in full. */
-  whole: boolean;
-  /** The name's first word is among those matched. */
-  leading: boolean;
-  /** Some term matched only the municipality. */
-  narrowed: boolean;
-}
-
-/** Gives each term, longest first, a word of the name or else of the region. */
-export const matchTerms = (entry: Entry, terms: Term[]): Match | null => {
-  const fits: Fit[] = entry.words.map(() => NONE);
-  let narrowed = false;
-  let namedLetters = 0;
-  for (const term of terms) {
-    let best: Fit = NONE;
-    let bestIndex = -1;
-    entry.words.forEach((word, index) => {
-      const fit = fits[index] === NONE ? term.fit(word) : NONE;
-      if (fit > best) [best, bestIndex] = [fit, index];
-    });
-    if (bestIndex >= 0) {
-      fits[bestIndex] = best;
-      namedLetters += term.text.length;
-    } else if (entry.region.some((word) => term.fit(word) !== NONE)) {
-      narrowed = true;
-    } else {
-      return null;
-    }
-  }
-  // The "r" of "Kauno r." alone names no place.
-  if (namedLetters < 2) return null;
-  return {
-    whole: fits.every((fit) => fit === WHOLE),
-    leading: fits[0] !== NONE,
-    narrowed,
-  };
+const costAs = ({ text, costs }: Term, word: Word) => {
+  // Single letters are not in the index.
+  if (text.length > 1) return costs.get(word) ?? NO_MATCH;
+  if (word.text === text) return 0;
+  return word.text.startsWith(text) ? COST.unfinished : NO_MATCH;
 };
 
-/** Matches the query and the name with their spaces taken out. */
-export const matchJoined = (entry: Entry, joined: Term): Match | null => {
-  const fit = joined.fit(entry.joined);
-  return fit === NONE
-    ? null
-    : { whole: fit === WHOLE, leading: true, narrowed: false };
+/** Tries each term as a word of the name, as the region, and as neither. */
+const cheapestHit = (entry: Entry, terms: Term[], cyrillic: boolean) => {
+  const { words, region, kind, isOther } = entry;
+  const needed = isOther ? MIN_LETTERS_OF_OTHER_NAME : MIN_LETTERS_OF_NAME;
+  let hit = { entry, cost: NO_MATCH, isGuess: false };
+
+  const finish = (left: Word[], sum: number, worst: number) => {
+    // Among so many small places, gibberish would find one at any greater cost.
+    if (COST[kind] >= COST.village && worst > MAX_VILLAGE_WORD_COST) return;
+    // A name in full and as it is spelled is meant, however small the place.
+    const isExact = left.length === 0 && worst === 0;
+    const leftOut = Number(left.length > 0) + Number(left[0] === words[0]);
+    const cost =
+      sum +
+      (isExact ? 0 : COST[kind] + leftOut * COST.wordLeftOut) +
+      (isOther || (isExact && cyrillic) ? COST.otherName : 0);
+    if (cost < hit.cost) hit = { entry, cost, isGuess: worst > COST.inflected };
+  };
+
+  const assign = (at: number, left: Word[], named = 0, sum = 0, worst = 0) => {
+    const term = terms[at];
+    if (!term) return named < needed ? undefined : finish(left, sum, worst);
+    const next = (rest: Word[], letters: number, cost: number, extra = 0) => {
+      const total = sum + cost + extra;
+      if (total >= hit.cost) return;
+      assign(at + 1, rest, named + letters, total, Math.max(worst, cost));
+    };
+    left.forEach((word, used) => {
+      const rest = left.filter((_, other) => other !== used);
+      next(rest, term.text.length, costAs(term, word));
+    });
+    next(left, 0, term.costIfIgnored);
+    // A leading initial is the name's own: "N. Akmenė".
+    if (terms.length === 1 || (at === 0 && term.text.length === 1)) return;
+    const asRegion = Math.min(...region.map((word) => costAs(term, word)));
+    // A municipality is as a rule shortened, so that is free.
+    next(left, 0, Math.max(asRegion - COST.unfinished, 0), COST.narrowed);
+  };
+  assign(0, words);
+  return hit;
+};
+
+export type Hit = ReturnType<typeof cheapestHit>;
+
+export const hitsOf = (
+  index: SearchIndex,
+  typed: string[],
+  cyrillic: boolean
+) => {
+  const entries = new Set<Entry>();
+  const terms = typed.map((text, at): Term => {
+    const costs = read(index, text, cyrillic);
+    costs.forEach((_, word) => word.entries.forEach((one) => entries.add(one)));
+    const costIfIgnored =
+      typed.length > 1 ? costOfIgnoring(text, at) : NO_MATCH;
+    return { text, costs, costIfIgnored };
+  });
+  return [...entries]
+    .map((entry) => cheapestHit(entry, terms, cyrillic))
+    .filter(({ cost }) => cost < NO_MATCH);
 };

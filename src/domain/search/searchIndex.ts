@@ -1,27 +1,43 @@
-import { groupBy, memoizeWeakly, unique } from '@utils/lists';
+import { groupBy, memoizeWeakly } from '@utils/lists';
 import { foldedWords } from '@utils/text';
 import { isLithuanian, type Place } from '../model';
 import { SEATS, seatOf } from '../places/municipalities';
-import { stemOfName } from './grammar';
+import { foreignNamesOf } from './foreignNames';
+import { endingOf, inflections } from './grammar';
+import { slipKeys } from './slips';
+import { sound } from './spelling';
 
+/** One of the names that a place goes by. */
 export interface Entry {
   place: Place;
-  words: string[];
-  /** The name with no spaces, for queries spaced otherwise. */
-  joined: string;
+  words: Word[];
+  /** A foreign name, or the name without its spaces. */
+  isOther: boolean;
   /** Words that narrow a search but find nothing alone. */
-  region: string[];
+  region: Word[];
   kind: 'seat' | 'district' | 'village' | 'foreign';
+  /** The place's own name, folded and without spaces. */
+  joined: string;
   /** Position among equal matches: seats by size, then shorter names. */
   order: number;
 }
 
+export interface Word {
+  text: string;
+  spoken: string;
+  endingLength: number;
+  entries: Entry[];
+}
+
 const COUNTRY_WORDS: Record<string, string> = {
-  LT: 'lietuva lithuania kaimas',
+  LT: 'lietuva lithuania litva kaimas',
   LV: 'latvija latvia',
   EE: 'estija estonia eesti',
   PL: 'lenkija poland polska',
 };
+
+// In a word this short, a case ending changes the letters that make its keys.
+const SHORT_WORD_LENGTH = 4;
 
 const SEAT_ORDER = new Map(SEATS.map(({ code }, index) => [code, index]));
 
@@ -31,53 +47,56 @@ const kindOf = (place: Place): Entry['kind'] => {
   return place.name.includes('(') ? 'district' : 'village';
 };
 
-const regionWords = (place: Place) =>
-  foldedWords(
-    [
-      place.municipality,
-      seatOf(place)?.name,
-      COUNTRY_WORDS[place.countryCode],
-    ].join(' ')
+const regionWords = (place: Place) => {
+  const seat = seatOf(place);
+  return foldedWords(
+    [place.municipality, seat?.name, COUNTRY_WORDS[place.countryCode]].join(' ')
+  ).concat(seat ? foreignNamesOf(seat.code) : []);
+};
+
+const keysOf = ({ text, spoken }: Word) => {
+  const starts = text.length > SHORT_WORD_LENGTH ? [] : inflections(text);
+  if (!text.startsWith(spoken.slice(0, 4))) starts.push(spoken);
+  return [text.slice(0, 2), spoken.slice(0, 2)].concat(
+    slipKeys(text),
+    ...starts.map(slipKeys)
   );
+};
 
-/** The first two letters of a word choose its bucket. */
-export const bucketKey = (word: string) => word.slice(0, 2);
-
-export const indexBy = (
-  entries: Entry[],
-  keysOf: (entry: Entry) => string[]
-) => {
-  const index = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    for (const key of unique(keysOf(entry))) {
+/** The words of all names and regions, by first two letters and by slip key. */
+export const searchIndexOf = memoizeWeakly((places: Place[]) => {
+  const vocabulary = new Map<string, Word>();
+  const index = new Map<string, Word[]>();
+  const add = (text: string) => {
+    const known = vocabulary.get(text);
+    if (known) return known;
+    const endingLength = endingOf(text).length;
+    const word: Word = { text, spoken: sound(text), endingLength, entries: [] };
+    vocabulary.set(text, word);
+    for (const key of keysOf(word)) {
       const bucket = index.get(key);
-      if (bucket) bucket.push(entry);
-      else index.set(key, [entry]);
+      if (!bucket) index.set(key, [word]);
+      else if (bucket[bucket.length - 1] !== word) bucket.push(word);
+    }
+    return word;
+  };
+  const areaOf = (place: Place) => place.countryCode + place.municipality;
+  for (const group of groupBy(places, areaOf).values()) {
+    const region = group[0] ? regionWords(group[0]).map(add) : [];
+    for (const place of group) {
+      const name = foldedWords(place.name);
+      const [joined, kind] = [name.join(''), kindOf(place)];
+      const order = SEAT_ORDER.get(place.code) ?? SEATS.length + joined.length;
+      const enter = (words: Word[], isOther: boolean) => {
+        const entry = { place, words, isOther, region, kind, joined, order };
+        for (const word of words) word.entries.push(entry);
+      };
+      enter(name.map(add), false);
+      if (name.length > 1) enter([add(joined)], true);
+      for (const text of foreignNamesOf(place.code)) enter([add(text)], true);
     }
   }
   return index;
-};
-
-export const searchIndexOf = memoizeWeakly((places: Place[]) => {
-  const entries = [
-    ...groupBy(
-      places,
-      (place) => place.countryCode + place.municipality
-    ).values(),
-  ].flatMap((group) => {
-    const region = group[0] ? regionWords(group[0]) : [];
-    return group.map((place): Entry => {
-      const words = foldedWords(place.name);
-      const joined = words.join('');
-      const order = SEAT_ORDER.get(place.code) ?? SEATS.length + joined.length;
-      return { place, words, joined, region, kind: kindOf(place), order };
-    });
-  });
-  return {
-    entries,
-    buckets: indexBy(entries, ({ words }) => words.map(bucketKey)),
-    byStem: indexBy(entries, ({ words }) => words.map(stemOfName)),
-  };
 });
 
 export type SearchIndex = ReturnType<typeof searchIndexOf>;
