@@ -199,6 +199,12 @@ describe('limits', () => {
     expect(found('vilka')).toEqual(['vilkaviskis']);
   });
 
+  test("a village's start does not bring a guessed city's districts", () => {
+    const vilkija = village('vilkija', 'Vilkija', 'Kauno rajono', 55, 23.6);
+    const codes = found('vilki', undefined, [vilkija, ...PLACES]);
+    expect(codes).toEqual(['vilkija', 'vilnius', 'vilkaviskis']);
+  });
+
   test('input past the longest query is ignored', () => {
     expect(found(`${'utena'.padEnd(MAX_QUERY_LENGTH)}qqq`)).toEqual(['utena']);
   });

@@ -12,7 +12,10 @@ const MAX_WORDS = 8;
 
 /** A guess is listed if it is near the best match, or as good as a town's slip. */
 const plausible = (hits: Hit[]) => {
-  const limit = Math.max((hits[0]?.cost ?? 0) + COST.village, COST.slip);
+  const [best] = hits;
+  // Room for a village's slip, beside a town's slip or a village's start.
+  const margin = best?.isGuess ? COST.village : COST.slip - COST.unfinished;
+  const limit = Math.max((best?.cost ?? 0) + margin, COST.slip);
   return hits.filter(({ cost, isGuess }) => !isGuess || cost <= limit);
 };
 
