@@ -23,13 +23,12 @@ export const createLiveClient = (
     proxyPrefix,
     requestHeaders,
   }: Pick<BuildSettings, 'proxyPrefix' | 'requestHeaders'>,
-  pauses: Pauses = new Map(),
-  request = requestJson
+  pauses: Pauses = new Map()
 ): WeatherClient => {
   // A gate for each host, so a throttled API does not hold up warnings.
   const gateTo = (host: string) =>
     createRequestGate(host, pauses, (url) =>
-      request(proxyPrefix ? url.replace('https://', proxyPrefix) : url, {
+      requestJson(proxyPrefix ? url.replace('https://', proxyPrefix) : url, {
         headers: requestHeaders,
       })
     );
