@@ -60,8 +60,10 @@ export const launch = async ({
   };
   const tell = (status) =>
     act(async () => listeners.forEach((listener) => listener(status)));
+  let runtime;
   const start = async () => {
-    render(<App runtime={startRuntime(platform)} />);
+    runtime = startRuntime(platform);
+    render(<App runtime={runtime} />);
     await pass();
     await pass();
   };
@@ -71,6 +73,10 @@ export const launch = async ({
     lhmt,
     device,
     platform,
+    dispatch: async (action) => {
+      await act(async () => runtime.store.dispatch(action));
+      await pass();
+    },
     restart: async (after = 0) => {
       screen.unmount();
       jest.setSystemTime(Date.now() + after);

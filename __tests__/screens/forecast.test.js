@@ -1,0 +1,101 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { createFakeLhmt } from '../support/fakeLhmt';
+import { HOUR, id, launchAt, maybe, pass, tap } from '../support/renderApp';
+
+const NOON = Date.parse('2027-01-07T10:00:00Z');
+const launchWith = (changes, options) =>
+  launchAt('kaunas', {
+    lhmt: Object.assign(createFakeLhmt(), changes),
+    ...options,
+  });
+const rows = () => screen.getAllByTestId('hour-row');
+
+test('tomorrow’s gale is in the outlook, the strip and its row, seen and spoken', async () => {
+  await launchWith({
+    step: (time) =>
+      [2, 20].includes((time - NOON) / HOUR) && { windSpeed: 11, windGust: 18 },
+  });
+  expect(id('outlook')).toHaveTextContent(/^Gusts to 18 m\/s this afternoon/);
+  const [calm, , windy] = screen.getAllByTestId('hour');
+  expect(within(calm).queryByTestId('strong-gust')).toBeNull();
+  expect(windy).toHaveTextContent('14:006°11(18)');
+  expect(id('day-2027-01-08')).toHaveTextContent(/^Tomorrow.*11 m\/sgusts 18$/);
+  expect(id('day-2027-01-08')).toHaveAccessibleName(
+    /wind up to 11 metres per second, gusts 18 metres per second\.$/
+  );
+});
+
+test('a wind that reads as 0 has no arrow and no direction', async () => {
+  const observations = [
+    {
+      observationTimeUtc: '2027-01-07 10:00:00',
+      airTemperature: -3,
+      windSpeed: 0.4,
+      windDirection: 90,
+    },
+  ];
+  await launchWith({ faults: { latest: { body: { observations } } } });
+  expect(id('fact-wind')).toHaveTextContent('Wind0 m/s');
+  expect(within(id('fact-wind')).queryByTestId('wind-arrow')).toBeNull();
+  expect(id('current-temperature')).toHaveTextContent('−3°');
+});
+
+test('just after midnight, yesterday’s reading is worded as one', async () => {
+  const { device, restart } = await launchWith(
+    {},
+    { now: '2027-01-07T21:55:00Z' }
+  );
+  device.online = false;
+  await restart(HOUR / 6);
+  expect(
+    screen.getByText(/^Observed yesterday 23:00 · Kauno station/)
+  ).toBeTruthy();
+});
+
+test('the strip names the day that is in view', async () => {
+  await launchWith({});
+  expect(screen.getByTestId('strip-day', { hidden: true })).toHaveTextContent(
+    'Today'
+  );
+  const [column] = screen.getAllByTestId('hour');
+  const { width } = Object.assign({}, ...[column.props.style].flat());
+  fireEvent.scroll(id('hourly-strip'), {
+    nativeEvent: {
+      contentOffset: { x: 14 * width, y: 0 },
+      contentSize: { width: 48 * width, height: 99 },
+      layoutMeasurement: { width: 390, height: 99 },
+    },
+  });
+  await pass();
+  expect(screen.getByTestId('strip-day', { hidden: true })).toHaveTextContent(
+    'Tomorrow'
+  );
+});
+
+test('today opens at the current hour, and the earlier ones unfold', async () => {
+  await launchWith({}, { now: '2027-01-07T13:10:00Z' });
+  await tap('day-2027-01-07');
+  act(() =>
+    id('chart-area').props.onLayout({ nativeEvent: { layout: { width: 350 } } })
+  );
+  await pass();
+  expect(rows()[0]).toHaveAccessibleName(/^now, 15:00/);
+  expect(id('chart-now')).toBeTruthy();
+  await tap('earlier-hours');
+  expect(rows()[0]).toHaveAccessibleName(/^00:00/);
+  await tap('next-day');
+  expect([maybe('chart-now'), maybe('earlier-hours')]).toEqual([null, null]);
+});
+
+test('the two 03:00 of the clock change differ, and the closing row says what it is', async () => {
+  const midnight = Date.parse('2027-10-31T22:00:00Z');
+  await launchWith(
+    { step: (time) => time === midnight && { totalPrecipitation: 2 } },
+    { now: '2027-10-30T18:00:00Z' }
+  );
+  await tap('day-2027-10-31');
+  expect(rows()[3]).toHaveAccessibleName(/^03:00 summer time/);
+  expect(rows()[4]).toHaveAccessibleName(/^03:00 winter time/);
+  expect(rows()[4]).toHaveTextContent(/^03:00winter/);
+  expect(rows().at(-1)).toHaveTextContent('Until 24:002.0');
+});
