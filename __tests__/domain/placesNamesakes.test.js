@@ -6,6 +6,7 @@ import {
   seatOf,
 } from '@domain/places/municipalities';
 import { createFormatter } from '@domain/wording/formatter';
+import { genitiveOf } from '@domain/wording/genitive';
 import { placeDetail } from '@domain/wording/places';
 import { fakePlaces, village } from './placesFixtures';
 
@@ -56,6 +57,18 @@ describe("a row's detail", () => {
 });
 
 describe('municipalities', () => {
+  test('are named by their seat’s genitive, but for three', () => {
+    const others = SEATS.filter(
+      ({ name, municipality }) =>
+        !municipality.startsWith(`${genitiveOf(name)} `)
+    );
+    expect(others.map(({ name }) => genitiveOf(name))).toEqual([
+      'Gargždų',
+      'Naujosios Akmenės',
+      'Neringos (Nidos)',
+    ]);
+  });
+
   test('all 60 have one of the 55 seats', () => {
     const seats = MUNICIPALITIES.map(({ name }) =>
       seatOf({ municipality: name, countryCode: 'LT' })

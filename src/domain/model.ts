@@ -1,6 +1,7 @@
 // The data model. Each shape is a schema, so stored copies can be checked.
 // Times are epoch milliseconds; a measurement that is missing is null.
 import * as v from 'valibot';
+import { COMPASS } from '@utils/geo';
 
 const measurement = v.nullable(v.number());
 const located = {
@@ -14,6 +15,14 @@ export const Place = v.object({
   ...located,
   municipality: v.string(),
   countryCode: v.string(),
+  /** On a picked place: where it lies, if its municipality has another of its name. */
+  namesake: v.optional(
+    v.object({
+      seat: v.string(),
+      km: v.number(),
+      direction: v.picklist(COMPASS),
+    })
+  ),
 });
 export type Place = v.InferOutput<typeof Place>;
 

@@ -16,6 +16,7 @@ import { currentWeather } from './weather/current';
 import { forecastDays } from './weather/days';
 import { currentStep } from './weather/steps';
 import type { Formatter } from './wording/formatter';
+import { placeName } from './wording/places';
 
 export const WidgetSnapshot = v.object({
   version: v.literal(1),
@@ -74,7 +75,7 @@ export const widgetSnapshot = (
     isLithuanian(place) ? time : format.t('home.forecastFor', { time });
   return {
     version: 1,
-    placeName: place.name,
+    placeName: placeName(place, format),
     temperature: format.temperature(point.airTemp),
     conditionCode: condition,
     condition: condition && format.condition(condition),

@@ -24,7 +24,7 @@ export const byDistance = <T extends Coordinates>(
     ({ km }) => km
   );
 
-const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+export const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 export const compassPoint = (degrees: number) =>
   COMPASS[Math.round(degrees / 45) % COMPASS.length] ?? 'n';

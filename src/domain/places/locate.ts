@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { distanceKm, type Coordinates } from '@utils/geo';
-import { groupBy, isPresent, memoizeWeakly, unique } from '@utils/lists';
+import { isPresent, memoizeWeakly, unique } from '@utils/lists';
 import { isLithuanian, Place } from '../model';
 import { isInLithuania, kmToBorder } from './border';
-import { municipalityOf } from './municipalities';
+import { municipalityOf, wellPlaced } from './municipalities';
 
 export interface Fix extends Coordinates {
   /** Radius in metres. */
@@ -22,8 +22,6 @@ export const MyLocation = v.object({
 export type MyLocation = v.InferOutput<typeof MyLocation>;
 
 const WATCHED_PLACES = 3;
-// Real places lie within 14 km of another in their municipality.
-const MISPLACED_BEYOND_KM = 40;
 
 export const isUsableFix = ({ lat, lon }: Fix) =>
   Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
@@ -37,31 +35,20 @@ const unitVector = ({ lat, lon }: Coordinates) => {
   };
 };
 
-const indexOf = memoizeWeakly((places: Place[]) => {
-  const lithuanian = places.filter(isLithuanian);
-  return {
-    vectors: lithuanian.map((place) => ({ place, ...unitVector(place) })),
-    neighbours: groupBy(lithuanian, (place) => place.municipality),
-  };
-});
-
-const isMisplaced = (place: Place, municipality: Place[] = []) =>
-  municipality.length > 2 &&
-  municipality.every(
-    (other) => other === place || distanceKm(place, other) > MISPLACED_BEYOND_KM
-  );
+const vectorsOf = memoizeWeakly((places: Place[]) =>
+  places.filter(isLithuanian).map((place) => ({ place, ...unitVector(place) }))
+);
 
 /** One pass that keeps the best few: a larger dot product is a nearer place. */
 const nearestPlaces = (places: Place[], from: Coordinates) => {
-  const { vectors, neighbours } = indexOf(places);
   const { x, y, z } = unitVector(from);
   let best: { place: Place; closeness: number }[] = [];
-  for (const vector of vectors) {
+  for (const vector of vectorsOf(places)) {
     const { place } = vector;
     const closeness = vector.x * x + vector.y * y + vector.z * z;
     if (
       closeness > (best[WATCHED_PLACES - 1]?.closeness ?? -Infinity) &&
-      !isMisplaced(place, neighbours.get(place.municipality))
+      wellPlaced(place) === place
     ) {
       best = [...best, { place, closeness }]
         .sort((a, b) => b.closeness - a.closeness)

@@ -1,6 +1,7 @@
 import countyTable from '@assets/data/counties.json';
 import municipalityTable from '@assets/data/municipalities.json';
 import seatTable from '@assets/data/seats.json';
+import { distanceKm } from '@utils/geo';
 import { foldedWords } from '@utils/text';
 import { isLithuanian, type Place } from '../model';
 
@@ -43,7 +44,20 @@ export const municipalityNamed = (name: string) =>
 export const municipalityOf = (place: Place) =>
   isLithuanian(place) ? municipalityNamed(place.municipality) : undefined;
 
-export const seatOf = (place: Place) => {
-  const seatCode = municipalityOf(place)?.seat;
-  return SEATS.find(({ code }) => code === seatCode);
+const SEAT_BY_CODE = new Map(SEATS.map((seat) => [seat.code, seat]));
+
+export const isSeat = ({ code }: Place) => SEAT_BY_CODE.has(code);
+
+export const seatOf = (place: Place) =>
+  SEAT_BY_CODE.get(municipalityOf(place)?.seat ?? '');
+
+// No real place lies more than 47 km from its seat.
+const MISPLACED_BEYOND_KM = 70;
+
+/** The place, at its seat's position if its own coordinates cannot be right. */
+export const wellPlaced = (place: Place): Place => {
+  const seat = seatOf(place);
+  return seat && distanceKm(seat, place) > MISPLACED_BEYOND_KM
+    ? { ...place, lat: seat.lat, lon: seat.lon }
+    : place;
 };

@@ -1,7 +1,7 @@
 import { bearing, compassPoint, distanceKm } from '@utils/geo';
 import { fold } from '@utils/text';
 import type { Place } from '../model';
-import { seatOf } from './municipalities';
+import { seatOf, wellPlaced } from './municipalities';
 
 const seenFrom = (centre: Place, place: Place) => ({
   seat: centre.name,
@@ -11,6 +11,7 @@ const seenFrom = (centre: Place, place: Place) => ({
 
 /** Where a place lies from its seat, if another listed one would read the same. */
 export const namesakeHint = (place: Place, listed: Place[]) => {
+  if (wellPlaced(place) !== place) return null;
   const twins = listed.filter(
     (other) =>
       other.code !== place.code &&

@@ -2,6 +2,7 @@ import { MAX_SEARCH_RESULTS, MIN_QUERY_LETTERS } from '@config/limits';
 import { distanceKm, type Coordinates } from '@utils/geo';
 import { unique } from '@utils/lists';
 import type { Place } from '../model';
+import { wellPlaced } from '../places/municipalities';
 import { COST } from './costs';
 import { hitsOf, type Hit } from './match';
 import { isCyrillic, queryWords, typedWords } from './query';
@@ -22,7 +23,8 @@ const plausible = (hits: Hit[]) => {
 const ordered = (hits: Hit[], position: Coordinates | undefined) => {
   const byNearness = (a: Entry, b: Entry) =>
     position
-      ? distanceKm(position, a.place) - distanceKm(position, b.place)
+      ? distanceKm(position, wellPlaced(a.place)) -
+        distanceKm(position, wellPlaced(b.place))
       : 0;
   const codeOrder = (a: Entry, b: Entry) =>
     a.place.code < b.place.code ? -1 : 1;

@@ -5,6 +5,7 @@ import {
   MUNICIPALITIES,
   municipalityNamed,
   municipalityOf,
+  wellPlaced,
 } from '../places/municipalities';
 import type { Alert } from './report';
 
@@ -69,7 +70,7 @@ export const watchCode = ({ place, isMyLocation }: Watch) =>
 export const watchOf = (place: Place): Watch => {
   const municipality = municipalityOf(place);
   return {
-    place,
+    place: wellPlaced(place),
     isMyLocation: false,
     municipalities: municipality ? [municipality.code] : [],
   };

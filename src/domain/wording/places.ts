@@ -1,16 +1,23 @@
 import { isLithuanian, type Place, type Station } from '../model';
+import { LITHUANIAN_NAMES } from '../places/lithuanianNames';
 import { municipalityOf } from '../places/municipalities';
 import { namesakeHint } from '../places/namesakes';
 import type { Watch } from '../warnings/areas';
 import type { NearbyStation } from '../weather/stations';
 import type { Formatter } from './formatter';
+import { genitiveOf } from './genitive';
 
 const countryName = (code: string, { t }: Formatter) =>
   code === 'LV' || code === 'EE' || code === 'PL'
     ? t(`countries.${code}`)
     : code;
 
-export const placeArea = (place: Place, format: Formatter) =>
+export const placeName = (
+  { code, name }: Pick<Place, 'code' | 'name'>,
+  { language }: Formatter
+) => (language === 'lt' && LITHUANIAN_NAMES.get(code)) || name;
+
+const placeArea = (place: Place, format: Formatter) =>
   isLithuanian(place)
     ? (municipalityOf(place)?.shortName ?? place.municipality)
     : [place.municipality, countryName(place.countryCode, format)]
@@ -23,13 +30,13 @@ export const placeDetail = (
   listed: Place[],
   format: Formatter
 ) => {
-  const hint = namesakeHint(place, listed);
+  const hint = place.namesake ?? namesakeHint(place, listed);
   const area = placeArea(place, format);
   if (!hint) return area;
   return `${area} · ${format.t('search.fromSeat', {
     distance: format.distance(hint.km),
     direction: format.t(`compass.to.${hint.direction}`),
-    seat: hint.seat,
+    seat: format.language === 'lt' ? genitiveOf(hint.seat) : hint.seat,
   })}`;
 };
 
@@ -44,7 +51,7 @@ export const myLocationLabel = ({ fromAbroad }: Watch, { t }: Formatter) =>
 export const watchName = (watch: Watch, format: Formatter) =>
   watch.isMyLocation
     ? `${myLocationLabel(watch, format)} (${watch.place.name})`
-    : watch.place.name;
+    : placeName(watch.place, format);
 
 export const stationLabel = (
   { station, km }: NearbyStation,
