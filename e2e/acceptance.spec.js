@@ -115,6 +115,18 @@ test.describe('with three saved places', () => {
     await expect(listed(page)).toHaveCount(3);
   });
 
+  test('a swipe deletes at once, also if another place is opened straight after', async ({
+    open,
+    page,
+  }) => {
+    const app = await openPlaces(open);
+    await drag(page, app.id('place-vilnius'), { dx: -220 });
+    await app.tap('place-kaunas');
+    await expect(app.id('place-name')).toHaveText('Kaunas');
+    await reopen(app);
+    await expect(listed(page)).toHaveText([/Kaunas/, /Alytus/]);
+  });
+
   test('a drag reorders, also after a restart', async ({ open, page }) => {
     const app = await openPlaces(open);
     await drag(page, app.id('place-kaunas'), { dy: 125, hold: 700 });

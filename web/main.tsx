@@ -8,6 +8,16 @@ import { App } from '../App';
 // Takes the tabs that are not shown out of the page, and so out of the tab order.
 enableScreens();
 
+// A browser would take a held row's drag for a scroll, and cancel it.
+document.addEventListener(
+  'touchmove',
+  (event) => {
+    if (document.querySelector('[data-testid=held-drag]'))
+      event.preventDefault();
+  },
+  { passive: false }
+);
+
 const platform = createBrowserPlatform();
 document.documentElement.lang = languageFor(platform.languageTag());
 

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { createFakeLhmt } from '../support/fakeLhmt';
 import {
   addPlace,
   HOUR,
@@ -12,6 +13,7 @@ import {
   pull,
   SECOND,
   tap,
+  type,
 } from '../support/renderApp';
 
 const KAUNAS = { lat: 54.8972, lon: 23.912, accuracy: 20 };
@@ -35,7 +37,7 @@ test.each([20, 3000])(
     expectMyLocation('Kaunas');
     expect(id('current-temperature')).toHaveTextContent('4°');
     await tap('open-places');
-    expect(id('my-location')).toHaveTextContent('My locationKaunas');
+    expect(id('my-location')).toHaveTextContent('My locationKaunas6°Forecast');
     expect(maybe('edit-places')).toBeNull();
   }
 );
@@ -201,4 +203,73 @@ test('an app started in the background takes no fix until it is opened', async (
   expect(device.fixesTaken).toBe(1);
   await resume();
   expect(device.fixesTaken).toBe(2);
+});
+
+describe('no wrong turn', () => {
+  const LONDON = { lat: 51.5, lon: -0.13, accuracy: 50 };
+
+  test('abroad it is the nearest Lithuanian place, everywhere', async () => {
+    const { device, lhmt, resume } = await locate({ fix: KAUNAS });
+    lhmt.alerts = [
+      { areas: ['Lietuva'], from: Date.now(), to: Date.now() + 9 * HOUR },
+    ];
+    device.fix = LONDON;
+    await resume(HOUR);
+    expect(id('toast')).toHaveTextContent(
+      /^The nearest Lithuanian place is now/
+    );
+    expect(id('open-places')).toHaveTextContent(/Nearest Lithuanian place/);
+    await tap('open-places');
+    expect(id('my-location')).toHaveTextContent(/^Nearest Lithuanian place/);
+    await tap('back');
+    await tap('tab-warnings');
+    expect(id('warning')).toHaveTextContent(
+      /Your places: Nearest Lithuanian place/
+    );
+  });
+
+  test('a revoked permission is explained once', async () => {
+    const { device, resume, restart } = await locate({ fix: KAUNAS });
+    await addPlace('viln', 'vilnius');
+    await tap('locate');
+    device.access = 'denied';
+    await resume();
+    expect(id('place-name')).toHaveTextContent('Vilnius');
+    await tap(within(id('location-revoked')).getByText('OK'));
+    await resume();
+    await restart();
+    expect(maybe('location-revoked')).toBeNull();
+  });
+
+  test('a prompt that never answers gives way, and a grant in settings is taken up', async () => {
+    const { device, resume } = await locate({ answer: never(), fix: KAUNAS });
+    await pass(MINUTE);
+    expect(id('use-my-location')).toHaveTextContent('Use my location');
+    device.access = 'granted';
+    await resume();
+    expectMyLocation('Kaunas');
+  });
+
+  test('locating goes on once the place list has loaded', async () => {
+    const lhmt = createFakeLhmt();
+    lhmt.faults = { '/v1/places': { status: 500 } };
+    await locate({ lhmt, fix: KAUNAS });
+    lhmt.faults = {};
+    await tap(within(id('list-failure')).getByText('Try again'));
+    expectMyLocation('Kaunas');
+    expect(maybe('location-problem')).toBeNull();
+  });
+
+  test('a slow first fix leaves the user typing', async () => {
+    await locate({
+      fix: new Promise((resolve) => setTimeout(resolve, 6 * SECOND, KAUNAS)),
+    });
+    await tap('choose-place');
+    await type('vil');
+    await pass(9 * SECOND);
+    expect(id('search-input').props.value).toBe('vil');
+    await tap('clear-query');
+    await tap('my-location');
+    expectMyLocation('Kaunas');
+  });
 });

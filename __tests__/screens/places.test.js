@@ -1,7 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createFakeLhmt } from '../support/fakeLhmt';
 import { SEATS } from '@domain/places/municipalities';
 import {
   addPlace,
+  HOUR,
   id,
   launch,
   launchAt,
@@ -35,7 +37,7 @@ const diskWith = (places) =>
   ]);
 
 describe('Place Search', () => {
-  test('highlights the match, tells namesakes apart, and Enter takes the first', async () => {
+  test('highlights the match, tells namesakes apart, and Enter takes a clear winner', async () => {
     const { lhmt } = await launch();
     await tap('choose-place');
     await type('papis');
@@ -51,6 +53,81 @@ describe('Place Search', () => {
     fireEvent(id('search-input'), 'submitEditing');
     await pass(SECOND);
     expect(id('place-name')).toHaveTextContent('Šiauliai');
+  });
+
+  test('Enter picks none of equal namesakes, and the one picked is told apart everywhere', async () => {
+    const { restart } = await launchAt('kaunas');
+    await tap('open-search');
+    await type('Papiškės');
+    fireEvent(id('search-input'), 'submitEditing');
+    await pass(SECOND);
+    await tap('search-result-papiskes-2');
+    await restart();
+    const which = /Trakų r\. sav\. · 22 km west of Trakai/;
+    expect(id('open-places')).toHaveTextContent(which);
+    await tap('open-places');
+    expect(codes('place')).toEqual(['kaunas', 'papiskes-2']);
+    expect(id('place-papiskes-2')).toHaveTextContent(which);
+    await tap('add-place');
+    expect(id('history-papiskes-2')).toHaveTextContent(which);
+  });
+
+  test('shows three of a city’s districts, and the rest on request', async () => {
+    const lhmt = createFakeLhmt();
+    const district = lhmt.places.find(({ code }) => code === 'kaunas-dainava');
+    lhmt.places = [
+      ...lhmt.places,
+      ...[...'ABCD'].map((letter) => ({
+        ...district,
+        code: `kaunas-${letter}`,
+        name: `Kaunas (${letter}ys)`,
+      })),
+    ];
+    await launch({ lhmt });
+    await tap('choose-place');
+    await type('kaunas');
+    expect(codes('search-result-kaunas')).toHaveLength(3);
+    await tap('more-districts');
+    expect(codes('search-result-kaunas')).toHaveLength(6);
+  });
+
+  test('a town abroad has its Lithuanian name in Lithuanian', async () => {
+    const { device } = await launch({ language: 'lt-LT' });
+    await tap('choose-place');
+    await type('riga');
+    expect(id('search-result-riga')).toHaveTextContent(/^Ryga/);
+    await tap('search-result-riga');
+    expect(id('place-name')).toHaveTextContent('Ryga');
+    expect(device.widgets.at(-1).placeName).toBe('Ryga');
+  });
+
+  test.each(['saved-vilnius', 'history-vilnius'])(
+    '%s opens a saved place with no toast',
+    async (target) => {
+      await launchAt('vilnius');
+      await addPlace('kaun', 'kaunas');
+      await tap('open-search');
+      if (target.startsWith('saved')) await type('viln');
+      await tap(target);
+      expect(id('place-name')).toHaveTextContent('Vilnius');
+      expect(maybe('toast')).toBeNull();
+    }
+  );
+
+  test('a place with wrong coordinates is measured from its municipality', async () => {
+    const lhmt = createFakeLhmt();
+    const garliava = lhmt.places.find(({ code }) => code === 'garliava');
+    lhmt.places = [
+      ...lhmt.places,
+      {
+        ...garliava,
+        code: 'silgaliai',
+        name: 'Šilgaliai',
+        administrativeDivision: 'Klaipėdos rajono savivaldybė',
+      },
+    ];
+    await launchAt('silgaliai', { lhmt });
+    expect(screen.getByText(/Klaipėdos station, \d\d km/)).toBeTruthy();
   });
 
   test('explains no results, and offers suggestions below two letters', async () => {
@@ -99,6 +176,11 @@ describe('Places', () => {
     const { restart } = await launch({ disk: diskWith(SEATS.slice(0, 20)) });
     await addPlace('garl', 'garliava');
     expect(id('places-full')).toHaveTextContent(/up to 20 places/);
+    await type('garli');
+    expect(maybe('places-full')).toBeNull();
+    await tap('search-result-garliava');
+    await tap(screen.getByText('Open Places'));
+    expect(id('add-place')).toBeTruthy();
     await restart();
     await tap('open-places');
     expect(codes('place')).toEqual(SEATS.slice(0, 20).map(({ code }) => code));
@@ -119,6 +201,77 @@ describe('Places', () => {
     await tap(screen.getByText('Undo'));
     expect(codes('place')).toEqual(['vilnius', 'klaipeda', 'kaunas']);
     expect(id('place-vilnius')).toHaveAccessibleName(/shown now/);
+  });
+
+  describe('deleting', () => {
+    const press = async (target) => {
+      fireEvent.press(target, { nativeEvent: {} });
+      await pass(150);
+    };
+    beforeEach(async () => {
+      await launch({ disk: diskWith(SEATS.slice(0, 3)) });
+      await tap('open-places');
+      await tap('edit-places');
+    });
+
+    test('by a double tap deletes one', async () => {
+      await press(id('delete-vilnius'));
+      await press(id('delete-kaunas'));
+      expect(codes('place')).toEqual(['kaunas', 'klaipeda']);
+    });
+
+    test('two in turn can be undone, by a double tap too', async () => {
+      await tap('delete-kaunas');
+      await tap('delete-vilnius');
+      expect(id('toast')).toHaveTextContent(/Kaunas, Vilnius deleted/);
+      await press(screen.getByText('Undo'));
+      await press(screen.getByText('Undo'));
+      expect(codes('place')).toEqual(['vilnius', 'kaunas', 'klaipeda']);
+      await pass(SECOND);
+      expect(maybe('toast')).toBeNull();
+    });
+
+    test('is final once its toast has gone', async () => {
+      await tap('delete-kaunas');
+      await pass(9 * SECOND);
+      await tap('delete-vilnius');
+      await tap(screen.getByText('Undo'));
+      expect(codes('place')).toEqual(['vilnius', 'klaipeda']);
+    });
+
+    test.each(['kaunas', 'klaipeda'])(
+      'the current place, opening %s and Undo leave Home there',
+      async (code) => {
+        await tap('delete-vilnius');
+        await tap(`place-${code}`);
+        await tap(screen.getByText('Undo'));
+        await tap('open-places');
+        expect(codes('place')).toHaveLength(3);
+        expect(id(`place-${code}`)).toHaveAccessibleName(/shown now/);
+      }
+    );
+  });
+
+  test('rows have their warning and forecast, which never delay the list', async () => {
+    const lhmt = createFakeLhmt();
+    lhmt.alerts = [
+      {
+        areas: ['Kauno apskritis'],
+        from: Date.parse('2027-01-07'),
+        to: Date.parse('2027-01-07') + 20 * HOUR,
+        severity: 'Extreme',
+      },
+    ];
+    await launch({ lhmt, disk: diskWith(SEATS.slice(0, 20)) });
+    lhmt.faults = { 'long-term': { delay: 3 * SECOND } };
+    await tap('open-places');
+    expect(id('place-kaunas')).toHaveTextContent('KaunasKauno m. sav.');
+    await pass(3 * SECOND);
+    expect(id('place-kaunas')).toHaveTextContent(/6°Forecast$/);
+    expect(id('place-kaunas')).toHaveAccessibleName(
+      /Red warning: Wind, Forecast for 12:00, 6 degrees, Overcast/
+    );
+    expect(within(id('place-vilnius')).queryByTestId('badge-red')).toBeNull();
   });
 
   test('deleting the last leads to Place Search, also after a restart', async () => {

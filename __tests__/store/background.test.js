@@ -2,7 +2,7 @@ import { HOUR, MINUTE } from '@config/durations';
 import { MY_LOCATION_CODE } from '@domain/warnings/areas';
 import { located } from '@store/location/locationEvents';
 import { settingsChanged } from '@store/settings/settingsSlice';
-import { placeRemoved } from '@store/places/placesSlice';
+import { removePlace } from '@store/places/placeThunks';
 import { createPhone, NOW, pass, town } from './app';
 
 let phone;
@@ -87,7 +87,7 @@ describe('the widget', () => {
 
   test('falls back to Home’s place when its own is deleted', async () => {
     chooseForWidget('vilnius');
-    app.dispatch(placeRemoved('vilnius'));
+    app.dispatch(removePlace('vilnius'));
     await app.keepUp();
     expect(widget().placeName).toBe('Kaunas');
   });

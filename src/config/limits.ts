@@ -24,6 +24,7 @@ export const RADAR_INTERVAL = 5 * MINUTE;
 export const REQUEST_TIMEOUT = 10 * SECOND;
 export const MAX_RESPONSE_BYTES = 5_000_000;
 export const FIX_TIMEOUT = 10 * SECOND;
+export const DOUBLE_TAP = 400;
 export const CLOCK_TICK = 10 * SECOND;
 export const RETRY_PAUSE = MINUTE;
 export const LONGEST_RETRY_PAUSE = HOUR;

@@ -7,7 +7,6 @@ import { useAppSelector } from '@hooks/store';
 import { PlacesScreen } from '@screens/PlacesScreen';
 import { FirstSearchScreen, SearchScreen } from '@screens/SearchScreen';
 import { WelcomeScreen } from '@screens/WelcomeScreen';
-import { selectShownWatch } from '@store/places/selectors';
 import { STACK_OPTIONS } from './stacks';
 import { Tabs } from './Tabs';
 
@@ -21,7 +20,9 @@ export const RootNavigator = () => {
   const { dark, colours } = useTheme();
   // A first fix that comes late does not take the user out of Place Search.
   const hasPlace = useAppSelector(
-    (state) => selectShownWatch(state) !== null && !state.locating.choosingFirst
+    (state) =>
+      state.places.saved.length > 0 ||
+      (state.myLocation.last !== null && !state.locating.choosingFirst)
   );
   const introduced = useAppSelector((state) => state.places.introduced);
   const theme = useMemo(

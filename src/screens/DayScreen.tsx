@@ -15,7 +15,7 @@ import { HourTable, HourTableHead } from '@components/day/HourTable';
 import { DayWarnings } from '@components/warnings/DayWarnings';
 import { ForecastAge } from '@components/weather/ForecastAge';
 import { SunAndMoon } from '@components/weather/SunAndMoon';
-import { stationName } from '@domain/wording/places';
+import { placeName, stationName } from '@domain/wording/places';
 import { useFormat } from '@hooks/store';
 import { usePlaceWeather } from '@hooks/usePlaceWeather';
 import { useSideSwipe } from '@hooks/useSideSwipe';
@@ -44,7 +44,7 @@ export const DayScreen = withShownPlace(({ watch: { place } }) => {
   const issuedAt = forecast.value?.issuedAt;
 
   return (
-    <Screen title={place.name} updatedAt={issuedAt}>
+    <Screen title={placeName(place, format)} updatedAt={issuedAt}>
       {day && issuedAt ? (
         <Fill testID="day-detail" {...swipe}>
           <ScrollView

@@ -1,25 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled, useTheme } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
-import { Caption } from '@components/common/text';
 import { IconButton, PillButton } from '@components/common/buttons';
-import { SECTIONS } from '@components/common/layout';
+import { COLUMN, Column } from '@components/common/layout';
 import { Screen } from '@components/common/Screen';
+import { Caption } from '@components/common/text';
 import { UseMyLocationRow } from '@components/location/UseMyLocationRow';
 import { SavedPlaces } from '@components/places/SavedPlaces';
+import type { Scroller } from '@components/places/useRowGestures';
 import { useAppSelector, useFormat } from '@hooks/store';
+import { useGoHome } from '@hooks/useGoHome';
+
+// A row of two lines at the usual text size, and what is above and below the rows.
+const ROW_HEIGHT = 56;
+const FRAME_HEIGHT = 160;
+
+const Hint = styled(Caption)({ paddingVertical: SPACE.l });
+const Footer = styled(Column)<{ $inset: number }>(({ $inset }) => ({
+  paddingTop: SPACE.s,
+  paddingBottom: $inset + SPACE.m,
+}));
 
 export const PlacesScreen = () => {
   const { t } = useFormat();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [editing, setEditing] = useState(false);
+  const { height } = useWindowDimensions();
+  const { fontScale } = useTheme();
   const hasSaved = useAppSelector((state) => state.places.saved.length > 0);
-  const goBack = () => navigation.goBack();
+  const [editing, setEditing] = useState(false);
+  const [dragging, setDragging] = useState(false);
+
+  const goHome = useGoHome();
+
+  const reachAt = (y: number) =>
+    Math.ceil(
+      (y + height - FRAME_HEIGHT) / (ROW_HEIGHT * Math.sqrt(fontScale))
+    );
+  const [reach, setReach] = useState(reachAt(0));
+  const view = useRef<ScrollView>(null);
+  const scroller = useRef<Scroller>({
+    y: 0,
+    by: (dy) =>
+      view.current?.scrollTo({ y: scroller.current.y + dy, animated: false }),
+  });
+
   return (
     <Screen
       title={t('places.title')}
@@ -33,27 +61,37 @@ export const PlacesScreen = () => {
           />
         )
       }>
-      <Animated.ScrollView
-        ref={scrollRef}
-        contentContainerStyle={[SECTIONS, { paddingBottom: bottom + SPACE.l }]}>
-        <View>
-          <UseMyLocationRow
-            testID="places-use-my-location"
-            onFollowing={goBack}
-          />
-          <SavedPlaces
-            editing={editing}
-            scrollRef={scrollRef}
-            onChosen={goBack}
-          />
-        </View>
-        <Caption>{t(hasSaved ? 'places.hint' : 'places.empty')}</Caption>
+      <ScrollView
+        ref={view}
+        testID="places-list"
+        scrollEnabled={!dragging}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          scroller.current.y = contentOffset.y;
+          setReach(Math.max(reach, reachAt(contentOffset.y)));
+        }}
+        contentContainerStyle={COLUMN}>
+        <UseMyLocationRow
+          testID="places-use-my-location"
+          withWeather
+          onFollowing={goHome}
+        />
+        <SavedPlaces
+          editing={editing}
+          reach={reach}
+          scroller={scroller}
+          onDragging={setDragging}
+          onChosen={goHome}
+        />
+        <Hint>{t(hasSaved ? 'places.hint' : 'places.empty')}</Hint>
+      </ScrollView>
+      <Footer $inset={bottom}>
         <PillButton
           testID="add-place"
           label={t('places.add')}
           onPress={() => navigation.navigate('Search')}
         />
-      </Animated.ScrollView>
+      </Footer>
     </Screen>
   );
 };

@@ -1,27 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { FlatList, Keyboard, KeyboardAvoidingView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, KeyboardAvoidingView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import { BodyText, Heading } from '@components/common/text';
-import { COLUMN, Column, Stack } from '@components/common/layout';
+import { Column, Stack } from '@components/common/layout';
 import { CardStatus } from '@components/common/CardStatus';
 import { Notice } from '@components/common/Notice';
 import { Screen } from '@components/common/Screen';
 import { Skeleton } from '@components/common/Skeleton';
 import { showToast } from '@components/common/Toasts';
-import { PlaceRow } from '@components/search/PlaceRow';
+import type { OnPick } from '@components/search/PlaceRow';
+import { Results } from '@components/search/Results';
 import { SearchField } from '@components/search/SearchField';
 import { Suggestions } from '@components/search/Suggestions';
 import { MAX_SAVED_PLACES } from '@config/limits';
-import type { Place } from '@domain/model';
+import { clearWinner } from '@domain/search/results';
 import {
   isSearchable,
   prepareSearch,
   searchPlaces,
 } from '@domain/search/searchPlaces';
+import { placeName } from '@domain/wording/places';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
+import { useGoHome } from '@hooks/useGoHome';
 import { useResource } from '@hooks/useResource';
 import { choosingBegan } from '@store/location/locationEvents';
 import { pickPlace } from '@store/places/placeThunks';
@@ -36,10 +38,10 @@ const AboveKeyboard = styled(KeyboardAvoidingView)({ flex: 1 });
 
 /** As the `first` screen there is no Home yet; it appears with the first place. */
 export const SearchScreen = ({ first }: { first?: boolean }) => {
-  const { t } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const [full, setFull] = useState(false);
   const list = useResource('places', null);
@@ -55,25 +57,26 @@ export const SearchScreen = ({ first }: { first?: boolean }) => {
   );
   const searching = isSearchable(query);
 
+  const showHome = useGoHome();
   const goHome = () => {
     Keyboard.dismiss();
-    if (!first)
-      navigation.navigate(
-        'Tabs',
-        { screen: 'Weather', params: { screen: 'Home', pop: true } },
-        { pop: true }
-      );
+    if (!first) showHome();
   };
-  const pick = (place: Place) => {
+  const pick: OnPick = (place, how) => {
     const outcome = dispatch(pickPlace(place, query));
     setFull(outcome === 'full');
-    if (outcome === 'duplicate')
-      showToast(t('places.duplicate', { place: place.name }));
+    if (outcome === 'duplicate' && how === 'add')
+      showToast(t('places.duplicate', { place: placeName(place, format) }));
     if (outcome !== 'full') goHome();
   };
-
+  const submit = () => {
+    const winner = clearWinner(results);
+    if (winner) pick(winner, 'add');
+    else if (results.length > 0) Keyboard.dismiss();
+  };
   const type = (text: string) => {
     dispatch(choosingBegan({ first: Boolean(first) }));
+    setFull(false);
     setQuery(text);
   };
 
@@ -91,11 +94,7 @@ export const SearchScreen = ({ first }: { first?: boolean }) => {
   return (
     <Screen title={t('search.title')} root={first}>
       <Head>
-        <SearchField
-          query={query}
-          onChange={type}
-          onSubmit={() => results[0] && pick(results[0])}
-        />
+        <SearchField query={query} onChange={type} onSubmit={submit} />
         {!places && (
           <CardStatus
             testID="list-failure"
@@ -108,28 +107,21 @@ export const SearchScreen = ({ first }: { first?: boolean }) => {
             testID="places-full"
             icon="warning"
             text={t('places.full', { limit: MAX_SAVED_PLACES })}
+            action={{
+              label: t('places.open'),
+              onPress: () =>
+                navigation.navigate('Places', undefined, { pop: true }),
+            }}
           />
         )}
       </Head>
       {/* Edge to edge, Android no longer resizes the window for the keyboard. */}
       <AboveKeyboard behavior="padding">
-        <FlatList
-          data={results}
-          keyExtractor={({ code }) => code}
-          renderItem={({ item }) => (
-            <PlaceRow
-              testID={`search-result-${item.code}`}
-              place={item}
-              listed={results}
-              query={query}
-              onPick={pick}
-            />
-          )}
-          ListEmptyComponent={instead()}
-          initialNumToRender={10}
-          windowSize={3}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[COLUMN, { paddingBottom: bottom + SPACE.l }]}
+        <Results
+          query={query}
+          results={results}
+          instead={instead()}
+          onPick={pick}
         />
       </AboveKeyboard>
     </Screen>

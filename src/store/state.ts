@@ -9,6 +9,7 @@ import { deviceSlice } from './device/deviceSlice';
 import { failuresSlice } from './failures/failuresSlice';
 import { historySlice } from './places/historySlice';
 import { placesSlice } from './places/placesSlice';
+import { removalsSlice } from './places/removalsSlice';
 import { locatingSlice } from './location/locatingSlice';
 import { myLocationSlice } from './location/myLocationSlice';
 import { seenStormsSlice } from './notifications/seenStormsSlice';
@@ -25,6 +26,7 @@ export const rootReducer = combineSlices(
   locatingSlice,
   myLocationSlice,
   placesSlice,
+  removalsSlice,
   resourceApi,
   seenStormsSlice,
   settingsSlice,

@@ -7,7 +7,9 @@ import { Fill, Row } from './layout';
 import { BodyText, Caption } from './text';
 import { TouchableRow, type TouchableProps } from './Touchable';
 
-interface Props extends TouchableProps {
+interface Props extends Omit<TouchableProps, 'children'> {
+  /** Drawn at the row's end. */
+  children?: ReactNode;
   title: ReactNode;
   detail?: ReactNode;
   icon?: IconName;
@@ -27,6 +29,7 @@ export const ListRow = ({
   detail,
   icon,
   trailingIcon,
+  children,
   ...props
 }: Props) => (
   <Ruled {...props}>
@@ -35,6 +38,7 @@ export const ListRow = ({
       <BodyText>{title}</BodyText>
       {detail ? <Caption>{detail}</Caption> : null}
     </Fill>
+    {children}
     {trailingIcon && <Icon name={trailingIcon} size={20} />}
   </Ruled>
 );

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -7,6 +8,7 @@ import Toast, {
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import { SECOND } from '@config/durations';
+import { DOUBLE_TAP } from '@config/limits';
 import { Row } from './layout';
 import { BodyText } from './text';
 import { Touchable } from './Touchable';
@@ -14,14 +16,22 @@ import { Touchable } from './Touchable';
 interface Action {
   label: string;
   onPress(): void;
+  /** The action is no longer on offer. */
+  onExpire(): void;
 }
 
+let offered: Action | undefined;
+
 export const showToast = (text: string, action?: Action) => {
+  // A plain toast takes the place of the last one, and of its action.
+  if (!action) offered?.onExpire();
+  offered = action;
   AccessibilityInfo.announceForAccessibility(text);
   Toast.show({
     type: 'plain',
     text1: text,
     props: { action },
+    onHide: action?.onExpire,
     visibilityTime: (action ? 8 : 4) * SECOND,
   });
 };
@@ -36,6 +46,28 @@ const Bubble = styled(Row)(({ theme }) => ({
 
 const Message = styled(BodyText)({ flex: 1, paddingVertical: SPACE.m });
 
+const ActionButton = ({ action, hide }: { action: Action; hide(): void }) => {
+  const [done, setDone] = useState<Action>();
+  // It lingers, or a double tap's second half would land on what lies under it.
+  useEffect(() => {
+    if (done !== action) return;
+    const timer = setTimeout(hide, DOUBLE_TAP);
+    return () => clearTimeout(timer);
+  }, [done, action, hide]);
+  const onPress = () => {
+    if (done === action) return;
+    setDone(action);
+    action.onPress();
+  };
+  return (
+    <Touchable onPress={onPress}>
+      <BodyText $tone="onTitle" $weight="medium">
+        {action.label}
+      </BodyText>
+    </Touchable>
+  );
+};
+
 const PlainToast = ({
   text1,
   props: { action },
@@ -44,18 +76,10 @@ const PlainToast = ({
 }: ToastConfigParams<{ action?: Action }>) =>
   isVisible && (
     <Bubble $gap="l" testID="toast" role="alert">
-      <Message $tone="onTitle">{text1}</Message>
-      {action && (
-        <Touchable
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}>
-          <BodyText $tone="onTitle" $weight="medium">
-            {action.label}
-          </BodyText>
-        </Touchable>
-      )}
+      <Message $tone="onTitle" numberOfLines={4}>
+        {text1}
+      </Message>
+      {action && <ActionButton action={action} hide={hide} />}
     </Bubble>
   );
 

@@ -17,7 +17,6 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CloudSnow from 'lucide-react-native/icons/cloud-snow';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Flame from 'lucide-react-native/icons/flame';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Info from 'lucide-react-native/icons/info';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -32,6 +31,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Star from 'lucide-react-native/icons/star';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
@@ -54,7 +54,6 @@ export const ICONS = {
   cold: ThermometerSnowflake,
   delete: Trash,
   down: ArrowDown,
-  drag: GripVertical,
   edit: Pencil,
   expand: ChevronDown,
   fire: Flame,
@@ -74,6 +73,7 @@ export const ICONS = {
   previous: ChevronLeft,
   rain: CloudRain,
   refresh: RefreshCw,
+  saved: Star,
   search: Search,
   settings: Settings,
   snow: CloudSnow,

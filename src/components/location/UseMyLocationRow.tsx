@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Watch } from '@domain/warnings/areas';
 import { myLocationLabel } from '@domain/wording/places';
+import { sentence } from '@domain/wording/spoken';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { chooseMyLocation } from '@store/location/locationThunks';
 import {
@@ -8,38 +10,74 @@ import {
 } from '@store/places/selectors';
 import { Stack } from '../common/layout';
 import { ListRow } from '../common/ListRow';
+import { PlaceGlance, useGlance } from '../places/PlaceGlance';
 import { LocationNotice } from './LocationNotice';
 import { RevokedNotice } from './RevokedNotice';
 
+interface KnownProps {
+  watch: Watch;
+  withWeather: boolean;
+  onPress(): void;
+}
+
+const KnownLocation = ({ watch, withWeather, onPress }: KnownProps) => {
+  const format = useFormat();
+  const current = useAppSelector(selectShownWatch) === watch;
+  const glance = useGlance(watch, withWeather);
+  const title = myLocationLabel(watch, format);
+  return (
+    <ListRow
+      testID="my-location"
+      aria-label={sentence([
+        title,
+        watch.place.name,
+        current && format.t('places.current'),
+        ...(withWeather ? glance.spoken : []),
+      ])}
+      icon={current ? 'check' : 'pin'}
+      title={title}
+      detail={watch.place.name}
+      onPress={onPress}>
+      {withWeather && <PlaceGlance {...glance.shown} />}
+    </ListRow>
+  );
+};
+
 interface Props {
   testID: string;
+  withWeather?: boolean;
   /** Called once "My location" is what Home shows. */
   onFollowing(): void;
 }
 
-export const UseMyLocationRow = ({ testID, onFollowing }: Props) => {
-  const format = useFormat();
+export const UseMyLocationRow = ({
+  testID,
+  withWeather = false,
+  onFollowing,
+}: Props) => {
+  const { t } = useFormat();
   const dispatch = useAppDispatch();
-  const isFocused = useNavigation().isFocused;
+  const { isFocused } = useNavigation();
   const mine = useAppSelector(selectMyLocationWatch);
-  const place = mine?.place;
-  const current = useAppSelector(
-    (state) => selectShownWatch(state)?.isMyLocation
-  );
-
   const onPress = async () => {
     if ((await dispatch(chooseMyLocation())) && isFocused()) onFollowing();
   };
   return (
     <Stack>
-      <ListRow
-        testID={place ? 'my-location' : testID}
-        icon={place ? 'pin' : 'locate'}
-        title={mine ? myLocationLabel(mine, format) : format.t('location.use')}
-        detail={place?.name}
-        trailingIcon={current ? 'check' : undefined}
-        onPress={onPress}
-      />
+      {mine ? (
+        <KnownLocation
+          watch={mine}
+          withWeather={withWeather}
+          onPress={onPress}
+        />
+      ) : (
+        <ListRow
+          testID={testID}
+          icon="locate"
+          title={t('location.use')}
+          onPress={onPress}
+        />
+      )}
       <RevokedNotice />
       <LocationNotice />
     </Stack>

@@ -1,28 +1,25 @@
-import { useRef } from 'react';
-import { type AccessibilityActionEvent } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
-import type { Place } from '@domain/model';
+import type { Watch } from '@domain/warnings/areas';
+import { placeName } from '@domain/wording/places';
 import { sentence } from '@domain/wording/spoken';
 import { useFormat } from '@hooks/store';
-import { BodyText } from '../common/text';
 import { IconButton } from '../common/buttons';
-import { CENTRED, Hairline, Row } from '../common/layout';
+import { Row } from '../common/layout';
 import { ListRow } from '../common/ListRow';
+import { PlaceGlance, useGlance } from './PlaceGlance';
 
-export interface PlaceActions {
-  open(): void;
-  delete(): void;
-  moveUp?: () => void;
-  moveDown?: () => void;
-}
+export type PlaceAction = 'open' | 'delete' | 'moveUp' | 'moveDown';
 
 interface Props {
-  place: Place;
+  watch: Watch;
   detail: string;
   current: boolean;
   editing: boolean;
-  actions: PlaceActions;
+  inView: boolean;
+  first: boolean;
+  last: boolean;
+  onAction(action: PlaceAction, code: string): void;
 }
 
 const EDITS = [
@@ -31,100 +28,81 @@ const EDITS = [
   { name: 'delete', icon: 'delete' },
 ] as const;
 
-const DELETE_WIDTH = 120;
-// A touch that has moved further than this was a swipe or a drag, not a tap.
-const TAP_SLOP = 12;
-
-const Opaque = styled(Row)(({ theme }) => ({
+const Editor = styled(Row)(({ theme }) => ({
   justifyContent: 'flex-end',
-  backgroundColor: theme.colours.page,
+  borderBottomWidth: 1,
+  borderBottomColor: theme.colours.hairline,
 }));
-const Main = styled(ListRow)({
+const BesideButtons = styled(ListRow)({
   flexGrow: 1,
   flexShrink: 1,
   flexBasis: 150,
   borderBottomWidth: 0,
 });
-const DeleteAction = styled.View(({ theme }) => ({
-  ...CENTRED,
-  width: DELETE_WIDTH,
-  backgroundColor: theme.colours.red,
-}));
 
-export const SavedPlaceRow = ({
-  place,
-  detail,
-  current,
-  editing,
-  actions,
-}: Props) => {
-  const { t } = useFormat();
-  const touchStart = useRef<{ pageX: number; pageY: number } | null>(null);
+export const SavedPlaceRow = memo(
+  ({
+    watch,
+    detail,
+    current,
+    editing,
+    inView,
+    first,
+    last,
+    onAction,
+  }: Props) => {
+    const format = useFormat();
+    const { t } = format;
+    const { code } = watch.place;
+    const title = placeName(watch.place, format);
+    const glance = useGlance(watch, inView);
+    const isBarred = { moveUp: first, moveDown: last, delete: false };
+    const edits = EDITS.filter(({ name }) => !isBarred[name]);
+    const Line = editing ? BesideButtons : ListRow;
 
-  const onAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) => {
-    const edit = EDITS.find(({ name }) => name === nativeEvent.actionName);
-    if (edit) actions[edit.name]?.();
-  };
-  const renderDelete = () => (
-    <DeleteAction aria-hidden>
-      <BodyText $weight="medium" $tone="onRed" maxFontSizeMultiplier={1.4}>
-        {t('places.delete')}
-      </BodyText>
-    </DeleteAction>
-  );
-
-  return (
-    <Swipeable
-      renderRightActions={renderDelete}
-      rightThreshold={DELETE_WIDTH * 0.7}
-      onSwipeableOpen={actions.delete}>
-      <Opaque $gap="none" $wrap>
-        <Main
-          testID={`place-${place.code}`}
-          aria-label={sentence([
-            place.name,
-            detail,
-            current && t('places.current'),
-          ])}
-          accessibilityActions={EDITS.filter(({ name }) => actions[name]).map(
-            ({ name }) => ({
-              name,
-              label: t(`places.${name}`),
-            })
-          )}
-          onAccessibilityAction={onAccessibilityAction}
-          icon={editing ? undefined : 'drag'}
-          title={place.name}
-          detail={detail}
-          trailingIcon={current && !editing ? 'check' : undefined}
-          onPressIn={({ nativeEvent: { pageX, pageY } }) => {
-            touchStart.current = { pageX, pageY };
-          }}
-          onPress={({ nativeEvent: { pageX, pageY } }) => {
-            const from = touchStart.current;
-            touchStart.current = null;
-            const moved =
-              from &&
-              Math.hypot(pageX - from.pageX, pageY - from.pageY) > TAP_SLOP;
-            if (!moved) actions.open();
-          }}
-        />
-        {editing && (
-          <Row $gap="none">
-            {EDITS.map(({ name, icon }) => (
-              <IconButton
-                key={name}
-                testID={`${name}-${place.code}`}
-                icon={icon}
-                label={`${t(`places.${name}`)}: ${place.name}`}
-                disabled={!actions[name]}
-                onPress={actions[name]}
-              />
-            ))}
-          </Row>
-        )}
-      </Opaque>
-      <Hairline />
-    </Swipeable>
-  );
-};
+    const line = (
+      <Line
+        testID={`place-${code}`}
+        aria-label={sentence([
+          title,
+          detail,
+          current && t('places.current'),
+          ...glance.spoken,
+        ])}
+        accessibilityActions={edits.map(({ name }) => ({
+          name,
+          label: t(`places.${name}`),
+        }))}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const edit = edits.find(
+            ({ name }) => name === nativeEvent.actionName
+          );
+          if (edit) onAction(edit.name, code);
+        }}
+        title={title}
+        detail={detail}
+        icon={current && !editing ? 'check' : undefined}
+        onPress={() => onAction('open', code)}>
+        {!editing && <PlaceGlance {...glance.shown} />}
+      </Line>
+    );
+    if (!editing) return line;
+    return (
+      <Editor $gap="none" $wrap>
+        {line}
+        <Row $gap="none">
+          {EDITS.map(({ name, icon }) => (
+            <IconButton
+              key={name}
+              testID={`${name}-${code}`}
+              icon={icon}
+              label={`${t(`places.${name}`)}: ${title}`}
+              disabled={isBarred[name]}
+              onPress={() => onAction(name, code)}
+            />
+          ))}
+        </Row>
+      </Editor>
+    );
+  }
+);

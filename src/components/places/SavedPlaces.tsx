@@ -1,86 +1,106 @@
-import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
-import { MAX_SAVED_PLACES } from '@config/limits';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type RefObject,
+} from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { placeDetail } from '@domain/wording/places';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
-import {
-  placeChosen,
-  placeMoved,
-  type SavedPlace,
-} from '@store/places/placesSlice';
-import { removePlace, undoRemoval } from '@store/places/placeThunks';
-import { selectShownWatch } from '@store/places/selectors';
-import { showToast } from '../common/Toasts';
-import { SavedPlaceRow, type PlaceActions } from './SavedPlaceRow';
+import { placeMoved } from '@store/places/placesSlice';
+import { selectSavedWatches, selectShownWatch } from '@store/places/selectors';
+import { MovableRow } from './MovableRow';
+import { SavedPlaceRow, type PlaceAction } from './SavedPlaceRow';
+import { usePlaceActions } from './usePlaceActions';
+import { useRowGestures, type Scroller } from './useRowGestures';
+
+// A browser ends a gesture with a click on the row under it.
+const CLICK_AFTER_GESTURE = 50;
 
 interface Props {
   editing: boolean;
-  scrollRef: AnimatedRef<Animated.ScrollView>;
+  /** How many rows have been in view. */
+  reach: number;
+  scroller: RefObject<Scroller>;
+  onDragging(dragging: boolean): void;
   onChosen(): void;
 }
 
-export const SavedPlaces = ({ editing, scrollRef, onChosen }: Props) => {
+export const SavedPlaces = ({
+  editing,
+  reach,
+  scroller,
+  onDragging,
+  onChosen,
+}: Props) => {
   const format = useFormat();
-  const { t } = format;
   const dispatch = useAppDispatch();
-  const saved = useAppSelector((state) => state.places.saved);
+  const watches = useAppSelector(selectSavedWatches);
   const shown = useAppSelector(selectShownWatch);
-  const places = saved.map(({ place }) => place);
+  const places = watches.map(({ place }) => place);
+  const codes = useMemo(
+    () => watches.map(({ place }) => place.code),
+    [watches]
+  );
+  // The rows below the fold are drawn just after the first frame.
+  const rowCount = useDeferredValue(Infinity, reach);
+  const act = usePlaceActions(codes, onChosen);
 
-  const remove = (item: SavedPlace) => {
-    const removal = dispatch(removePlace(item));
-    showToast(t('places.deleted', { place: item.place.name }), {
-      label: t('places.undo'),
-      onPress: () => {
-        if (!dispatch(undoRemoval(removal)))
-          showToast(t('places.full', { limit: MAX_SAVED_PLACES }));
-      },
-    });
-  };
+  const heights = useRef(new Map<string | undefined, number>()).current;
+  const heightOf = (index: number) => heights.get(codes[index]) ?? 0;
+  const { gesture, grip, offset, touch } = useRowGestures({
+    scroller,
+    rowAt: (y) => {
+      let bottom = 0;
+      const index = codes.findIndex((_, row) => y < (bottom += heightOf(row)));
+      return index < 0 ? codes.length - 1 : index;
+    },
+    onSwiped: (index) => act('delete', codes[index] ?? ''),
+    onDropped: (from, to) =>
+      dispatch(placeMoved({ code: codes[from] ?? '', to })),
+  });
+  const dragging = grip?.kind === 'drag';
+  useEffect(() => onDragging(dragging), [onDragging, dragging]);
 
-  const actionsFor = (item: SavedPlace, index: number): PlaceActions => {
-    const { code } = item.place;
-    const moveTo = (to: number) =>
-      saved[to] && (() => dispatch(placeMoved({ code, to })));
-    return {
-      open: () => {
-        dispatch(placeChosen(code));
-        onChosen();
-      },
-      delete: () => remove(item),
-      moveUp: moveTo(index - 1),
-      moveDown: moveTo(index + 1),
-    };
-  };
+  const onAction = useCallback(
+    (action: PlaceAction, code: string) => {
+      if (Date.now() - touch.endedAt > CLICK_AFTER_GESTURE) act(action, code);
+    },
+    [act, touch]
+  );
+  const shiftOf = (index: number) =>
+    grip
+      ? heightOf(grip.from) *
+        (Number(index >= grip.to && index < grip.from) -
+          Number(index <= grip.to && index > grip.from))
+      : 0;
 
   return (
-    <Sortable.Grid
-      columns={1}
-      data={saved}
-      keyExtractor={({ place }) => place.code}
-      scrollableRef={scrollRef}
-      overDrag="vertical"
-      activeItemScale={1.02}
-      enableActiveItemSnap={false}
-      dragActivationDelay={300}
-      itemEntering={null}
-      itemExiting={null}
-      onDragEnd={({ key, toIndex }) =>
-        dispatch(placeMoved({ code: key, to: toIndex }))
-      }
-      renderItem={({ item, index }) => (
-        <SavedPlaceRow
-          place={item.place}
-          detail={placeDetail(item.place, places, format)}
-          current={
-            shown?.isMyLocation === false &&
-            shown.place.code === item.place.code
-          }
-          editing={editing}
-          actions={actionsFor(item, index)}
-        />
-      )}
-    />
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false}>
+        {watches.slice(0, rowCount).map((watch, index) => (
+          <MovableRow
+            key={watch.place.code}
+            held={grip?.from === index ? grip.kind : undefined}
+            offset={offset}
+            shift={shiftOf(index)}
+            onHeight={(height) => heights.set(watch.place.code, height)}>
+            <SavedPlaceRow
+              watch={watch}
+              detail={placeDetail(watch.place, places, format)}
+              current={shown === watch}
+              editing={editing}
+              inView={index < reach}
+              first={index === 0}
+              last={index === watches.length - 1}
+              onAction={onAction}
+            />
+          </MovableRow>
+        ))}
+      </View>
+    </GestureDetector>
   );
 };

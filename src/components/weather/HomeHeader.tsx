@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import type { Watch } from '@domain/warnings/areas';
-import { myLocationLabel, placeArea } from '@domain/wording/places';
+import {
+  myLocationLabel,
+  placeDetail,
+  placeName,
+} from '@domain/wording/places';
 import { useAppDispatch, useFormat } from '@hooks/store';
 import { followMyLocation } from '@store/location/locationThunks';
 import { IconButton } from '../common/buttons';
@@ -24,7 +28,8 @@ export const HomeHeader = memo(
     const { place, isMyLocation } = watch;
     const area = isMyLocation
       ? myLocationLabel(watch, format)
-      : placeArea(place, format);
+      : placeDetail(place, [], format);
+    const name = placeName(place, format);
     return (
       <Ground name="sky">
         <TopBar sky={sky}>
@@ -37,7 +42,7 @@ export const HomeHeader = memo(
           />
           <PlaceButton
             testID="open-places"
-            aria-label={`${place.name}, ${area}. ${t('places.title')}`}
+            aria-label={`${name}, ${area}. ${t('places.title')}`}
             onPress={() => navigation.navigate('Places')}>
             <Row $centred $gap="hair">
               <Lead
@@ -45,7 +50,7 @@ export const HomeHeader = memo(
                 $flex="shrink"
                 $align="center"
                 numberOfLines={2}>
-                {place.name}
+                {name}
               </Lead>
               <Icon name="expand" size={18} />
             </Row>

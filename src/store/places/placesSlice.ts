@@ -59,14 +59,17 @@ export const placesSlice = createSlice({
   initialState,
   reducers: {
     placeSaved: (state, { payload }: PayloadAction<SavedPlace>) => {
-      insert(state, payload, state.saved.length);
+      const known = state.saved[indexOf(state, payload.place.code)];
+      if (!known) insert(state, payload, state.saved.length);
+      else if (payload.place.namesake) known.place = payload.place;
     },
     placeChosen: (state, { payload: code }: PayloadAction<string>) => {
       state.currentCode = code;
       state.followLocation = false;
       state.introduced = true;
     },
-    placeRemoved: (state, { payload: code }: PayloadAction<string>) => {
+    placeRemoved: (state, { payload }: PayloadAction<Removal>) => {
+      const { code } = payload.saved.place;
       const index = indexOf(state, code);
       state.saved = state.saved.filter(({ place }) => place.code !== code);
       if (state.currentCode === code) {

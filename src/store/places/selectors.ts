@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { MY_LOCATION_CODE, watchOf, type Watch } from '@domain/warnings/areas';
-import { isPresent } from '@utils/lists';
+import { isPresent, memoizeWeakly } from '@utils/lists';
 import type { RootState } from '../state';
 
 export const selectMyLocationWatch = createSelector(
@@ -11,9 +11,11 @@ export const selectMyLocationWatch = createSelector(
     place ? { place, municipalities, fromAbroad, isMyLocation: true } : null
 );
 
-const selectSavedWatches = createSelector(
+const watchOfSaved = memoizeWeakly(watchOf);
+
+export const selectSavedWatches = createSelector(
   (state: RootState) => state.places.saved,
-  (saved) => saved.map(({ place }) => watchOf(place))
+  (saved) => saved.map(({ place }) => watchOfSaved(place))
 );
 
 /** "My location" and the saved places. */

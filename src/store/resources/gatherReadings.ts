@@ -109,5 +109,7 @@ export const gatherReadings = async (
     latestOf(answers) > latestOf(previous);
   if (failures.length > 0 && !isGain) throw failures[0];
   for (const error of failures) report('readings', error);
-  return withEarlier(answers, previous);
+  const isInRange = ({ station }: StationReadings) =>
+    inRange.some((nearby) => nearby.station.code === station.code);
+  return withEarlier(answers, previous.filter(isInRange));
 };

@@ -22,7 +22,10 @@ const snapshotOf = (state: RootState, demo: boolean) => {
     Date.now()
   );
   return snapshot && demo
-    ? { ...snapshot, placeName: `${format.t('common.demo')} · ${place.name}` }
+    ? {
+        ...snapshot,
+        placeName: `${format.t('common.demo')} · ${snapshot.placeName}`,
+      }
     : snapshot;
 };
 

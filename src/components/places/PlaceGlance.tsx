@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { styled } from 'styled-components/native';
+import { isDaylight } from '@domain/sky';
+import type { Watch } from '@domain/warnings/areas';
+import { timelineOf } from '@domain/warnings/timeline';
+import { conditionOf } from '@domain/weather/conditions';
+import { currentStep } from '@domain/weather/steps';
+import { warningLabel } from '@domain/wording/warnings';
+import { useAppSelector, useFormat } from '@hooks/store';
+import { useResource } from '@hooks/useResource';
+import { useWarningClock } from '@hooks/useWarnings';
+import { selectAlerts } from '@store/warnings/selectors';
+import { clockTime } from '@utils/clock';
+import { Row } from '../common/layout';
+import { BodyText, Footnote } from '../common/text';
+import { WarningBadge } from '../warnings/WarningBadge';
+import { Degrees } from '../weather/Degrees';
+import { WeatherSymbol } from '../weather/WeatherSymbol';
+
+/** A place's worst warning and this hour's forecast, which is fetched only in view. */
+export const useGlance = (watch: Watch, inView: boolean) => {
+  const format = useFormat();
+  const now = useWarningClock();
+  const [warning] = timelineOf(useAppSelector(selectAlerts), watch, now);
+  const step = currentStep(
+    useResource('forecast', watch.place.code, inView).value?.points ?? [],
+    now
+  );
+  const condition = conditionOf(step?.conditionCode ?? null);
+  return {
+    shown: {
+      level: warning?.level,
+      phenomenon: warning?.phenomenon,
+      airTemp: step?.airTemp,
+      condition,
+      daylight: step !== null && isDaylight(step.time, watch.place),
+    },
+    spoken: [
+      warning && warningLabel(warning, format),
+      step && format.t('home.forecastFor', { time: clockTime(step.time) }),
+      step && format.spokenTemperature(step.airTemp),
+      condition && format.condition(condition),
+    ],
+  };
+};
+
+const Figure = styled.View({ alignItems: 'center' });
+
+export const PlaceGlance = memo(
+  ({
+    level,
+    phenomenon,
+    airTemp,
+    condition,
+    daylight,
+  }: ReturnType<typeof useGlance>['shown']) => {
+    const { t } = useFormat();
+    return (
+      <Row $gap="xs">
+        {level && (
+          <WarningBadge
+            testID={`badge-${level}`}
+            level={level}
+            phenomenon={phenomenon}
+            size={26}
+          />
+        )}
+        {airTemp !== undefined && (
+          <>
+            <WeatherSymbol
+              condition={condition}
+              daylight={daylight}
+              size={36}
+            />
+            <Figure>
+              <BodyText $weight="bold" maxFontSizeMultiplier={1.5}>
+                <Degrees value={airTemp} />
+              </BodyText>
+              <Footnote maxFontSizeMultiplier={1.15}>
+                {t('forecast.title')}
+              </Footnote>
+            </Figure>
+          </>
+        )}
+      </Row>
+    );
+  }
+);
