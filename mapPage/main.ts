@@ -3,6 +3,7 @@ import 'leaflet/dist/leaflet.css';
 import './page.css';
 import * as L from 'leaflet';
 import type { FromMapPage, ToMapPage } from '@domain/mapMessages';
+import { createMarkers } from './markers';
 import { createRadar } from './radar';
 import { createSceneDrawer } from './scene';
 
@@ -17,7 +18,8 @@ const map = L.map('map', {
   zoomSnap: 0.25,
   maxZoom: 9,
 });
-const drawScene = createSceneDrawer(map, (id) => tell({ type: 'pin', id }));
+const drawScene = createSceneDrawer(map);
+const markers = createMarkers(map, (id) => tell({ type: 'pin', id }));
 const radar = createRadar(map, (times, done) =>
   tell({ type: 'radar', times, done })
 );
@@ -27,8 +29,12 @@ window.addEventListener(
   'message',
   ({ data }: MessageEvent<string>) => {
     const message = JSON.parse(data) as ToMapPage;
-    if (message.type === 'scene') drawScene(message.scene);
-    else if (message.type === 'loadRadar') radar.load(message.frames);
+    if (message.type === 'scene') {
+      drawScene(message.scene);
+      markers.draw(message.scene.markers);
+      radar.tintBeyondRange(message.scene.colours.beyondRadar);
+    } else if (message.type === 'choosePin') markers.choose(message.id);
+    else if (message.type === 'loadRadar') radar.load(message.request);
     else radar.show(message.time);
   },
   true

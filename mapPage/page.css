@@ -12,39 +12,64 @@ body,
     Arial,
     sans-serif;
 }
-.marker > div {
+.marker::before,
+.text {
   position: absolute;
   top: 50%;
   left: 50%;
-  transform: translate(-50%, -50%);
-  color: var(--text);
-  text-align: center;
-  white-space: pre;
 }
-.town > div,
-.weather > div {
+.marker::before {
+  content: '';
+  width: 4px;
+  height: 4px;
+  transform: translate(-50%, -50%);
+  border: 1px solid var(--card);
+  border-radius: 50%;
+  background: var(--text);
+}
+.text {
+  color: var(--text);
+  white-space: pre;
   paint-order: stroke;
   -webkit-text-stroke: 3px var(--card);
 }
-.weather > div {
-  font-size: 10px;
-  line-height: 1.1;
+.town {
+  font-size: 11px;
 }
-.weather > div::first-line {
-  font-size: 15px;
+.city,
+.here {
   font-weight: bold;
 }
-.pin > div,
-.here > div {
-  width: 14px;
-  height: 14px;
-  border: 2px solid var(--card);
-  border-radius: 50%;
+.weather {
+  font-size: 10px;
+  line-height: 1.1;
+  text-align: center;
+}
+.weather b {
+  font-size: 14px;
+}
+.covered.city::before,
+.crowded .text,
+.crowded.town,
+.crowded.city {
+  visibility: hidden;
+}
+.pin::before,
+.here::before {
+  width: 9px;
+  height: 9px;
+  border-width: 2px;
   background: var(--accent);
 }
-.here > div {
-  width: 8px;
-  height: 8px;
+.pin[aria-pressed='true'] {
+  /* Over Leaflet's own, which is set on the element. */
+  z-index: 9000 !important;
+}
+.pin[aria-pressed='true']::before {
+  width: 16px;
+  height: 16px;
+  border-width: 3px;
+  box-shadow: 0 0 0 3px var(--text);
 }
 #map .leaflet-bar a {
   width: 44px;

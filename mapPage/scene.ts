@@ -1,5 +1,5 @@
 import * as L from 'leaflet';
-import type { MapMarker, MapScene } from '@domain/mapMessages';
+import type { MapScene } from '@domain/mapMessages';
 import baseMaps from './baseMaps.json';
 
 const VIEWS = {
@@ -17,7 +17,8 @@ const VIEWS = {
     minStartZoom: 4.75,
   },
 };
-const TARGET_PX = 44;
+// Some 250 km across a phone: the rain of the next few hours.
+const CENTRED_ZOOM = 7;
 
 const baseLayer = ({ base, colours }: MapScene) =>
   L.layerGroup(
@@ -38,64 +39,36 @@ const baseLayer = ({ base, colours }: MapScene) =>
     )
   );
 
-export const createSceneDrawer = (map: L.Map, onPin: (id: string) => void) => {
-  const layers = L.layerGroup().addTo(map);
-  let drawn: { base: MapScene['base']; zoom: L.Control } | undefined;
+const startView = (map: L.Map, { base, centre }: MapScene) => {
+  const { start, limit, minZoom, minStartZoom } = VIEWS[base];
+  const still = { animate: false };
+  map.setMinZoom(minZoom);
+  if (centre) map.setView([centre.lat, centre.lon], CENTRED_ZOOM, still);
+  else
+    map
+      .fitBounds(start, still)
+      .setZoom(Math.max(map.getZoom(), minStartZoom), still);
+  map.setMaxBounds(limit);
+};
 
-  const addMarker = ({ id, kind, lat, lon, lines, label }: MapMarker) => {
-    const html = document.createElement('div');
-    html.textContent = lines.join('\n');
-    const isPin = kind === 'pin';
-    const marker = L.marker([lat, lon], {
-      icon: L.divIcon({
-        html,
-        className: `marker ${kind}`,
-        iconSize: [TARGET_PX, TARGET_PX],
-      }),
-      interactive: isPin,
-      keyboard: isPin,
-      zIndexOffset: isPin ? 1000 : 0,
-    }).addTo(layers);
-    marker.getElement()?.setAttribute('role', isPin ? 'button' : 'img');
-    marker.getElement()?.setAttribute('aria-label', label);
-    marker.on('keypress', () => onPin(id));
-    marker.on('click', ({ originalEvent }) =>
-      onPin(nearestPin(originalEvent) ?? id)
-    );
-  };
-
-  // Thumb-sized targets overlap, so a tap goes to the pin nearest to it.
-  let pins: MapMarker[] = [];
-  const nearestPin = (event: MouseEvent) => {
-    const tap = map.mouseEventToContainerPoint(event);
-    const gap = ({ lat, lon }: MapMarker) =>
-      map.latLngToContainerPoint([lat, lon]).distanceTo(tap);
-    return pins
-      .filter((pin) => gap(pin) < TARGET_PX)
-      .sort((a, b) => gap(a) - gap(b))[0]?.id;
-  };
+/** All of a scene but its markers. The user's own view lasts while it is of the same. */
+export const createSceneDrawer = (map: L.Map) => {
+  let drawn: { view: string; land: L.Layer; zoom: L.Control } | undefined;
 
   return (scene: MapScene) => {
     document.documentElement.lang = scene.language;
     for (const [name, colour] of Object.entries(scene.colours)) {
       document.documentElement.style.setProperty(`--${name}`, colour);
     }
-    if (drawn?.base !== scene.base) {
-      const { start, limit, minZoom, minStartZoom } = VIEWS[scene.base];
-      map.setMinZoom(minZoom).fitBounds(start, { animate: false });
-      map
-        .setZoom(Math.max(map.getZoom(), minStartZoom), { animate: false })
-        .setMaxBounds(limit);
-    }
+    const view = JSON.stringify([scene.base, scene.centre]);
+    if (drawn?.view !== view) startView(map, scene);
+    drawn?.land.remove();
     drawn?.zoom.remove();
     const zoom = L.control.zoom({
       position: 'bottomright',
       zoomInTitle: scene.zoomLabels.in,
       zoomOutTitle: scene.zoomLabels.out,
     });
-    drawn = { base: scene.base, zoom: zoom.addTo(map) };
-    pins = scene.markers.filter(({ kind }) => kind === 'pin');
-    layers.clearLayers().addLayer(baseLayer(scene));
-    scene.markers.forEach(addMarker);
+    drawn = { view, land: baseLayer(scene).addTo(map), zoom: zoom.addTo(map) };
   };
 };

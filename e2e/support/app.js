@@ -7,8 +7,11 @@ const { SUMMARY_URL } = require('./build');
 
 const ORIGIN = 'http://localhost:4990';
 const BUILDS = path.resolve(__dirname, '../../.cache/builds');
+// As a real one: 75% opaque, and pale grey beyond the range. It rains over Kaunas.
 const RADAR_FRAME =
-  '<svg xmlns="http://www.w3.org/2000/svg" width="4000" height="3600"><circle cx="1700" cy="1800" r="160" fill="#00A8AC"/></svg>';
+  '<svg xmlns="http://www.w3.org/2000/svg" width="4000" height="3600"><g opacity=".75">' +
+  '<circle cx="1720" cy="1790" r="2400" fill="none" stroke="#E6E6E6" stroke-width="3200"/>' +
+  '<circle cx="1700" cy="1800" r="160" fill="#00A8AC"/></g></svg>';
 
 const openApp = async (
   page,
@@ -31,6 +34,8 @@ const openApp = async (
       requests: [],
     },
     hasRadarFrame: () => true,
+    /** What stands for a frame that the host does not have. */
+    radarFault: { status: 404, delay: 0 },
     id: (testId) => page.getByTestId(testId).filter({ visible: true }),
     tap: (testId) => app.id(testId).first().click(),
     map: () => page.frameLocator('[data-testid=map-page]'),
@@ -78,11 +83,14 @@ const openApp = async (
     }
     if (url.includes('Radar-composite')) {
       lhmt.requests.push(url);
-      return route.fulfill(
-        app.hasRadarFrame(url)
-          ? { contentType: 'image/svg+xml', body: RADAR_FRAME }
-          : { status: 404 }
-      );
+      if (app.hasRadarFrame(url))
+        return route.fulfill({
+          contentType: 'image/svg+xml',
+          body: RADAR_FRAME,
+        });
+      const { status, delay = 0 } = app.radarFault;
+      await wait(delay);
+      return route.fulfill({ status }).catch(() => {});
     }
     const { delay, ...reply } = lhmt.respond(url);
     await wait(delay);

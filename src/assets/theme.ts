@@ -50,6 +50,7 @@ const light = {
   mapAbroad: '#F1F2F4',
   mapBorder: '#8D94A5',
   mapHome: '#FFFFFF',
+  mapBeyondRadar: '#D4D4D4',
 };
 
 export type Colour = keyof typeof light;
@@ -87,6 +88,7 @@ const dark: Record<Colour, string> = {
   mapAbroad: '#191B22',
   mapBorder: '#6B7182',
   mapHome: '#2B2E38',
+  mapBeyondRadar: '#4A4A4A',
 };
 
 const inked = (ink: string) => ({
@@ -121,6 +123,17 @@ export const LEVEL_BANDS = {
   orange: ['#FFD884', '#FFCB5F'],
   red: ['#FF8585', '#FF5A5A'],
 };
+
+/** LHMT's own, light to heavy. It gives no scale in mm/h for them. */
+export const RADAR_COLOURS = [
+  '#00C7C7',
+  '#00A8AC',
+  '#008261',
+  '#009637',
+  '#00C027',
+  '#00E809',
+  '#24FF24',
+];
 
 type Gradient = [top: string, bottom: string];
 

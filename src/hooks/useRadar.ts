@@ -1,34 +1,38 @@
-import { useEffect, useMemo, useState } from 'react';
-import type { FromMapPage } from '@domain/mapMessages';
-import { latestRadarTime } from '@domain/weather/radar';
-import { radarFrames } from '@store/resources/radarFrames';
+import { useEffect, useState } from 'react';
+import {
+  hasFreshFrame,
+  isRecentFrame,
+  latestRadarTime,
+} from '@domain/weather/radar';
 import { useClock } from './clock';
-import { useAppDispatch } from './store';
+import { useRadarFrames } from './useRadarFrames';
 import { useVisible } from './useVisible';
 
 const FRAME_DURATION = 600;
 
-/** Which frames to load and which to show. It loads and plays only while visible. */
+/** Which frame to show. It plays only while visible. */
 export const useRadar = () => {
-  const dispatch = useAppDispatch();
   const visible = useVisible();
   const latest = useClock(latestRadarTime);
-  const frames = useMemo(
-    () => (visible ? dispatch(radarFrames(latest)) : []),
-    [dispatch, visible, latest]
-  );
-
-  const [loaded, setLoaded] = useState<{ times: number[]; done: boolean }>({
-    times: [],
-    done: false,
-  });
+  const [wantsAll, setWantsAll] = useState(false);
+  const loading = useRadarFrames(visible, wantsAll);
   const [chosen, setChosen] = useState<number>();
   const [playing, setPlaying] = useState(false);
-  const { times } = loaded;
-  const time =
-    chosen !== undefined && times.includes(chosen)
-      ? chosen
-      : times[times.length - 1];
+
+  // The frame paused on stays however old it gets, but not for the next visit.
+  const [wasVisible, setWasVisible] = useState(visible);
+  if (wasVisible !== visible) {
+    setWasVisible(visible);
+    if (chosen !== undefined && !isRecentFrame(chosen, latest))
+      setChosen(undefined);
+    if (!playing) setWantsAll(false);
+  }
+
+  const times = loading.times.filter(
+    (each) => each === chosen || isRecentFrame(each, latest)
+  );
+  const newest = times[times.length - 1];
+  const time = chosen !== undefined && times.includes(chosen) ? chosen : newest;
   const index = time === undefined ? 0 : times.indexOf(time);
   const next = times[(index + 1) % times.length];
 
@@ -38,21 +42,28 @@ export const useRadar = () => {
     return () => clearTimeout(timer);
   }, [playing, visible, next]);
 
+  const seek = (to: number) => {
+    setWantsAll(true);
+    setPlaying(false);
+    // At the end of the slider it keeps to the newest frame as more arrive.
+    setChosen(to < times.length - 1 ? times[to] : undefined);
+  };
+  const play = () => {
+    setWantsAll(true);
+    setPlaying(true);
+  };
+
   return {
-    ...loaded,
-    frames,
+    ...loading,
+    times,
     time,
     index,
+    /** The newest frame's time, where it is too old to pass for the present. */
+    stalledAt: hasFreshFrame(times, latest) ? undefined : newest,
     playing,
-    togglePlaying: () => setPlaying(!playing),
-    seek: (to: number) => {
-      setPlaying(false);
-      // At the end of the slider it keeps to the newest frame as more arrive.
-      setChosen(to < times.length - 1 ? times[to] : undefined);
-    },
-    onMessage: (message: FromMapPage) => {
-      if (message.type === 'radar')
-        setLoaded({ times: message.times, done: message.done });
-    },
+    togglePlaying: () => (playing ? seek(index) : play()),
+    seek,
   };
 };
+
+export type Radar = ReturnType<typeof useRadar>;

@@ -8,6 +8,7 @@ import { Icon } from '@components/common/Icon';
 import { COLUMN, Fill, Stack } from '@components/common/layout';
 import { Screen } from '@components/common/Screen';
 import { EuropeMap } from '@components/map/EuropeMap';
+import { MapChrome } from '@components/map/MapChrome';
 import { RadarMap } from '@components/map/RadarMap';
 import { RoadsMap } from '@components/map/RoadsMap';
 import { useFormat, useOnline } from '@hooks/store';
@@ -29,15 +30,17 @@ export const MapsScreen = withShownPlace(({ watch }) => {
   };
   return (
     <Screen root title={t('tabs.maps')}>
-      <Switcher>
-        <Chips
-          id="map"
-          values={VIEWS}
-          chosen={view}
-          labelOf={(each) => t(`maps.${each}`)}
-          onChoose={setView}
-        />
-      </Switcher>
+      <MapChrome>
+        <Switcher>
+          <Chips
+            id="map"
+            values={VIEWS}
+            chosen={view}
+            labelOf={(each) => t(`maps.${each}`)}
+            onChoose={setView}
+          />
+        </Switcher>
+      </MapChrome>
       {online ? (
         <Fill>
           <Guard key={view}>{maps[view]}</Guard>

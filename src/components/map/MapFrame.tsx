@@ -4,17 +4,21 @@ import { RADIUS, SPACE } from '@assets/theme';
 import type { MapMarker } from '@domain/mapMessages';
 import { SEATS } from '@domain/places/municipalities';
 import { Fill, Stack } from '../common/layout';
+import { MapChrome } from './MapChrome';
 import type { MapPageProps } from './MapPage';
 
 const MapPage = lazy(() => import('./MapPage'));
 
-export const TOWN_LABELS = SEATS.slice(0, 6).map(
-  ({ code, name, lat, lon }): MapMarker => ({
+const CITY_COUNT = 5;
+
+/** The municipal seats, largest first. */
+export const TOWN_LABELS = SEATS.map(
+  ({ code, name, lat, lon }, rank): MapMarker => ({
     id: code,
-    kind: 'town',
+    kind: rank < CITY_COUNT ? 'city' : 'town',
     lat,
     lon,
-    lines: ['', '', name],
+    name,
     label: name,
   })
 );
@@ -40,6 +44,8 @@ export const MapFrame = ({
         <MapPage {...map} />
       </Suspense>
     </Fill>
-    <Controls>{children}</Controls>
+    <MapChrome>
+      <Controls>{children}</Controls>
+    </MapChrome>
   </Sea>
 );

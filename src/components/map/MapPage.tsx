@@ -3,14 +3,22 @@ import { WebView } from 'react-native-webview';
 import { styled, useTheme } from 'styled-components/native';
 import html from '@assets/mapPage';
 import { SPACE } from '@assets/theme';
-import type { FromMapPage, MapScene, ToMapPage } from '@domain/mapMessages';
-import type { RadarFrame } from '@domain/model';
+import type {
+  FromMapPage,
+  MapScene,
+  RadarRequest,
+  ToMapPage,
+} from '@domain/mapMessages';
 import { useFormat } from '@hooks/store';
 import { Footnote } from '../common/text';
 import { Fill } from '../common/layout';
 
-export interface MapPageProps extends Pick<MapScene, 'base' | 'markers'> {
-  radarFrames?: RadarFrame[];
+export interface MapPageProps extends Pick<
+  MapScene,
+  'base' | 'centre' | 'markers'
+> {
+  chosenPin?: string;
+  radarRequest?: RadarRequest;
   radarTime?: number;
   onMessage?(message: FromMapPage): void;
 }
@@ -42,8 +50,10 @@ const useSent = (
 
 const MapPage = ({
   base,
+  centre,
   markers,
-  radarFrames,
+  chosenPin,
+  radarRequest,
   radarTime,
   onMessage,
 }: MapPageProps) => {
@@ -58,6 +68,7 @@ const MapPage = ({
     type: 'scene',
     scene: {
       base,
+      centre,
       markers,
       language,
       zoomLabels: { in: t('maps.zoomIn'), out: t('maps.zoomOut') },
@@ -69,18 +80,16 @@ const MapPage = ({
         text: colours.text,
         accent: colours.accent,
         card: colours.bar,
+        beyondRadar: colours.mapBeyondRadar,
       },
     },
   });
+  useSent(page, starts, { type: 'choosePin', id: chosenPin });
+  useSent(page, starts, { type: 'showRadar', time: radarTime });
   useSent(
     page,
     starts,
-    radarFrames && { type: 'loadRadar', frames: radarFrames }
-  );
-  useSent(
-    page,
-    starts,
-    radarTime === undefined ? undefined : { type: 'showRadar', time: radarTime }
+    radarRequest && { type: 'loadRadar', request: radarRequest }
   );
 
   return (

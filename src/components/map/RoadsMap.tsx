@@ -19,7 +19,6 @@ export const RoadsMap = () => {
     kind: 'pin',
     lat,
     lon,
-    lines: [],
     label: name,
   }));
   const onRoads = stations.some(({ type }) => type === 'road');
@@ -28,12 +27,13 @@ export const RoadsMap = () => {
       <MapFrame
         base="region"
         markers={[...TOWN_LABELS, ...pins]}
+        chosenPin={open?.code}
         onMessage={(message) =>
           message.type === 'pin' && setOpenCode(message.id)
         }>
         <CardStatus of={list} height={36} />
         {list.value && (
-          <Caption maxFontSizeMultiplier={1.4}>
+          <Caption>
             {t(onRoads ? 'maps.roadsNote' : 'maps.weatherStationsNote')}
           </Caption>
         )}

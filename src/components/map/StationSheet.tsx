@@ -4,6 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import type { Station } from '@domain/model';
+import { stationFacts } from '@domain/wording/roads';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
@@ -30,14 +31,11 @@ const StationSheet = ({
   station: Station;
   onClose(): void;
 }) => {
-  const { t, temperature, moment } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const now = useHour();
   const visible = useVisible();
   const reading = useResource('roadReading', station.code);
-  const { value } = reading;
-  const noData = t('common.noData');
-  const degrees = (measured?: number | null) =>
-    typeof measured === 'number' ? temperature(measured, 1) : noData;
 
   useEffect(() => {
     if (!visible || Platform.OS !== 'android') return;
@@ -78,30 +76,10 @@ const StationSheet = ({
             />
           </Row>
           <CardStatus of={reading} height={114} />
-          {value !== undefined && (
-            <>
-              <ValueRow
-                label={t('maps.surfaceTemp')}
-                value={degrees(value?.surfaceTemp)}
-              />
-              <ValueRow
-                label={t('maps.surface')}
-                value={
-                  value?.surfaceState
-                    ? t(`maps.surfaces.${value.surfaceState}`)
-                    : noData
-                }
-              />
-              <ValueRow
-                label={t('maps.airTemp')}
-                value={degrees(value?.airTemp)}
-              />
-              <ValueRow
-                label={t('maps.observedAt')}
-                value={value ? moment(value.time, now) : noData}
-              />
-            </>
-          )}
+          {reading.value !== undefined &&
+            stationFacts(station, reading.value, format, now).map((fact) => (
+              <ValueRow key={fact.label} {...fact} />
+            ))}
         </Content>
       </Sheet>
     </BottomSheet>

@@ -41,3 +41,11 @@ export const currentStep = (points: WeatherPoint[], now: number) => {
   const [next] = upcomingSteps(points, now);
   return next && next.time - now < next.hours * HOUR ? next : null;
 };
+
+export const stepStart = ({ time, hours }: Step) => time - hours * HOUR;
+
+/** The step whose precipitation is falling now. */
+export const runningStep = (points: WeatherPoint[], now: number) =>
+  forecastSteps(points).find(
+    (step) => stepStart(step) <= now && now < step.time
+  ) ?? null;
