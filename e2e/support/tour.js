@@ -68,7 +68,7 @@ const tour = async (app, visit) => {
   await app.tap('tab-more');
   await stop('more', 'open-water');
   for (const [name, ready] of [
-    ['water', app.id('water-kauno-vms').getByText(/°/)],
+    ['water', app.id('water-list').getByText(/°/)],
     ['calendar', 'calendar-names'],
     ['settings', 'theme-dark'],
     ['about', app.page.getByText(/ODbL/)],

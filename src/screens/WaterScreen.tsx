@@ -6,35 +6,32 @@ import { Chips } from '@components/common/Chips';
 import { COLUMN, Hairline, Stack } from '@components/common/layout';
 import { CardStatus } from '@components/common/CardStatus';
 import { Screen } from '@components/common/Screen';
+import { Caption } from '@components/common/text';
 import { WaterRow } from '@components/water/WaterRow';
+import { WATER_ORDERS, waterList, type WaterOrder } from '@domain/water';
 import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
-import { byDistance } from '@utils/geo';
-import { compareLithuanian } from '@utils/text';
 import { withShownPlace } from './withShownPlace';
 
-const ORDERS = ['byDistance', 'byName'] as const;
 // Rows that only flash past ask for nothing.
 const IN_VIEW = { minimumViewTime: 250, itemVisiblePercentThreshold: 1 };
 
-const Head = styled(Stack)({ paddingVertical: SPACE.l });
+const Head = styled(Stack)({ paddingTop: SPACE.l });
 
 export const WaterScreen = withShownPlace(({ watch: { place } }) => {
   const { t } = useFormat();
   const stations = useResource('waterStations', null);
-  const [order, setOrder] = useState<(typeof ORDERS)[number]>('byDistance');
+  const [order, setOrder] = useState<WaterOrder>('byDistance');
   const [inView, setInView] = useState<string[]>([]);
   const onViewChange = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) =>
       setInView(viewableItems.map(({ key }) => key)),
     []
   );
-  const rows = useMemo(() => {
-    const nearestFirst = byDistance(stations.value ?? [], place);
-    return order === 'byName'
-      ? nearestFirst.sort((a, b) => compareLithuanian(a.item.name, b.item.name))
-      : nearestFirst;
-  }, [stations.value, place, order]);
+  const rows = useMemo(
+    () => waterList(stations.value ?? [], place, order),
+    [stations.value, place, order]
+  );
 
   return (
     <Screen title={t('water.title')}>
@@ -44,26 +41,27 @@ export const WaterScreen = withShownPlace(({ watch: { place } }) => {
         testID="water-list"
         data={rows}
         extraData={inView}
-        keyExtractor={({ item }) => item.code}
-        renderItem={({ item: { item, km } }) => (
+        keyExtractor={({ station }) => station.code}
+        renderItem={({ item, index }) => (
           <WaterRow
-            station={item}
-            km={km}
-            inView={inView.includes(item.code)}
+            entry={item}
+            above={rows[index - 1]}
+            inView={inView.includes(item.station.code)}
           />
         )}
         viewabilityConfig={IN_VIEW}
         onViewableItemsChanged={onViewChange}
         ItemSeparatorComponent={Hairline}
         ListHeaderComponent={
-          <Head $gap="l">
+          <Head $gap="m">
             <Chips
               id="sort"
-              values={ORDERS}
+              values={WATER_ORDERS}
               chosen={order}
               labelOf={(each) => t(`water.${each}`)}
               onChoose={setOrder}
             />
+            <Caption>{t('water.distancesFrom', { place: place.name })}</Caption>
             {!stations.value && <CardStatus of={stations} height={300} />}
           </Head>
         }

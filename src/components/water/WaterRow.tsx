@@ -2,63 +2,91 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
-import type { WaterStation } from '@domain/model';
+import type { WaterEntry } from '@domain/water';
 import { isOldObservation } from '@domain/weather/age';
-import { MISSING } from '@domain/wording/formatter';
-import { useHour } from '@hooks/clock';
+import { failureReason } from '@domain/wording/failures';
+import { useClock, useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
 import { BodyText, Caption, Lead } from '../common/text';
 import { TextButton } from '../common/buttons';
 import { useRetry } from '../common/CardStatus';
 import { Row } from '../common/layout';
+import { SectionHead } from '../common/SectionHead';
 import { Skeleton } from '../common/Skeleton';
 
 interface Props {
-  station: WaterStation;
-  km: number;
+  entry: WaterEntry;
+  /** What the row above has said, a heading or a failure, is not said again. */
+  above: WaterEntry | undefined;
   /** Each reading is a request, so only rows in view ask for theirs. */
   inView: boolean;
 }
 
+const GroupHead = styled.View({ paddingTop: SPACE.m });
 const Line = styled(Row)({
   minHeight: 64,
   paddingVertical: SPACE.s,
+  rowGap: 0,
+  alignContent: 'center',
   justifyContent: 'flex-end',
 });
-const Name = styled.View({ flexGrow: 1, flexShrink: 1, flexBasis: 150 });
+const Name = styled.View(({ theme }) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: 130 * theme.fontScale,
+}));
+const Reason = styled(Caption)({ width: '100%' });
 
-export const WaterRow = memo(({ station, km, inView }: Props) => {
-  const { t, temperature, moment, distance } = useFormat();
+export const WaterRow = memo(({ entry, above, inView }: Props) => {
+  const { station, km, group } = entry;
+  const format = useFormat();
+  const { t, temperature, moment, distance } = format;
   const now = useHour();
   const reading = useResource('waterReading', station.code, inView);
   const { value, failure, loading } = reading;
   const retry = useRetry(reading);
+  const told = useResource('waterReading', above?.station.code ?? '', false);
+  const reason = useClock((minute) =>
+    failure && failure.kind !== told.failure?.kind
+      ? failureReason(failure, format, minute)
+      : null
+  );
+  // LHMT's "VMS" is short for water gauging station, after a name in the genitive.
+  const site = station.name.replace(/ VMS$/, ` ${t('common.station')}`);
+
   return (
-    <Line $wrap testID={`water-${station.code}`}>
-      <Name accessible>
-        <BodyText $weight="bold">{station.name}</BodyText>
-        <Caption>{`${station.waterBody} · ${distance(km)}`}</Caption>
-      </Name>
-      {value && (
-        <View accessible>
-          <Lead
-            $weight="medium"
-            $align="right"
-            $tone={isOldObservation(value.time, now) ? 'old' : 'title'}>
-            {temperature(value.waterTemp, 1)}
-          </Lead>
-          <Caption $align="right">{moment(value.time, now)}</Caption>
-        </View>
+    <>
+      {group !== above?.group && (
+        <GroupHead>
+          <SectionHead title={t(`water.${group}`)} />
+        </GroupHead>
       )}
-      {value === null && <Caption>{t('common.noData')}</Caption>}
-      {loading &&
-        (inView ? (
-          <Skeleton height={36} width={56} />
-        ) : (
-          <Caption>{MISSING}</Caption>
-        ))}
-      {failure && <TextButton {...retry} />}
-    </Line>
+      <Line $wrap testID={`water-${station.code}`}>
+        <Name accessible>
+          <BodyText $weight="bold">{station.waterBody || site}</BodyText>
+          <Caption>
+            {[station.waterBody && site, distance(km)]
+              .filter(Boolean)
+              .join(' · ')}
+          </Caption>
+        </Name>
+        {value && (
+          <View accessible>
+            <Lead
+              $weight="medium"
+              $align="right"
+              $tone={isOldObservation(value.time, now) ? 'old' : 'title'}>
+              {temperature(value.waterTemp, 1)}
+            </Lead>
+            <Caption $align="right">{moment(value.time, now)}</Caption>
+          </View>
+        )}
+        {value === null && <Caption>{t('common.noData')}</Caption>}
+        {loading && inView && <Skeleton height={36} width={56} />}
+        {failure && <TextButton {...retry} />}
+        {reason && <Reason $tone="alert">{reason}</Reason>}
+      </Line>
+    </>
   );
 });

@@ -1,0 +1,12 @@
+// The app's side of the map page, which Jest does not run.
+import { fireEvent } from '@testing-library/react-native';
+import { id, pass } from './renderApp';
+
+export const fromMap = async (message) => {
+  fireEvent(id('map-page'), 'message', {
+    nativeEvent: { data: JSON.stringify(message) },
+  });
+  await pass();
+  // The sheet loads on first use, and only then asks for its reading.
+  await pass();
+};
