@@ -1,4 +1,4 @@
-import { easter, feastsOn, nameDaysOn } from '@domain/calendar';
+import { addMonths, easter, feastsOn, nameDaysOn } from '@domain/calendar';
 import { addDays } from '@utils/clock';
 import { range } from '@utils/lists';
 import { describeShared, readShared } from '../support/shared';
@@ -41,6 +41,15 @@ test('an observance is not shown before its first year', () => {
 
 test('every day has its names', () => {
   expect(LEAP_YEAR.filter((date) => nameDaysOn(date) === '')).toEqual([]);
+});
+
+test.each([
+  ['2027-01-31', 1, '2027-02-28'],
+  ['2028-03-30', -1, '2028-02-29'],
+  ['2027-12-24', 1, '2028-01-24'],
+  ['2027-01-06', -1, '2026-12-06'],
+])('%s and %i months is %s', (date, months, expected) => {
+  expect(addMonths(date, months)).toBe(expected);
 });
 
 describeShared('the reference calendar', () => {

@@ -27,6 +27,13 @@ export const easter = (year: number) => {
   return addDays(fullMoon, 7 - (dateParts(fullMoon).weekday % 7));
 };
 
+/** The same day of another month, or the last day of a shorter one. */
+export const addMonths = (date: string, months: number) => {
+  const { year, month, day } = dateParts(date);
+  const lastDay = dateParts(makeDate(year, month + months + 1, 0)).day;
+  return makeDate(year, month + months, Math.min(day, lastDay));
+};
+
 const fallsOn = (rule: Rule, date: string) => {
   const { year, month, day, weekday } = dateParts(date);
   if (rule.type === 'easter') {

@@ -2,16 +2,18 @@ import { useState } from 'react';
 import { BodyText, Caption } from '@components/common/text';
 import { TextButton } from '@components/common/buttons';
 import { DayStepper } from '@components/common/DayStepper';
-import { Card } from '@components/common/layout';
+import { Card, Hairline, Stack } from '@components/common/layout';
 import { Screen, ScrollBody } from '@components/common/Screen';
 import { SectionHead } from '@components/common/SectionHead';
-import { feastsOn, nameDaysOn } from '@domain/calendar';
+import { addMonths, feastsOn, nameDaysOn } from '@domain/calendar';
+import { monthOfYear } from '@domain/wording/calendar';
 import { useToday } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
 import { addDays } from '@utils/clock';
 
 export const CalendarScreen = () => {
-  const { t, language, longDate } = useFormat();
+  const format = useFormat();
+  const { t, language, longDate } = format;
   const today = useToday();
   const [chosen, setChosen] = useState<string | null>(null);
   const date = chosen ?? today;
@@ -19,11 +21,20 @@ export const CalendarScreen = () => {
   return (
     <Screen title={t('calendar.title')}>
       <ScrollBody>
-        <DayStepper
-          label={longDate(date)}
-          onPrevious={() => setChosen(addDays(date, -1))}
-          onNext={() => setChosen(addDays(date, 1))}
-        />
+        <Stack $gap="none">
+          <DayStepper
+            unit="month"
+            label={monthOfYear(date, format)}
+            onPrevious={() => setChosen(addMonths(date, -1))}
+            onNext={() => setChosen(addMonths(date, 1))}
+          />
+          <Hairline />
+          <DayStepper
+            label={longDate(date)}
+            onPrevious={() => setChosen(addDays(date, -1))}
+            onNext={() => setChosen(addDays(date, 1))}
+          />
+        </Stack>
         <SectionHead title={t('calendar.nameDays')} />
         <BodyText testID="calendar-names">{nameDaysOn(date)}</BodyText>
         <SectionHead title={t('calendar.feasts')} />

@@ -5,18 +5,29 @@ import { Heading } from './text';
 
 interface Props {
   label: string;
+  unit?: 'day' | 'month';
   onPrevious?: () => void;
   onNext?: () => void;
 }
 
-export const DayStepper = ({ label, onPrevious, onNext }: Props) => {
+const LABELS = {
+  day: { previous: 'common.previousDay', next: 'common.nextDay' },
+  month: { previous: 'common.previousMonth', next: 'common.nextMonth' },
+} as const;
+
+export const DayStepper = ({
+  label,
+  unit = 'day',
+  onPrevious,
+  onNext,
+}: Props) => {
   const { t } = useFormat();
   return (
     <Row $gap="none">
       <IconButton
-        testID="previous-day"
+        testID={`previous-${unit}`}
         icon="previous"
-        label={t('common.previousDay')}
+        label={t(LABELS[unit].previous)}
         disabled={!onPrevious}
         onPress={onPrevious}
       />
@@ -28,9 +39,9 @@ export const DayStepper = ({ label, onPrevious, onNext }: Props) => {
         {label}
       </Heading>
       <IconButton
-        testID="next-day"
+        testID={`next-${unit}`}
         icon="next"
-        label={t('common.nextDay')}
+        label={t(LABELS[unit].next)}
         disabled={!onNext}
         onPress={onNext}
       />
