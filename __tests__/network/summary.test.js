@@ -43,7 +43,9 @@ test('the endpoint gets the forecast, warnings and language, and no place', asyn
       hours: expect.objectContaining({ length: 48 }),
       days: expect.arrayContaining([expect.objectContaining({ max: 6 })]),
     },
-    warnings: [expect.objectContaining({ level: 'orange' })],
+    warnings: [
+      expect.objectContaining({ level: 'orange', untilFurtherNotice: false }),
+    ],
   });
   expect(sent.body).not.toMatch(/kaun|LT0\d\d|"lat|"lon/i);
 });

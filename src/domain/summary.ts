@@ -22,6 +22,8 @@ export interface SummaryRequest extends SummaryOptions {
   snapshot: ForecastSnapshot;
   warnings: SummaryWarning[];
   language: Language;
+  /** The demo's, so that one scenario never shows another's text. */
+  scenario?: string;
 }
 
 export const summaryWarnings = (

@@ -3,13 +3,15 @@ import type { ForecastSnapshot } from '@domain/model';
 import { summaryWarnings } from '@domain/summary';
 import type { Watch } from '@domain/warnings/areas';
 import { isOldForecast } from '@domain/weather/age';
+import { demoScenario } from '@store/device/demoScenario';
 import { selectShownTimeline } from '@store/warnings/selectors';
 import { useClock } from './clock';
-import { useAppSelector, useFormat, useOnline } from './store';
+import { useAppDispatch, useAppSelector, useFormat, useOnline } from './store';
 import { useResource } from './useResource';
 import { useWarningClock, useWarnings } from './useWarnings';
 
 export const useSummary = (watch: Watch, snapshot: ForecastSnapshot) => {
+  const dispatch = useAppDispatch();
   const { language } = useFormat();
   const windUnit = useAppSelector((state) => state.settings.windUnit);
   const timeline = useAppSelector(selectShownTimeline);
@@ -32,8 +34,9 @@ export const useSummary = (watch: Watch, snapshot: ForecastSnapshot) => {
       language,
       warningsChecked,
       windUnit,
+      scenario: dispatch(demoScenario()),
     }),
-    [snapshot, timeline, language, now, warningsChecked, windUnit]
+    [dispatch, snapshot, timeline, language, now, warningsChecked, windUnit]
   );
   const { value, failure } = useResource(
     'summary',

@@ -172,8 +172,14 @@ const definitions = {
     schema: v.nullable(v.string()),
     maxAge: Infinity,
     limit: 30,
-    fetch: async ({ snapshot, warnings, language, ...added }, { summary }) =>
-      summary?.summarise(snapshot, warnings, language, added) ?? null,
+    fetch: async (
+      { snapshot, warnings, language, warningsChecked, windUnit },
+      { summary }
+    ) =>
+      summary?.summarise(snapshot, warnings, language, {
+        warningsChecked,
+        windUnit,
+      }) ?? null,
   }),
 };
 
