@@ -13,6 +13,7 @@ const createViewTree = () => {
 
   const tree = {
     made: 0,
+    onCommit: () => {},
     all: () => flatten(roots),
     /** The last one, since a stack keeps the screens beneath its top mounted. */
     find: (testID) =>
@@ -41,6 +42,7 @@ const createViewTree = () => {
       appendChildToSet: (set, child) => set.push(child),
       completeRoot: (_rootTag, set) => {
         roots = set;
+        tree.onCommit();
       },
       registerEventHandler: (handler) => {
         dispatch = handler;
