@@ -16,7 +16,6 @@ const phone = (platform, testMatch) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-  resolver: 'react-native-reanimated/jest/resolver.js',
   testEnvironment: '<rootDir>/__tests__/support/phoneEnvironment.js',
   testMatch,
   setupFiles: [
@@ -24,13 +23,9 @@ const phone = (platform, testMatch) => ({
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/__tests__/support/phoneSetup.js',
   ],
-  // Metro bundles its source; the compiled copy's worklets capture all of React Native.
-  moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
-  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/react-native-skia|@gorhom|uuid|immer|@reduxjs|react-redux|lucide-react-native|react-error-boundary))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/react-native-skia|uuid|immer|@reduxjs|react-redux|react-error-boundary))',
   ],
   fakeTimers: { enableGlobally: true },
 });

@@ -1,6 +1,5 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { createRequire } from 'node:module';
 import { defineConfig } from 'vite';
@@ -8,28 +7,6 @@ import { defineConfig } from 'vite';
 const require = createRequire(import.meta.url);
 const root = path.dirname(fileURLToPath(import.meta.url));
 require('./scripts/buildMapPage')();
-
-const USES_WORKLETS =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|sortables)|@gorhom|@shopify)\/.*\.js$/;
-
-// Without this, dragging to reorder fails silently.
-const worklets = {
-  name: 'worklets',
-  enforce: 'pre',
-  async transform(code, id) {
-    const [filename] = id.split('?');
-    if (!USES_WORKLETS.test(filename) || !/worklet|use[A-Z]|Gesture/.test(code))
-      return null;
-    const result = await babel.transformAsync(code, {
-      filename,
-      babelrc: false,
-      configFile: false,
-      parserOpts: { plugins: ['jsx'] },
-      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-    });
-    return { code: result.code, map: null };
-  },
-};
 
 const replacements = {
   'react-native': 'react-native-web',
@@ -71,7 +48,7 @@ export default defineConfig(({ command, mode }) => ({
   base: './',
   envDir: root,
   envPrefix: ['SUMMARY_URL', 'PRIVACY_URL'],
-  plugins: [worklets, react()],
+  plugins: [react()],
   define: { __DEV__: command === 'serve', global: 'globalThis' },
   resolve: {
     extensions,
@@ -86,11 +63,7 @@ export default defineConfig(({ command, mode }) => ({
     ],
   },
   optimizeDeps: {
-    rolldownOptions: {
-      resolve: { extensions },
-      moduleTypes,
-      plugins: [worklets],
-    },
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
   },
   server: { host: '127.0.0.1', proxy: mode === 'demo' ? {} : proxy },
   build: {

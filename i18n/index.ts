@@ -1,8 +1,7 @@
-// Hermes has no Intl.PluralRules, and without it Lithuanian plurals are wrong.
-import 'intl-pluralrules';
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import en from './en.json';
 import lt from './lt.json';
+import { PLURAL_FORM } from './pluralForms';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -21,9 +20,28 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const translatorFor = (language: 'lt' | 'en') =>
-  i18n.getFixedT(language);
+/**
+ * i18next's look-up and interpolation alone. Its own `t` also searches for
+ * namespaces, contexts and fallbacks, which took a tenth of start-up.
+ */
+export const translatorFor = (language: 'lt' | 'en') => {
+  const textOf = (key: string): string | undefined =>
+    i18n.getResource(language, 'translation', key);
+  const translate = (key: string, values?: { count?: number }) => {
+    const form =
+      values?.count !== undefined && PLURAL_FORM[language](values.count);
+    const text = (form && textOf(`${key}_${form}`)) || (textOf(key) ?? key);
+    return values
+      ? i18n.services.interpolator.interpolate(text, values, language, {})
+      : text;
+  };
+  return translate as TFunction;
+};
 
-export const DATE_NAMES = { en: en.dates, lt: lt.dates };
+/** The texts that come as lists, such as the names of months. */
+export const LISTS = {
+  en: { ...en.dates, credits: en.about.credits },
+  lt: { ...lt.dates, credits: lt.about.credits },
+};
 
 export type Translate = ReturnType<typeof translatorFor>;

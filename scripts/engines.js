@@ -34,13 +34,6 @@ const bundle = (file) =>
     define: { global: 'globalThis' },
   }).outputFiles[0].text;
 
-// The app's Hermes has Intl but for PluralRules, whose polyfill needs this
-// much of NumberFormat. This VM has no Intl at all.
-const INTL = `globalThis.Intl = { NumberFormat: function () {
-  this.format = function (value) { return String(Number(value.toFixed(3))); };
-  this.resolvedOptions = function () { return {}; };
-} };`;
-
 // This VM is older than the app's: it has no classes and no per-iteration `let`.
 const lower = (code) =>
   babel.transformSync(code, {
@@ -84,7 +77,7 @@ const enginesFor = (file) => {
   const hermes = findHermes();
   return {
     node: runner(process.execPath, [], code, 'console.log'),
-    hermes: hermes && runner(hermes, ['-O', '-w'], INTL + lower(code), 'print'),
+    hermes: hermes && runner(hermes, ['-O', '-w'], lower(code), 'print'),
   };
 };
 

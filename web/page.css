@@ -18,6 +18,14 @@
   src: url('../src/assets/typeface/fonts/Roboto-Bold.ttf');
   font-display: swap;
 }
+@font-face {
+  font-family: GiedraGlyphs;
+  src: url('../src/assets/typeface/fonts/GiedraGlyphs.ttf');
+  font-display: block;
+}
+[data-glyph]::before {
+  content: attr(data-glyph);
+}
 html,
 body,
 #root {

@@ -85,7 +85,7 @@ const createFakePlatform = ({ disk = new Map(), build, ...overrides } = {}) => {
     openUrl: async (url) => device.urlsOpened.push(url),
     onFailure: () => {},
     languageTag: () => device.language,
-    version: '1.0.0',
+    version: () => '1.0.0',
     ownFontScale: 1,
     loadChartEngine: async () => {},
   };

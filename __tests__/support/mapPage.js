@@ -7,6 +7,6 @@ export const fromMap = async (message) => {
     nativeEvent: { data: JSON.stringify(message) },
   });
   await pass();
-  // The sheet loads on first use, and only then asks for its reading.
+  // What the message opens asks for its own data in turn.
   await pass();
 };

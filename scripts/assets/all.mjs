@@ -1,5 +1,5 @@
 import './maps.mjs';
-import './symbols.mjs';
+import './glyphs.mjs';
 import './typeface.mjs';
 import './timeZone.mjs';
 import './appIcon.mjs';

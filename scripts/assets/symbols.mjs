@@ -14,7 +14,7 @@ const roles = {
 
 // `heavy` repeats the drops or flakes in a second row. `light` leaves out the
 // middle drop: Meteocons' own drizzle is dots, which read as snow.
-const symbols = {
+const sources = {
   clearDay: 'clear-day',
   clearNight: 'clear-night',
   fewCloudsDay: 'partly-cloudy-day',
@@ -39,7 +39,7 @@ const symbols = {
   wind: 'wind',
 };
 
-const circle = ({ cx, cy, r }) =>
+export const circle = ({ cx, cy, r }) =>
   `M${cx - r} ${cy}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
 const descendants = (node) => [node, ...node.children.flatMap(descendants)];
@@ -82,14 +82,16 @@ const read = (source) => {
   const shapes = shapesOf(svg, clips);
   const drops = shapes.filter(({ role }) => role === 'water');
   if (light) return shapes.filter((shape) => shape !== drops[1]);
-  const secondRow = (heavy ? drops : [])
-    .map((shape) => ({ ...shape, transform: 'translate(-2 8)' }));
+  const secondRow = (heavy ? drops : []).map((shape) => ({
+    ...shape,
+    transform: 'translate(-2 8)',
+  }));
   return [...shapes, ...secondRow];
 };
 
-writeJson(
-  'src/assets/data/symbols.json',
-  Object.fromEntries(
-    Object.entries(symbols).map(([name, source]) => [name, read(source)])
-  )
-);
+export const symbols = Object.entries(sources).map(([name, source]) => [
+  name,
+  read(source),
+]);
+
+writeJson('src/assets/data/symbols.json', Object.fromEntries(symbols));

@@ -156,6 +156,8 @@ export const FONTS = {
   bold: 'Roboto-Bold',
 };
 
+export const GLYPH_FONT = 'GiedraGlyphs';
+
 export const TEXT = {
   display: { size: 72, lineHeight: 80, weight: 'light', tone: 'text' },
   brand: { size: 40, lineHeight: 46, weight: 'light', tone: 'title' },

@@ -42,16 +42,19 @@ export const RootNavigator = () => {
       <Root.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
         {hasPlace && (
           <>
-            <Root.Screen name="Tabs" component={Tabs} />
-            <Root.Screen name="Places" component={PlacesScreen} />
-            <Root.Screen name="Search" component={SearchScreen} />
+            <Root.Screen name="Tabs" getComponent={() => Tabs} />
+            <Root.Screen name="Places" getComponent={() => PlacesScreen} />
+            <Root.Screen name="Search" getComponent={() => SearchScreen} />
           </>
         )}
         {!hasPlace && introduced && (
-          <Root.Screen name="FirstSearch" component={FirstSearchScreen} />
+          <Root.Screen
+            name="FirstSearch"
+            getComponent={() => FirstSearchScreen}
+          />
         )}
         {!hasPlace && !introduced && (
-          <Root.Screen name="Welcome" component={WelcomeScreen} />
+          <Root.Screen name="Welcome" getComponent={() => WelcomeScreen} />
         )}
       </Root.Navigator>
     </NavigationContainer>

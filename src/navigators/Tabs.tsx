@@ -30,10 +30,10 @@ export const Tabs = () => {
     <Tab.Navigator
       tabBar={tabBar}
       screenOptions={{ headerShown: false, popToTopOnBlur: true }}>
-      <Tab.Screen name="Weather" component={HomeTab} />
-      <Tab.Screen name="Warnings" component={WarningsScreen} />
-      <Tab.Screen name="Maps" component={MapsScreen} />
-      <Tab.Screen name="More" component={MoreTab} />
+      <Tab.Screen name="Weather" getComponent={() => HomeTab} />
+      <Tab.Screen name="Warnings" getComponent={() => WarningsScreen} />
+      <Tab.Screen name="Maps" getComponent={() => MapsScreen} />
+      <Tab.Screen name="More" getComponent={() => MoreTab} />
     </Tab.Navigator>
   );
 };

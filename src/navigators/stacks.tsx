@@ -17,24 +17,25 @@ export const STACK_OPTIONS: StackNavigationOptions = {
   cardStyle: { flex: 1 },
 };
 
+// Screens are given by `getComponent`, so that each loads when it is first opened.
 const Weather = createStackNavigator<Routes['Weather']>();
 const More = createStackNavigator<Routes['More']>();
 
 export const HomeTab = () => (
   <Weather.Navigator screenOptions={STACK_OPTIONS}>
-    <Weather.Screen name="Home" component={HomeScreen} />
-    <Weather.Screen name="Day" component={DayScreen} />
-    <Weather.Screen name="OnThisDay" component={OnThisDayScreen} />
-    <Weather.Screen name="Calendar" component={CalendarScreen} />
+    <Weather.Screen name="Home" getComponent={() => HomeScreen} />
+    <Weather.Screen name="Day" getComponent={() => DayScreen} />
+    <Weather.Screen name="OnThisDay" getComponent={() => OnThisDayScreen} />
+    <Weather.Screen name="Calendar" getComponent={() => CalendarScreen} />
   </Weather.Navigator>
 );
 
 export const MoreTab = () => (
   <More.Navigator screenOptions={STACK_OPTIONS}>
-    <More.Screen name="Menu" component={MoreScreen} />
-    <More.Screen name="Water" component={WaterScreen} />
-    <More.Screen name="Calendar" component={CalendarScreen} />
-    <More.Screen name="Settings" component={SettingsScreen} />
-    <More.Screen name="About" component={AboutScreen} />
+    <More.Screen name="Menu" getComponent={() => MoreScreen} />
+    <More.Screen name="Water" getComponent={() => WaterScreen} />
+    <More.Screen name="Calendar" getComponent={() => CalendarScreen} />
+    <More.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <More.Screen name="About" getComponent={() => AboutScreen} />
   </More.Navigator>
 );

@@ -69,7 +69,7 @@ export interface Platform {
   /** Hears of the faults that the platform goes on without. */
   onFailure(report: ReportFailure): void;
   languageTag(): string | undefined;
-  version: string;
+  version(): string;
   /** A text size that the platform leaves the app to apply; 1 on phones. */
   ownFontScale: number;
   loadChartEngine(): Promise<void>;

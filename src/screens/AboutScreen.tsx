@@ -1,3 +1,4 @@
+import { LISTS } from '@i18n/index';
 import { Stack } from '@components/common/layout';
 import { ListRow } from '@components/common/ListRow';
 import { Screen, ScrollBody } from '@components/common/Screen';
@@ -5,12 +6,12 @@ import { SectionHead } from '@components/common/SectionHead';
 import { BodyText, Caption, Figure } from '@components/common/text';
 import { FailureList } from '@components/settings/FailureList';
 import { useAppDispatch, useBuild, useFormat } from '@hooks/store';
-import { openPrivacyPolicy } from '@store/device/deviceThunks';
+import { appVersion, openPrivacyPolicy } from '@store/device/deviceThunks';
 
 export const AboutScreen = () => {
-  const { t } = useFormat();
+  const { t, language } = useFormat();
   const dispatch = useAppDispatch();
-  const { version, sendsSummary, hasPrivacyPolicy } = useBuild();
+  const { sendsSummary, hasPrivacyPolicy } = useBuild();
   return (
     <Screen title={t('about.title')}>
       <ScrollBody>
@@ -18,7 +19,9 @@ export const AboutScreen = () => {
           <Figure role="heading" $tone="title">
             {t('common.appName')}
           </Figure>
-          <Caption>{t('about.version', { version })}</Caption>
+          <Caption>
+            {t('about.version', { version: dispatch(appVersion()) })}
+          </Caption>
         </Stack>
         <BodyText>{t('home.credit')}</BodyText>
         <SectionHead title={t('about.privacyTitle')} />
@@ -34,7 +37,7 @@ export const AboutScreen = () => {
           />
         )}
         <SectionHead title={t('about.creditsTitle')} />
-        {t('about.credits', { returnObjects: true }).map((credit) => (
+        {LISTS[language].credits.map((credit) => (
           <Caption key={credit}>{credit}</Caption>
         ))}
         <FailureList />

@@ -93,7 +93,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
               <OutsideNotice />
             </Above>
           )}
-          <Hero key={place.code} place={place} weather={weather} sky={sky} />
+          <Hero place={place} weather={weather} sky={sky} />
           <Below>
             <Cards>
               {!urgent && banner}
@@ -104,7 +104,6 @@ export const HomeScreen = withShownPlace(({ watch }) => {
               <LocationNotice following={isMyLocation} />
               <Guard>
                 <DailyForecast
-                  key={place.code}
                   weather={weather}
                   timeline={timeline}
                   onRefresh={pull.onRefresh}

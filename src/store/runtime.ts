@@ -85,7 +85,6 @@ export const startRuntime = (platform: Platform) => {
       sendsSummary: !platform.build.demo && services.summary !== null,
       hasPrivacyPolicy: Boolean(platform.build.privacyUrl),
       opensSettings: platform.location.openSettings !== null,
-      version: platform.version,
       ownFontScale: platform.ownFontScale,
     })
   );

@@ -6,25 +6,27 @@ import { DAY, HOUR, MINUTE } from '@config/durations';
 
 const zone = new moment.tz.Zone(vilnius.packed);
 
-const wallClock = (time: number) =>
-  new Date(time - zone.utcOffset(time) * MINUTE).toISOString();
+/** The instant at which UTC reads what Vilnius does at `time`. */
+const wallClock = (time: number) => time - zone.utcOffset(time) * MINUTE;
 
 const utcMidnight = (date: string) => Date.parse(`${date}T00:00:00Z`);
 
 export const utcDateOf = (time: number) =>
   new Date(time).toISOString().slice(0, 10);
 
-export const dateOf = (time: number) => wallClock(time).slice(0, 10);
+export const dateOf = (time: number) => utcDateOf(wallClock(time));
 
-export const clockTime = (time: number) => wallClock(time).slice(11, 16);
+export const clockTime = (time: number) =>
+  new Date(wallClock(time)).toISOString().slice(11, 16);
 
 /** Which of the two it is, for the hour that the clock change repeats. */
 export const repeatedHour = (time: number) => {
-  if (hourOf(time) === hourOf(time + HOUR)) return 'summer';
-  return hourOf(time) === hourOf(time - HOUR) ? 'winter' : null;
+  const clock = wallClock(time);
+  if (clock === wallClock(time + HOUR)) return 'summer';
+  return clock === wallClock(time - HOUR) ? 'winter' : null;
 };
 
-export const hourOf = (time: number) => Number(wallClock(time).slice(11, 13));
+export const hourOf = (time: number) => new Date(wallClock(time)).getUTCHours();
 
 export const startOfHour = (time: number) => Math.floor(time / HOUR) * HOUR;
 

@@ -1,21 +1,23 @@
-import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { ICONS, type IconName } from '@assets/glyphs';
 import type { Colour } from '@assets/theme';
-import { ICONS, type IconName } from './icons';
+import { Glyph, type GlyphProps } from './Glyph';
 
-interface Props {
+interface Props extends Pick<GlyphProps, 'style' | 'testID'> {
   name: IconName;
   size?: number;
   tone?: Colour;
 }
 
 /** Decorative: whatever holds it carries the label. It grows with the text. */
-export const Icon = ({ name, size = 22, tone = 'title' }: Props) => {
+export const Icon = ({ name, size = 22, tone = 'title', ...props }: Props) => {
   const { colours, fontScale } = useTheme();
-  const Shape = ICONS[name];
   return (
-    <View aria-hidden>
-      <Shape size={size * Math.min(fontScale, 1.3)} color={colours[tone]} />
-    </View>
+    <Glyph
+      character={ICONS[name]}
+      size={size * Math.min(fontScale, 1.3)}
+      color={colours[tone]}
+      {...props}
+    />
   );
 };

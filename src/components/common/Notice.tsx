@@ -2,7 +2,7 @@ import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import { TextButton } from './buttons';
 import { Icon } from './Icon';
-import type { IconName } from './icons';
+import type { IconName } from '@assets/glyphs';
 import { Row } from './layout';
 import { Caption } from './text';
 

@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Place } from '@domain/model';
 import type { Day } from '@domain/weather/days';
 import { tableHours } from '@domain/weather/dayTable';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
+import { useInViewFirst } from '@hooks/useInViewFirst';
 import { TextButton } from '../common/buttons';
 import { HeadCell, Table, TableHead } from '../common/Table';
 import { GROW, HourRow } from './HourRow';
@@ -35,8 +36,7 @@ export const HourTable = ({ day, place }: { day: Day; place: Place }) => {
   const { t } = useFormat();
   const now = useHour();
   const [unfolded, setUnfolded] = useState(false);
-  // The chart fills the screen at first, so most rows can follow a frame later.
-  const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
+  const rowCount = useInViewFirst(FIRST_ROWS, day.date);
   const rows = useMemo(() => tableHours(day), [day]);
   const current = rows.filter(({ time }) => time <= now).length - 1;
   const first = unfolded ? 0 : Math.max(0, current);

@@ -1,12 +1,11 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import type { MapMarker } from '@domain/mapMessages';
 import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
 import { Caption } from '../common/text';
 import { CardStatus } from '../common/CardStatus';
 import { MapFrame, TOWN_LABELS } from './MapFrame';
-
-const StationSheet = lazy(() => import('./StationSheet'));
+import { StationSheet } from './StationSheet';
 
 export const RoadsMap = () => {
   const { t } = useFormat();
@@ -38,11 +37,9 @@ export const RoadsMap = () => {
           </Caption>
         )}
       </MapFrame>
-      <Suspense>
-        {open && (
-          <StationSheet station={open} onClose={() => setOpenCode(undefined)} />
-        )}
-      </Suspense>
+      {open && (
+        <StationSheet station={open} onClose={() => setOpenCode(undefined)} />
+      )}
     </>
   );
 };

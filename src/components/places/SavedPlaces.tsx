@@ -1,15 +1,9 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  type RefObject,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, type RefObject } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { placeDetail } from '@domain/wording/places';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
+import { useInViewFirst } from '@hooks/useInViewFirst';
 import { placeMoved } from '@store/places/placesSlice';
 import { selectSavedWatches, selectShownWatch } from '@store/places/selectors';
 import { MovableRow } from './MovableRow';
@@ -45,8 +39,7 @@ export const SavedPlaces = ({
     () => watches.map(({ place }) => place.code),
     [watches]
   );
-  // The rows below the fold are drawn just after the first frame.
-  const rowCount = useDeferredValue(Infinity, reach);
+  const rowCount = useInViewFirst(reach);
   const act = usePlaceActions(codes, onChosen);
 
   const heights = useRef(new Map<string | undefined, number>()).current;

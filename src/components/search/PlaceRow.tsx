@@ -6,7 +6,7 @@ import { highlight, type Segment } from '@domain/search/highlight';
 import { placeName } from '@domain/wording/places';
 import { useAppSelector, useFormat } from '@hooks/store';
 import { IconButton } from '../common/buttons';
-import type { IconName } from '../common/icons';
+import type { IconName } from '@assets/glyphs';
 import { ListRow } from '../common/ListRow';
 import { Span } from '../common/text';
 

@@ -11,7 +11,7 @@ import { WarningBadge } from './WarningBadge';
 const MARKS = { term: <Span $weight="bold" /> };
 
 export const LevelKey = () => {
-  const { t } = useFormat();
+  const { t, language } = useFormat();
   return (
     <Stack testID="level-key" $gap="m">
       <SectionHead title={t('warnings.colours')} />
@@ -23,7 +23,7 @@ export const LevelKey = () => {
             <Caption>
               <Trans
                 i18n={i18n}
-                t={t}
+                t={i18n.getFixedT(language)}
                 i18nKey={`levels.meanings.${level}`}
                 components={MARKS}
               />

@@ -1,7 +1,7 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { warningsOn, type Warning } from '@domain/warnings/timeline';
 import { useFormat } from '@hooks/store';
+import { useInViewFirst } from '@hooks/useInViewFirst';
 import type { PlaceWeather } from '@hooks/usePlaceWeather';
 import { CardStatus } from '../common/CardStatus';
 import { Stack } from '../common/layout';
@@ -26,8 +26,7 @@ export const DailyForecast = ({
 }: Props) => {
   const { t, dayMonth } = useFormat();
   const { value } = forecast;
-  // The rows below the fold are drawn just after the first frame.
-  const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
+  const rowCount = useInViewFirst(FIRST_ROWS, forecast.value?.placeCode);
   const last = days[days.length - 1];
   return (
     <Stack $gap="xs">

@@ -1,11 +1,12 @@
-import { memo, useMemo, useState } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import type { Place, WeatherPoint } from '@domain/model';
 import { upcomingSteps } from '@domain/weather/steps';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
+import { useInViewFirst } from '@hooks/useInViewFirst';
 import { dateOf } from '@utils/clock';
 import { Row, Stack } from '../common/layout';
 import { Footnote } from '../common/text';
@@ -24,9 +25,15 @@ export const HourlyStrip = memo(
     const steps = useMemo(() => upcomingSteps(points, now), [points, now]);
     const width = COLUMN_WIDTH * useTheme().fontScale;
     const inView = Math.ceil(useWindowDimensions().width / width);
+    const drawn = useInViewFirst(inView, place.code);
     const dateAt = (index: number) => dateOf(steps[index]?.time ?? now);
     // The column at the left edge, whose day stays named above the strip.
     const [first, setFirst] = useState(0);
+    const scroller = useRef<ScrollView>(null);
+    useEffect(() => {
+      scroller.current?.scrollTo({ x: 0, animated: false });
+      setFirst(0);
+    }, [place.code]);
     if (steps.length === 0) return null;
 
     return (
@@ -39,35 +46,28 @@ export const HourlyStrip = memo(
             {t('home.stripKey', { unit: format.windUnitLabel })}
           </Footnote>
         </Key>
-        <FlatList
+        <ScrollView
+          ref={scroller}
           horizontal
           testID="hourly-strip"
           role="group"
           accessibilityLabel={t('home.next48')}
           tabIndex={0}
-          data={steps}
-          // What is in view is drawn first, and the rest in small batches after it.
-          initialNumToRender={inView}
-          maxToRenderPerBatch={inView}
-          getItemLayout={(_, index) => ({
-            length: width,
-            offset: width * index,
-            index,
-          })}
-          keyExtractor={({ time }) => String(time)}
           showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
           onScroll={({ nativeEvent }) =>
             setFirst(Math.round(nativeEvent.contentOffset.x / width))
-          }
-          renderItem={({ item, index }) => (
+          }>
+          {steps.slice(0, drawn).map((step, index) => (
             <StripHour
-              step={item}
+              key={step.time}
+              step={step}
               place={place}
               width={width}
               startsDay={dateAt(index) !== dateAt(index - 1)}
             />
-          )}
-        />
+          ))}
+        </ScrollView>
       </Frame>
     );
   }

@@ -1,11 +1,10 @@
-import { memo, useId } from 'react';
-import Svg, { ClipPath, Defs, Path } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
-import { SYMBOL_VIEW_BOX, symbolPaths } from '@assets/symbols';
-import { MISSING } from '@domain/wording/formatter';
+import { symbolLayers } from '@assets/glyphs';
 import { symbolOf, type Condition } from '@domain/weather/conditions';
-import { BodyText } from '../common/text';
+import { MISSING } from '@domain/wording/formatter';
+import { Glyph } from '../common/Glyph';
 import { CENTRED } from '../common/layout';
+import { BodyText } from '../common/text';
 
 interface Props {
   condition: Condition | null;
@@ -18,40 +17,26 @@ const Square = styled.View<{ $size: number }>(({ $size }) => ({
   width: $size,
   height: $size,
 }));
+const LAYER = { position: 'absolute', top: 0, left: 0 } as const;
 
-export const WeatherSymbol = memo(({ condition, daylight, size }: Props) => {
+export const WeatherSymbol = ({ condition, daylight, size }: Props) => {
   const { colours } = useTheme();
-  // In a browser, clip ids are shared by the whole page.
-  const id = useId().replace(/\W/g, '');
   const name = symbolOf(condition, daylight);
-  const paths = name ? symbolPaths(name, colours) : [];
   return (
     <Square aria-hidden $size={size}>
       {name ? (
-        <Svg viewBox={SYMBOL_VIEW_BOX} width={size} height={size}>
-          <Defs>
-            {paths.map(
-              ({ clip }, index) =>
-                clip && (
-                  <ClipPath key={index} id={`${id}c${index}`}>
-                    <Path d={clip} />
-                  </ClipPath>
-                )
-            )}
-          </Defs>
-          {paths.map(({ clip, ...path }, index) => (
-            <Path
-              key={index}
-              {...path}
-              clipPath={clip && `url(#${id}c${index})`}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          ))}
-        </Svg>
+        symbolLayers(name).map(([role, character]) => (
+          <Glyph
+            key={role}
+            character={character}
+            size={size}
+            color={colours[role]}
+            style={LAYER}
+          />
+        ))
       ) : (
         <BodyText $tone="secondary">{MISSING}</BodyText>
       )}
     </Square>
   );
-});
+};

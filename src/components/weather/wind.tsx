@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import type { WeatherPoint } from '@domain/model';
@@ -11,11 +10,12 @@ export const WindArrow = ({ of }: { of: WeatherPoint | undefined }) => {
   const from = useFormat().windDirection(of);
   return (
     from !== null && (
-      <View
+      <Icon
         testID="wind-arrow"
-        style={{ transform: [{ rotate: `${from + 180}deg` }] }}>
-        <Icon name="up" size={14} />
-      </View>
+        name="up"
+        size={14}
+        style={{ transform: [{ rotate: `${from + 180}deg` }] }}
+      />
     )
   );
 };

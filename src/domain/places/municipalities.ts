@@ -2,6 +2,7 @@ import countyTable from '@assets/data/counties.json';
 import municipalityTable from '@assets/data/municipalities.json';
 import seatTable from '@assets/data/seats.json';
 import { distanceKm } from '@utils/geo';
+import { memoizeWeakly } from '@utils/lists';
 import { foldedWords } from '@utils/text';
 import { isLithuanian, type Place } from '../model';
 
@@ -28,18 +29,22 @@ export const areaNameKey = (name: string) =>
     .map((word) => ABBREVIATIONS.get(word) ?? word)
     .join(' ');
 
-const BY_NAME = new Map(
-  MUNICIPALITIES.flatMap((municipality) =>
-    [
-      municipality.name,
-      areaNameKey(municipality.name),
-      areaNameKey(municipality.shortName),
-    ].map((key) => [key, municipality] as const)
-  )
+const BY_NAME = new Map(MUNICIPALITIES.map((each) => [each.name, each]));
+
+// Folded only when a name is first met that is not LHMT's usual one.
+const byKey = memoizeWeakly(
+  (municipalities: typeof MUNICIPALITIES) =>
+    new Map(
+      municipalities.flatMap((each) =>
+        [each.name, each.shortName].map(
+          (name) => [areaNameKey(name), each] as const
+        )
+      )
+    )
 );
 
 export const municipalityNamed = (name: string) =>
-  BY_NAME.get(name) ?? BY_NAME.get(areaNameKey(name));
+  BY_NAME.get(name) ?? byKey(MUNICIPALITIES).get(areaNameKey(name));
 
 export const municipalityOf = (place: Place) =>
   isLithuanian(place) ? municipalityNamed(place.municipality) : undefined;

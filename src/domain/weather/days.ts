@@ -111,9 +111,11 @@ export const forecastDays = (
   now: number
 ): Day[] => {
   const today = dateOf(now);
+  const midnight = startOfDay(today);
+  const tooFar = addDays(today, MAX_FORECAST_DAYS);
   const observed = observedSteps(readings).filter(
     ({ time, airTemp, precip }) =>
-      (airTemp ?? precip) !== null && time >= startOfDay(today) && time <= now
+      (airTemp ?? precip) !== null && time >= midnight && time <= now
   );
   const lastObserved = observed[observed.length - 1]?.time;
   const ahead = forecastSteps(forecast).filter(({ time }) =>
@@ -122,7 +124,7 @@ export const forecastDays = (
   if (ahead.length === 0) return [];
 
   const days = rollUpDays([...observed, ...ahead], startOfHour(now))
-    .filter(({ date }) => date < addDays(today, MAX_FORECAST_DAYS))
+    .filter(({ date }) => date < tooFar)
     .map((day): Day =>
       day.date === today && observed.length === 0
         ? { ...day, coverage: 'restOfToday' }

@@ -1,5 +1,5 @@
 // Every date and time that the app shows or speaks is worded here.
-import { DATE_NAMES, type Translate } from '@i18n/index';
+import { LISTS, type Translate } from '@i18n/index';
 import { DAY, HOUR } from '@config/durations';
 import { addDays, clockTime, dateOf, dateParts } from '@utils/clock';
 import { capitalise } from '@utils/text';
@@ -14,7 +14,7 @@ type Months = 'months' | 'monthsShort';
 
 export const createDateWording = (t: Translate, language: Language) => {
   const nameIn = (list: Weekdays | Months, number: number) =>
-    DATE_NAMES[language][list][number - 1] ?? '';
+    LISTS[language][list][number - 1] ?? '';
 
   const dayMonth = (date: string, style: Months = 'months') => {
     const { month, day } = dateParts(date);

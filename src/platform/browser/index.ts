@@ -40,7 +40,7 @@ export const createBrowserPlatform = (): Platform => ({
   openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   onFailure: () => {},
   languageTag: () => navigator.language,
-  version,
+  version: () => version,
   ownFontScale:
     parseFloat(getComputedStyle(document.documentElement).fontSize) /
     DEFAULT_FONT_PX,

@@ -30,7 +30,7 @@ export const createPhonePlatform = (): Platform => ({
   openUrl: (url) => Linking.openURL(url),
   onFailure,
   languageTag: () => getLocales()[0]?.languageTag,
-  version: getVersion(),
+  version: () => getVersion(),
   ownFontScale: 1,
   loadChartEngine: async () => {},
 });

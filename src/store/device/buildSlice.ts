@@ -8,7 +8,6 @@ const initialState = {
   hasPrivacyPolicy: false,
   /** System settings can be opened, as they cannot from a browser. */
   opensSettings: false,
-  version: '',
   ownFontScale: 1,
 };
 

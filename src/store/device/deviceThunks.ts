@@ -66,6 +66,11 @@ export const watchDevice =
     };
   };
 
+export const appVersion =
+  (): Thunk<string> =>
+  (_dispatch, _getState, { platform }) =>
+    platform.version();
+
 export const loadChartEngine =
   (): Thunk =>
   (_dispatch, _getState, { platform }) =>

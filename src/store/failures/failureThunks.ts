@@ -44,7 +44,7 @@ export const shareFailures =
   (): Thunk =>
   async (dispatch, getState, { platform }) => {
     const text = [
-      `Giedra ${platform.version}`,
+      `Giedra ${platform.version()}`,
       ...getState().failures.log.map(
         (each) =>
           `${new Date(each.at).toISOString()} ${each.task}\n${failureText(each)}`

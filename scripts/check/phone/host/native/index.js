@@ -16,6 +16,7 @@ const createNativeModules = (phone, app) => {
       locationModules,
       notificationModules,
       backgroundFetchModules,
+      () => phone.otherModules(app),
     ].map((create) => create(phone, app))
   );
   return (name) => {

@@ -5,25 +5,7 @@ const { constants, EMITTER, ignoring } = require('./stubs');
 
 const WIDGET = { widgetName: 'WeatherWidget', widgetId: 1 };
 
-/** Stands for the UI runtime's C++ objects. No worklet runs, so nothing moves. */
-const inert = () =>
-  new Proxy(function () {}, {
-    get: (target, key) => {
-      if (key === 'then') return undefined;
-      if (key === Symbol.toPrimitive) return () => 0;
-      return (target[key] ??= inert());
-    },
-    apply: inert,
-    construct: inert,
-  });
-
-const libraryModules = ({ os, disk, settings, widgetWrites }, app) => {
-  const installing = (name) => ({
-    installTurboModule: () => {
-      app.global[name] = inert();
-      return true;
-    },
-  });
+const libraryModules = ({ os, disk, settings, widgetWrites }) => {
   return {
     RNAsyncStorage: {
       legacy_multiGet: async (keys) =>
@@ -62,11 +44,6 @@ const libraryModules = ({ os, disk, settings, widgetWrites }, app) => {
     },
     RNCWebViewModule: {},
     RNSModule: {},
-    WorkletsModule: {
-      ...installing('__workletsModuleProxy'),
-      ...ignoring('start'),
-    },
-    ReanimatedModule: installing('__reanimatedModuleProxy'),
     ...(os === 'android'
       ? {
           AndroidWidget: {
