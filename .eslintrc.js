@@ -58,6 +58,7 @@ module.exports = {
     },
     {
       files: ['src/{components,screens,navigators,hooks}/**'],
+      excludedFiles: 'src/components/common/Glyph.tsx',
       rules: {
         'no-restricted-imports': [
           'error',

@@ -6,15 +6,19 @@ import {
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { Toasts } from '@components/common/Toasts';
+import { FormatContext, useAppSelector } from '@hooks/store';
 import { useAppTheme } from '@hooks/useAppTheme';
 import { useOpenedApp } from '@hooks/useOpenedApp';
 import { RootNavigator } from '@navigators/RootNavigator';
 import type { Runtime } from '@store/runtime';
+import { selectFormatter } from '@store/settings/selectors';
 
 const ThemedApp = () => (
   <ThemeProvider theme={useAppTheme()}>
-    <RootNavigator />
-    <Toasts />
+    <FormatContext value={useAppSelector(selectFormatter)}>
+      <RootNavigator />
+      <Toasts />
+    </FormatContext>
   </ThemeProvider>
 );
 

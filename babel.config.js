@@ -1,13 +1,7 @@
 const alias = require('./scripts/aliases');
 
 module.exports = {
-  presets: [
-    [
-      'module:@react-native/babel-preset',
-      // A module runs when it is first used, so start-up runs only what Home needs.
-      { lazyImportExportTransform: () => true },
-    ],
-  ],
+  presets: ['module:@react-native/babel-preset'],
   plugins: [
     [
       'module-resolver',

@@ -1,4 +1,5 @@
 import en from '../../i18n/en.json';
+import { i18n, translatorFor } from '../../i18n/index';
 import lt from '../../i18n/lt.json';
 
 const PLURAL = /_(one|few|many|other)$/;
@@ -40,5 +41,23 @@ describe.each([
       )
       .filter((key) => !keys.includes(key));
     expect(missing).toEqual([]);
+  });
+
+  test('is worded as by i18next’s own t, with Node’s plural rules', () => {
+    const [ours, theirs] = [translatorFor(language), i18n.getFixedT(language)];
+    const counts = Array.from({ length: 460 }, (_, index) => index / 2 - 5);
+    const differing = flatten(texts).flatMap(([key, text]) =>
+      (PLURAL.test(key) ? counts : [3]).flatMap((count) => {
+        const names = text.match(/(?<={{)\w+/g) ?? [];
+        // A value that looks like a placeholder or a reference stays text.
+        const odd = names.map((name) => [name, '{{count}} $t(tabs.home) $&']);
+        const args = [
+          key.replace(PLURAL, ''),
+          { ...Object.fromEntries(odd), count },
+        ];
+        return ours(...args) === theirs(...args) ? [] : `${key} ${count}`;
+      })
+    );
+    expect(differing).toEqual([]);
   });
 });

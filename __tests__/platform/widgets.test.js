@@ -28,7 +28,7 @@ const {
   registerAndroidWidget,
 } = require('@platform/phone/widget/widgets');
 
-const OPEN_APP = 'Atidarykite programėlę, kad matytumėte orus';
+const OPEN_APP = 'Norėdami matyti orus, atidarykite programėlę';
 
 const propsOf = (node, type) =>
   node.type === type

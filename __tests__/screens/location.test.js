@@ -42,6 +42,20 @@ test.each([20, 3000])(
   }
 );
 
+test('the place list is read again only once the user has moved', async () => {
+  const { device, platform, restart } = await locate({ fix: KAUNAS });
+  const getItem = jest.spyOn(platform.storage, 'getItem');
+  await restart(HOUR);
+  expect(device.fixesTaken).toBe(2);
+  expectMyLocation('Kaunas');
+  expect(getItem).not.toHaveBeenCalledWith('live:cache:places:all');
+
+  device.fix = { lat: 55.71, lon: 21.13, accuracy: 20 };
+  await restart(HOUR);
+  expectMyLocation('Klaipėda');
+  expect(getItem).toHaveBeenCalledWith('live:cache:places:all');
+});
+
 test('nothing is located before the user asks', async () => {
   const { device } = await launch({ access: 'granted', fix: KAUNAS });
   expect(device.fixesTaken).toBe(0);

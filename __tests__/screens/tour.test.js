@@ -24,7 +24,9 @@ test('every screen draws, in Lithuanian', async () => {
   expect(screen.getAllByTestId(/^year-/)).toHaveLength(10);
   await tap('back');
   await tap('open-places');
-  expect(id('place-kaunas')).toHaveTextContent('KaunasKauno m. sav.');
+  expect(id('place-kaunas')).toHaveTextContent(
+    /^KaunasKauno m. sav.−?\d+°Prognozė$/
+  );
   await tap('back');
 
   await tap('tab-warnings');

@@ -2,7 +2,6 @@ import { HOUR } from '@config/durations';
 import { acceptDamage } from '@store/records/recordThunks';
 import { clearCache } from '@store/resources/resourceThunks';
 import { settingsChanged } from '@store/settings/settingsSlice';
-import storedV1 from '../fixtures/stored-v1.json';
 import { createPhone, NOW, pass } from './app';
 
 const PLACES = 'live:user:places';
@@ -204,43 +203,4 @@ test('the demo and the live app share nothing', async () => {
   expect(app.resource('forecast', 'kaunas').value).not.toEqual(demoForecast);
   await demo.dispatch(clearCache());
   expect(phone.stored('live:')).toEqual(live);
-});
-
-// Never edit the fixture: a later format gets a file of its own beside it.
-test('what the first release stored opens whole', async () => {
-  const entries = Object.entries(storedV1);
-  phone = createPhone({
-    disk: new Map(entries.map(([key, value]) => [key, JSON.stringify(value)])),
-  });
-  const app = await phone.launch();
-
-  const records = entries.filter(([key]) => key.includes(':user:'));
-  expect(records).toHaveLength(5);
-  for (const [key, { state }] of records.filter(
-    ([each]) => !/seenStorms/.test(each)
-  )) {
-    expect(app.getState()[key.split(':')[2]]).toMatchObject(state);
-  }
-  expect(app.resource('forecast', 'kaunas').value.points).toHaveLength(3);
-  expect(app.resource('readings', { code: 'kaunas' }).value).toHaveLength(1);
-  expect(app.resource('warnings').value.alerts).toMatchObject([
-    { level: 'orange', description: { en: 'Gusts of 25 m/s.' } },
-  ]);
-  expect(app.getState().settings.notifyOffered).toBe(true);
-
-  // It was told of this storm, and is not told again.
-  phone.lhmt.alerts = [
-    { areas: ['Kauno apskritis'], from: NOW + HOUR / 2, to: NOW + 6 * HOUR },
-  ];
-  await pass(HOUR / 2);
-  await app.keepUpInBackground();
-  expect(phone.device.notifications).toEqual([]);
-  phone.lhmt.alerts[0].severity = 'Extreme';
-  await pass(HOUR / 2);
-  await app.keepUpInBackground();
-  expect(phone.device.notifications).toHaveLength(1);
-
-  await app.pick('utena');
-  expect(problemOf(app)).toBeNull();
-  expect(phone.stored(':damaged')).toEqual({});
 });

@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const { fromRoot, run } = require('./native/project');
 const { buildBundle, PLATFORMS } = require('./releaseBundle');
 
-const MAX_BYTES = 6_000_000;
+const MAX_BYTES = 5_600_000;
 const HERMESC = {
   linux: 'linux64-bin/hermesc',
   darwin: 'osx-bin/hermesc',

@@ -7,7 +7,7 @@ import { useAppSelector } from '@hooks/store';
 import { PlacesScreen } from '@screens/PlacesScreen';
 import { FirstSearchScreen, SearchScreen } from '@screens/SearchScreen';
 import { WelcomeScreen } from '@screens/WelcomeScreen';
-import { STACK_OPTIONS } from './stacks';
+import { FIRST_SCREEN, STACK_OPTIONS } from './stacks';
 import { Tabs } from './Tabs';
 
 const Root = createStackNavigator<Routes['Root']>();
@@ -42,7 +42,11 @@ export const RootNavigator = () => {
       <Root.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded}>
         {hasPlace && (
           <>
-            <Root.Screen name="Tabs" getComponent={() => Tabs} />
+            <Root.Screen
+              name="Tabs"
+              options={FIRST_SCREEN}
+              getComponent={() => Tabs}
+            />
             <Root.Screen name="Places" getComponent={() => PlacesScreen} />
             <Root.Screen name="Search" getComponent={() => SearchScreen} />
           </>

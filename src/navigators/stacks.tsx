@@ -17,13 +17,20 @@ export const STACK_OPTIONS: StackNavigationOptions = {
   cardStyle: { flex: 1 },
 };
 
+/** A stack's first screen never slides in, and follows the one that covers it. */
+export const FIRST_SCREEN: StackNavigationOptions = { animation: 'none' };
+
 // Screens are given by `getComponent`, so that each loads when it is first opened.
 const Weather = createStackNavigator<Routes['Weather']>();
 const More = createStackNavigator<Routes['More']>();
 
 export const HomeTab = () => (
   <Weather.Navigator screenOptions={STACK_OPTIONS}>
-    <Weather.Screen name="Home" getComponent={() => HomeScreen} />
+    <Weather.Screen
+      name="Home"
+      options={FIRST_SCREEN}
+      getComponent={() => HomeScreen}
+    />
     <Weather.Screen name="Day" getComponent={() => DayScreen} />
     <Weather.Screen name="OnThisDay" getComponent={() => OnThisDayScreen} />
     <Weather.Screen name="Calendar" getComponent={() => CalendarScreen} />

@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { GROUNDS, SPACE } from '@assets/theme';
@@ -22,6 +21,7 @@ import { useClock } from '@hooks/clock';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { usePlaceWeather } from '@hooks/usePlaceWeather';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
+import { useScrollReset } from '@hooks/useScrollReset';
 import { relocate } from '@store/location/locationThunks';
 import { refreshResource } from '@store/resources/resourceThunks';
 import { selectShownTimeline } from '@store/warnings/selectors';
@@ -53,11 +53,8 @@ export const HomeScreen = withShownPlace(({ watch }) => {
   );
   useMoveAnnouncement(watch);
 
-  const scroller = useRef<ScrollView>(null);
-  useScrollToTop(scroller);
-  useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [place.code]);
+  const scroll = useScrollReset(place.code);
+  useScrollToTop(scroll.ref);
 
   const pull = usePullToRefresh(() => {
     // The weather on screen refreshes without waiting for a fix.
@@ -81,7 +78,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
       <Fill>
         <Backdrop $sky={sky[0]} />
         <ScrollView
-          ref={scroller}
+          {...scroll}
           testID="home"
           refreshControl={
             <RefreshControl {...pull} tintColor={GROUNDS.sky.text} />
@@ -104,6 +101,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
               <LocationNotice following={isMyLocation} />
               <Guard>
                 <DailyForecast
+                  placeCode={place.code}
                   weather={weather}
                   timeline={timeline}
                   onRefresh={pull.onRefresh}

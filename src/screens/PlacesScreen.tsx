@@ -6,6 +6,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import { IconButton, PillButton } from '@components/common/buttons';
 import { COLUMN, Column } from '@components/common/layout';
+import { TWO_LINE_ROW } from '@components/common/ListRow';
 import { Screen } from '@components/common/Screen';
 import { Caption } from '@components/common/text';
 import { UseMyLocationRow } from '@components/location/UseMyLocationRow';
@@ -14,8 +15,7 @@ import type { Scroller } from '@components/places/useRowGestures';
 import { useAppSelector, useFormat } from '@hooks/store';
 import { useGoHome } from '@hooks/useGoHome';
 
-// A row of two lines at the usual text size, and what is above and below the rows.
-const ROW_HEIGHT = 56;
+// What is above and below the rows.
 const FRAME_HEIGHT = 160;
 
 const Hint = styled(Caption)({ paddingVertical: SPACE.l });
@@ -38,7 +38,7 @@ export const PlacesScreen = () => {
 
   const reachAt = (y: number) =>
     Math.ceil(
-      (y + height - FRAME_HEIGHT) / (ROW_HEIGHT * Math.sqrt(fontScale))
+      (y + height - FRAME_HEIGHT) / (TWO_LINE_ROW * Math.sqrt(fontScale))
     );
   const [reach, setReach] = useState(reachAt(0));
   const view = useRef<ScrollView>(null);

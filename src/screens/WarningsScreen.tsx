@@ -12,6 +12,7 @@ import { NotifyToggle } from '@components/warnings/NotifyToggle';
 import { WarningCard } from '@components/warnings/WarningCard';
 import { WarningStatus } from '@components/warnings/WarningStatus';
 import { SECTIONS, warningSections } from '@domain/warnings/sections';
+import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { useAppSelector, useFormat } from '@hooks/store';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 import { useWarningClock, useWarnings } from '@hooks/useWarnings';
@@ -19,6 +20,7 @@ import { selectWatches } from '@store/places/selectors';
 import { selectAlerts } from '@store/warnings/selectors';
 import { withShownPlace } from './withShownPlace';
 
+const FIRST_CARDS = 2;
 const TEST_IDS = {
   clear: 'no-warnings',
   checking: 'warnings-checking',
@@ -47,6 +49,10 @@ export const WarningsScreen = withShownPlace(({ watch }) => {
     [alerts, watches, now]
   );
   const filled = SECTIONS.filter((name) => sections[name].length > 0);
+  const isDrawn = useAfterFirstFrame();
+  const drawn = filled
+    .flatMap((name) => sections[name])
+    .slice(0, isDrawn ? Infinity : FIRST_CARDS);
   const toggle = <NotifyToggle testID="notify-toggle" />;
   return (
     <Screen root title={t('tabs.warnings')} updatedAt={warnings.feed.fetchedAt}>
@@ -64,14 +70,16 @@ export const WarningsScreen = withShownPlace(({ watch }) => {
         {filled.map((name) => (
           <Stack key={name} testID={`warnings-${name}`} $gap="m">
             <SectionHead title={t(`warnings.${name}`)} />
-            {sections[name].map((warning) => (
-              <Guard key={warning.id}>
-                <WarningCard warning={warning} now={now} />
-              </Guard>
-            ))}
+            {sections[name]
+              .filter((each) => drawn.includes(each))
+              .map((warning) => (
+                <Guard key={warning.id}>
+                  <WarningCard warning={warning} now={now} />
+                </Guard>
+              ))}
           </Stack>
         ))}
-        <LevelKey />
+        {(isDrawn || drawn.length < FIRST_CARDS) && <LevelKey />}
         {!toggleFirst && toggle}
       </ScrollBody>
     </Screen>

@@ -9,6 +9,8 @@ export interface GlyphProps {
   testID?: string;
 }
 
+const FONT = { fontFamily: GLYPH_FONT, includeFontPadding: false };
+
 // A browser draws it from CSS, so that it is no part of the page's text.
 const content = (glyph: string) =>
   Platform.OS === 'web' ? { dataSet: { glyph } } : { children: glyph };
@@ -21,21 +23,13 @@ export const Glyph = ({
   style,
   testID,
 }: GlyphProps) => {
-  const drawn = {
-    fontFamily: GLYPH_FONT,
-    fontSize: size,
-    lineHeight: size,
-    includeFontPadding: false,
-    color,
-    ...style,
-  };
   return (
     <Text
       aria-hidden
       accessible={false}
       allowFontScaling={false}
       testID={testID}
-      style={drawn}
+      style={[FONT, { fontSize: size, lineHeight: size, color }, style]}
       {...content(character)}
     />
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ICONS, type IconName } from '@assets/glyphs';
 import type { Colour } from '@assets/theme';
@@ -10,14 +11,16 @@ interface Props extends Pick<GlyphProps, 'style' | 'testID'> {
 }
 
 /** Decorative: whatever holds it carries the label. It grows with the text. */
-export const Icon = ({ name, size = 22, tone = 'title', ...props }: Props) => {
-  const { colours, fontScale } = useTheme();
-  return (
-    <Glyph
-      character={ICONS[name]}
-      size={size * Math.min(fontScale, 1.3)}
-      color={colours[tone]}
-      {...props}
-    />
-  );
-};
+export const Icon = memo(
+  ({ name, size = 22, tone = 'title', ...props }: Props) => {
+    const { colours, fontScale } = useTheme();
+    return (
+      <Glyph
+        character={ICONS[name]}
+        size={size * Math.min(fontScale, 1.3)}
+        color={colours[tone]}
+        {...props}
+      />
+    );
+  }
+);

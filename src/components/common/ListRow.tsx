@@ -16,6 +16,9 @@ interface Props extends Omit<TouchableProps, 'children'> {
   trailingIcon?: IconName;
 }
 
+/** The height of a row with a detail, at the usual text size. */
+export const TWO_LINE_ROW = 56;
+
 const Ruled = styled(TouchableRow)(({ theme }) => ({
   gap: SPACE.m,
   minHeight: 52,

@@ -4,6 +4,9 @@ import { styled } from 'styled-components/native';
 import { RADIUS } from '@assets/theme';
 import { useFormat } from '@hooks/store';
 
+// Most waits are over by then, and a pulse would only take time from them.
+const STILL_AT_FIRST = 700;
+
 const Block = styled(Animated.View)<{ $height: number; $width?: number }>(
   ({ theme, $height, $width }) => ({
     height: $height,
@@ -35,11 +38,13 @@ export const Skeleton = ({
       });
     const pulse = Animated.loop(Animated.sequence([fade(0.45), fade(1)]));
     let isShown = true;
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) => {
-      if (isShown && !still) pulse.start();
-    });
+    const timer = setTimeout(async () => {
+      if (!(await AccessibilityInfo.isReduceMotionEnabled()) && isShown)
+        pulse.start();
+    }, STILL_AT_FIRST);
     return () => {
       isShown = false;
+      clearTimeout(timer);
       pulse.stop();
     };
   }, [opacity]);

@@ -9,6 +9,7 @@ import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import { SECOND } from '@config/durations';
 import { DOUBLE_TAP } from '@config/limits';
+import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { Row } from './layout';
 import { BodyText } from './text';
 import { Touchable } from './Touchable';
@@ -88,10 +89,15 @@ const config: ToastConfig = { plain: (params) => <PlainToast {...params} /> };
 // Clear of the tab bar, since a toast swallows presses on what lies under it.
 const ABOVE_TAB_BAR = 76;
 
-export const Toasts = () => (
-  <Toast
-    config={config}
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
-  />
-);
+export const Toasts = () => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    useAfterFirstFrame() && (
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={bottom + ABOVE_TAB_BAR}
+      />
+    )
+  );
+};

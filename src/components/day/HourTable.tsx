@@ -4,7 +4,7 @@ import type { Day } from '@domain/weather/days';
 import { tableHours } from '@domain/weather/dayTable';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
-import { useInViewFirst } from '@hooks/useInViewFirst';
+import { useInViewFirst } from '@hooks/firstFrame';
 import { TextButton } from '../common/buttons';
 import { HeadCell, Table, TableHead } from '../common/Table';
 import { GROW, HourRow } from './HourRow';

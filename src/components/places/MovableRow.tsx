@@ -1,34 +1,40 @@
-import type { ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Animated } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import { useFormat } from '@hooks/store';
-import { COVER } from '../common/layout';
 import { BodyText } from '../common/text';
 import type { Grip } from './useRowGestures';
 
 const Bin = styled.View(({ theme }) => ({
-  ...COVER,
-  alignItems: 'flex-end',
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  left: '100%',
+  overflow: 'hidden',
   justifyContent: 'center',
-  paddingRight: SPACE.xl,
   backgroundColor: theme.colours.red,
 }));
+// Out of the flow, so that the narrow gap at a swipe's start does not wrap it.
+const Word = styled(BodyText)({
+  position: 'absolute',
+  left: SPACE.l,
+  width: 160,
+});
 
-const DeleteAction = () => (
-  <Bin aria-hidden>
-    <BodyText $weight="medium" $tone="onRed" maxFontSizeMultiplier={1.4}>
+/** It fills the gap that a swipe opens, so no red can show between rows. */
+const DeleteAction = ({ width }: { width: number }) => (
+  <Bin aria-hidden style={{ width }}>
+    <Word $weight="medium" $tone="onRed" maxFontSizeMultiplier={1.4}>
       {useFormat().t('places.delete')}
-    </BodyText>
+    </Word>
   </Bin>
 );
 
-const Face = styled(Animated.View)<{ $held?: Grip['kind'] }>(
-  ({ theme: { colours }, $held }) => ({
-    backgroundColor: $held === 'drag' ? colours.selected : colours.page,
-  })
+const Face = styled.View<{ $lifted: boolean }>(
+  ({ theme, $lifted }) =>
+    $lifted && { zIndex: 1, backgroundColor: theme.colours.selected }
 );
-const ON_TOP = { zIndex: 1 };
 
 interface Props {
   /** How this row is held, if it is. */
@@ -40,7 +46,6 @@ interface Props {
   children: ReactNode;
 }
 
-/** The red is drawn only under a swipe, so it cannot show between rows. */
 export const MovableRow = ({
   held,
   offset,
@@ -48,19 +53,28 @@ export const MovableRow = ({
   onHeight,
   children,
 }: Props) => {
-  const transform = [
-    { translateX: held === 'swipe' ? offset : 0 },
-    { translateY: held === 'drag' ? offset : shift },
-  ];
+  // Only a held row follows the finger: an animated view each made the list slow to open.
+  const [moved, setMoved] = useState(0);
+  useEffect(() => {
+    if (!held) return;
+    const listener = offset.addListener(({ value }) => setMoved(value));
+    return () => {
+      offset.removeListener(listener);
+      setMoved(0);
+    };
+  }, [held, offset]);
+  const move =
+    held === 'swipe'
+      ? { translateX: moved }
+      : { translateY: held ? moved : shift };
   return (
-    <View
+    <Face
       testID={held && `held-${held}`}
-      style={held && ON_TOP}
+      $lifted={held === 'drag'}
+      style={held || shift ? { transform: [move] } : undefined}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
-      {held === 'swipe' && <DeleteAction />}
-      <Face $held={held} style={{ transform }}>
-        {children}
-      </Face>
-    </View>
+      {children}
+      {held === 'swipe' && <DeleteAction width={-moved} />}
+    </Face>
   );
 };

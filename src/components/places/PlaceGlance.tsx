@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { styled } from 'styled-components/native';
 import { isDaylight } from '@domain/sky';
 import type { Watch } from '@domain/warnings/areas';
@@ -6,9 +6,10 @@ import { timelineOf } from '@domain/warnings/timeline';
 import { conditionOf } from '@domain/weather/conditions';
 import { currentStep } from '@domain/weather/steps';
 import { warningLabel } from '@domain/wording/warnings';
-import { useAppSelector, useFormat } from '@hooks/store';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
 import { useWarningClock } from '@hooks/useWarnings';
+import { restoreResource } from '@store/resources/resourceThunks';
 import { selectAlerts } from '@store/warnings/selectors';
 import { clockTime } from '@utils/clock';
 import { Row } from '../common/layout';
@@ -26,6 +27,11 @@ export const useGlance = (watch: Watch, inView: boolean) => {
     useResource('forecast', watch.place.code, inView).value?.points ?? [],
     now
   );
+  const dispatch = useAppDispatch();
+  // Home then opens this place whole, in one drawing.
+  useEffect(() => {
+    if (inView) void dispatch(restoreResource('readings', watch.place));
+  }, [dispatch, inView, watch.place]);
   const condition = conditionOf(step?.conditionCode ?? null);
   return {
     shown: {
@@ -55,6 +61,7 @@ export const PlaceGlance = memo(
     daylight,
   }: ReturnType<typeof useGlance>['shown']) => {
     const { t } = useFormat();
+    if (!level && airTemp === undefined) return null;
     return (
       <Row $gap="xs">
         {level && (

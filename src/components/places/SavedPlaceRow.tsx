@@ -3,7 +3,8 @@ import { styled } from 'styled-components/native';
 import type { Watch } from '@domain/warnings/areas';
 import { placeName } from '@domain/wording/places';
 import { sentence } from '@domain/wording/spoken';
-import { useFormat } from '@hooks/store';
+import { useAppSelector, useFormat } from '@hooks/store';
+import { selectShownWatch } from '@store/places/selectors';
 import { IconButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { ListRow } from '../common/ListRow';
@@ -14,7 +15,6 @@ export type PlaceAction = 'open' | 'delete' | 'moveUp' | 'moveDown';
 interface Props {
   watch: Watch;
   detail: string;
-  current: boolean;
   editing: boolean;
   inView: boolean;
   first: boolean;
@@ -41,20 +41,14 @@ const BesideButtons = styled(ListRow)({
 });
 
 export const SavedPlaceRow = memo(
-  ({
-    watch,
-    detail,
-    current,
-    editing,
-    inView,
-    first,
-    last,
-    onAction,
-  }: Props) => {
+  ({ watch, detail, editing, inView, first, last, onAction }: Props) => {
     const format = useFormat();
     const { t } = format;
     const { code } = watch.place;
     const title = placeName(watch.place, format);
+    const current = useAppSelector(
+      (state) => selectShownWatch(state) === watch
+    );
     const glance = useGlance(watch, inView);
     const isBarred = { moveUp: first, moveDown: last, delete: false };
     const edits = EDITS.filter(({ name }) => !isBarred[name]);

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { placeDetail } from '@domain/wording/places';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
-import { useInViewFirst } from '@hooks/useInViewFirst';
+import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { placeMoved } from '@store/places/placesSlice';
-import { selectSavedWatches, selectShownWatch } from '@store/places/selectors';
+import { selectSavedWatches } from '@store/places/selectors';
 import { MovableRow } from './MovableRow';
 import { SavedPlaceRow, type PlaceAction } from './SavedPlaceRow';
 import { usePlaceActions } from './usePlaceActions';
@@ -33,13 +33,12 @@ export const SavedPlaces = ({
   const format = useFormat();
   const dispatch = useAppDispatch();
   const watches = useAppSelector(selectSavedWatches);
-  const shown = useAppSelector(selectShownWatch);
   const places = watches.map(({ place }) => place);
   const codes = useMemo(
     () => watches.map(({ place }) => place.code),
     [watches]
   );
-  const rowCount = useInViewFirst(reach);
+  const isDrawn = useAfterFirstFrame();
   const act = usePlaceActions(codes, onChosen);
 
   const heights = useRef(new Map<string | undefined, number>()).current;
@@ -74,7 +73,7 @@ export const SavedPlaces = ({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
-        {watches.slice(0, rowCount).map((watch, index) => (
+        {watches.slice(0, isDrawn ? Infinity : reach).map((watch, index) => (
           <MovableRow
             key={watch.place.code}
             held={grip?.from === index ? grip.kind : undefined}
@@ -84,9 +83,8 @@ export const SavedPlaces = ({
             <SavedPlaceRow
               watch={watch}
               detail={placeDetail(watch.place, places, format)}
-              current={shown === watch}
               editing={editing}
-              inView={index < reach}
+              inView={isDrawn && index < reach}
               first={index === 0}
               last={index === watches.length - 1}
               onAction={onAction}

@@ -1,62 +1,67 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@assets/theme';
 import type { Place } from '@domain/model';
-import { resultRows, type ResultRow as Row } from '@domain/search/results';
+import { resultRows } from '@domain/search/results';
 import { placeDetail } from '@domain/wording/places';
+import { useInViewFirst } from '@hooks/firstFrame';
 import { useFormat } from '@hooks/store';
+import { useScrollReset } from '@hooks/useScrollReset';
 import { COLUMN } from '../common/layout';
-import { ListRow } from '../common/ListRow';
+import { ListRow, TWO_LINE_ROW } from '../common/ListRow';
 import { ResultRow, type OnPick } from './PlaceRow';
 
 interface Props {
   query: string;
   results: Place[];
   /** What shows where there are none. */
-  instead: ReactElement | null;
+  instead: ReactNode;
   onPick: OnPick;
 }
 
 export const Results = ({ query, results, instead, onPick }: Props) => {
   const format = useFormat();
   const { bottom } = useSafeAreaInsets();
-  const list = useRef<FlatList<Row>>(null);
+  // With the keyboard up, about half as many rows are in view.
+  const [height, setHeight] = useState(Infinity);
   const [unfolded, setUnfolded] = useState({ query, cities: [] as string[] });
   const cities = unfolded.query === query ? unfolded.cities : [];
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  const drawn = useInViewFirst(Math.ceil(height / TWO_LINE_ROW), query);
 
-  const renderRow = ({ item }: { item: Row }) =>
-    'place' in item ? (
-      <ResultRow
-        id="search-result"
-        place={item.place}
-        detail={placeDetail(item.place, results, format)}
-        query={query}
-        onPick={onPick}
-      />
-    ) : (
-      <ListRow
-        testID="more-districts"
-        title={format.t('search.moreDistricts', { number: item.hidden })}
-        detail={item.city}
-        trailingIcon="expand"
-        onPress={() => setUnfolded({ query, cities: [...cities, item.city] })}
-      />
+  // Keyed by position, so that a keystroke rewrites the rows and makes none anew.
+  const rows = resultRows(results, cities)
+    .slice(0, drawn)
+    .map((row, index) =>
+      'place' in row ? (
+        <ResultRow
+          key={index}
+          id="search-result"
+          place={row.place}
+          detail={placeDetail(row.place, results, format)}
+          query={query}
+          onPick={onPick}
+        />
+      ) : (
+        <ListRow
+          key={index}
+          testID="more-districts"
+          title={format.t('search.moreDistricts', { number: row.hidden })}
+          detail={row.city}
+          trailingIcon="expand"
+          onPress={() => setUnfolded({ query, cities: [...cities, row.city] })}
+        />
+      )
     );
+
   return (
-    <FlatList
-      ref={list}
+    <ScrollView
+      {...useScrollReset(query)}
       testID="search-results"
-      data={resultRows(results, cities)}
-      renderItem={renderRow}
-      ListEmptyComponent={instead}
-      initialNumToRender={10}
-      windowSize={3}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[COLUMN, { paddingBottom: bottom + SPACE.l }]}
-    />
+      contentContainerStyle={[COLUMN, { paddingBottom: bottom + SPACE.l }]}>
+      {rows.length > 0 ? rows : instead}
+    </ScrollView>
   );
 };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SEATS } from '@domain/places/municipalities';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** What an empty search field offers. */
-export const Suggestions = ({ onPick, onFollowing }: Props) => {
+export const Suggestions = memo(({ onPick, onFollowing }: Props) => {
   const format = useFormat();
   const { t } = format;
   const dispatch = useAppDispatch();
@@ -64,4 +65,4 @@ export const Suggestions = ({ onPick, onFollowing }: Props) => {
       </View>
     </Stack>
   );
-};
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import type { ListedWarning } from '@domain/warnings/sections';
@@ -18,52 +19,48 @@ const Frame = styled.View(({ theme }) => ({
 
 const Content = styled(Stack)({ padding: SPACE.m });
 
-export const WarningCard = ({
-  warning,
-  now,
-}: {
-  warning: ListedWarning;
-  now: number;
-}) => {
-  const format = useFormat();
-  const { t } = format;
-  const places = warning.watches.map((watch) => watchName(watch, format));
-  const { areas, parts, instructions } = warningDetails(warning, format, now);
-  return (
-    <Frame testID="warning">
-      <LevelBand
-        warning={warning}
-        when={t(
-          isActive(warning, now) ? 'warnings.active' : 'warnings.upcoming'
-        )}
-      />
-      <Content $gap="m">
-        <Stack $gap="hair">
-          <BodyText $weight="bold">
-            {capitalise(warningHours(warning, format, now))}
-          </BodyText>
-          {areas && <Caption>{areas}</Caption>}
-          {places.length > 0 && (
-            <Caption $tone="title" $weight="medium">
-              {t('warnings.yourPlaces', { places: places.join(', ') })}
-            </Caption>
+export const WarningCard = memo(
+  ({ warning, now }: { warning: ListedWarning; now: number }) => {
+    const format = useFormat();
+    const { t } = format;
+    const places = warning.watches.map((watch) => watchName(watch, format));
+    const { areas, parts, instructions } = warningDetails(warning, format, now);
+    return (
+      <Frame testID="warning">
+        <LevelBand
+          warning={warning}
+          when={t(
+            isActive(warning, now) ? 'warnings.active' : 'warnings.upcoming'
           )}
-        </Stack>
-        {parts.map(({ label, text }) => (
-          <Stack key={label + text} $gap="none">
-            {label !== '' && <Caption $weight="medium">{label}</Caption>}
-            {text !== '' && <BodyText>{text}</BodyText>}
+        />
+        <Content $gap="m">
+          <Stack $gap="hair">
+            <BodyText $weight="bold">
+              {capitalise(warningHours(warning, format, now))}
+            </BodyText>
+            {areas && <Caption>{areas}</Caption>}
+            {places.length > 0 && (
+              <Caption $tone="title" $weight="medium">
+                {t('warnings.yourPlaces', { places: places.join(', ') })}
+              </Caption>
+            )}
           </Stack>
-        ))}
-        {instructions.length > 0 && (
-          <Stack $gap="none">
-            <BodyText $weight="bold">{t('warnings.whatToDo')}</BodyText>
-            {instructions.map((text) => (
-              <BodyText key={text}>{text}</BodyText>
-            ))}
-          </Stack>
-        )}
-      </Content>
-    </Frame>
-  );
-};
+          {parts.map(({ label, text }) => (
+            <Stack key={label + text} $gap="none">
+              {label !== '' && <Caption $weight="medium">{label}</Caption>}
+              {text !== '' && <BodyText>{text}</BodyText>}
+            </Stack>
+          ))}
+          {instructions.length > 0 && (
+            <Stack $gap="none">
+              <BodyText $weight="bold">{t('warnings.whatToDo')}</BodyText>
+              {instructions.map((text) => (
+                <BodyText key={text}>{text}</BodyText>
+              ))}
+            </Stack>
+          )}
+        </Content>
+      </Frame>
+    );
+  }
+);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { warningsOn, type Warning } from '@domain/warnings/timeline';
 import { useFormat } from '@hooks/store';
-import { useInViewFirst } from '@hooks/useInViewFirst';
+import { useInViewFirst } from '@hooks/firstFrame';
 import type { PlaceWeather } from '@hooks/usePlaceWeather';
 import { CardStatus } from '../common/CardStatus';
 import { Stack } from '../common/layout';
@@ -14,19 +14,21 @@ import { ForecastAge } from './ForecastAge';
 const FIRST_ROWS = 3;
 
 interface Props {
+  placeCode: string;
   weather: PlaceWeather;
   timeline: Warning[];
   onRefresh(): void;
 }
 
 export const DailyForecast = ({
+  placeCode,
   weather: { forecast, days },
   timeline,
   onRefresh,
 }: Props) => {
   const { t, dayMonth } = useFormat();
   const { value } = forecast;
-  const rowCount = useInViewFirst(FIRST_ROWS, forecast.value?.placeCode);
+  const rowCount = useInViewFirst(FIRST_ROWS, placeCode);
   const last = days[days.length - 1];
   return (
     <Stack $gap="xs">

@@ -1,7 +1,8 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import type { ForecastSnapshot } from '@domain/model';
 import type { Watch } from '@domain/warnings/areas';
 import { useToday } from '@hooks/clock';
+import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { useBuild } from '@hooks/store';
 import { Guard } from '../common/Guard';
 import { NotifyOffer } from '../warnings/NotifyOffer';
@@ -19,7 +20,7 @@ interface Props {
 export const HomeCards = memo(({ watch, snapshot }: Props) => {
   const { hasSummary } = useBuild();
   const today = useToday();
-  if (!useDeferredValue(true, false)) return null;
+  if (!useAfterFirstFrame(watch.place.code)) return null;
   return (
     <>
       <NotifyOffer />

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
@@ -6,7 +6,8 @@ import type { Place, WeatherPoint } from '@domain/model';
 import { upcomingSteps } from '@domain/weather/steps';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
-import { useInViewFirst } from '@hooks/useInViewFirst';
+import { useInViewFirst } from '@hooks/firstFrame';
+import { useScrollReset } from '@hooks/useScrollReset';
 import { dateOf } from '@utils/clock';
 import { Row, Stack } from '../common/layout';
 import { Footnote } from '../common/text';
@@ -29,11 +30,10 @@ export const HourlyStrip = memo(
     const dateAt = (index: number) => dateOf(steps[index]?.time ?? now);
     // The column at the left edge, whose day stays named above the strip.
     const [first, setFirst] = useState(0);
-    const scroller = useRef<ScrollView>(null);
-    useEffect(() => {
-      scroller.current?.scrollTo({ x: 0, animated: false });
-      setFirst(0);
-    }, [place.code]);
+    const scroll = useScrollReset(place.code, (x) =>
+      setFirst(Math.round(x / width))
+    );
+
     if (steps.length === 0) return null;
 
     return (
@@ -47,17 +47,13 @@ export const HourlyStrip = memo(
           </Footnote>
         </Key>
         <ScrollView
-          ref={scroller}
           horizontal
           testID="hourly-strip"
           role="group"
           accessibilityLabel={t('home.next48')}
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={50}
-          onScroll={({ nativeEvent }) =>
-            setFirst(Math.round(nativeEvent.contentOffset.x / width))
-          }>
+          {...scroll}>
           {steps.slice(0, drawn).map((step, index) => (
             <StripHour
               key={step.time}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { styled, useTheme } from 'styled-components/native';
 import { symbolLayers } from '@assets/glyphs';
 import { symbolOf, type Condition } from '@domain/weather/conditions';
@@ -19,7 +20,7 @@ const Square = styled.View<{ $size: number }>(({ $size }) => ({
 }));
 const LAYER = { position: 'absolute', top: 0, left: 0 } as const;
 
-export const WeatherSymbol = ({ condition, daylight, size }: Props) => {
+export const WeatherSymbol = memo(({ condition, daylight, size }: Props) => {
   const { colours } = useTheme();
   const name = symbolOf(condition, daylight);
   return (
@@ -39,4 +40,4 @@ export const WeatherSymbol = ({ condition, daylight, size }: Props) => {
       )}
     </Square>
   );
-};
+});

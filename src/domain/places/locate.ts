@@ -40,19 +40,23 @@ const vectorsOf = memoizeWeakly((places: Place[]) =>
 );
 
 /** One pass that keeps the best few: a larger dot product is a nearer place. */
-const nearestPlaces = (places: Place[], from: Coordinates) => {
+export const nearestPlaces = (
+  places: Place[],
+  from: Coordinates,
+  count = WATCHED_PLACES
+) => {
   const { x, y, z } = unitVector(from);
   let best: { place: Place; closeness: number }[] = [];
   for (const vector of vectorsOf(places)) {
     const { place } = vector;
     const closeness = vector.x * x + vector.y * y + vector.z * z;
     if (
-      closeness > (best[WATCHED_PLACES - 1]?.closeness ?? -Infinity) &&
+      closeness > (best[count - 1]?.closeness ?? -Infinity) &&
       wellPlaced(place) === place
     ) {
       best = [...best, { place, closeness }]
         .sort((a, b) => b.closeness - a.closeness)
-        .slice(0, WATCHED_PLACES);
+        .slice(0, count);
     }
   }
   return best.map(({ place }) => place);

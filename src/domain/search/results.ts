@@ -7,9 +7,9 @@ import { isSeat } from '../places/municipalities';
 const DISTRICTS_AT_FIRST = 3;
 
 export type ResultRow =
-  | { key: string; place: Place }
+  | { place: Place }
   /** Stands for the rest of a city's districts. */
-  | { key: string; city: string; hidden: number };
+  | { city: string; hidden: number };
 
 const cityOf = (place: Place) =>
   isSeat(place) ? undefined : /^(.+) \(/.exec(place.name)?.[1];
@@ -23,11 +23,8 @@ export const resultRows = (results: Place[], unfolded: string[]) => {
     // Folding one row away would save nothing.
     const isWhole = !city || hidden <= 1 || unfolded.includes(city);
     const index = isWhole ? 0 : all.findIndex((each) => each === place);
-    if (!city || index < DISTRICTS_AT_FIRST)
-      return [{ key: place.code, place }];
-    return index === DISTRICTS_AT_FIRST
-      ? [{ key: `more ${city}`, city, hidden }]
-      : [];
+    if (!city || index < DISTRICTS_AT_FIRST) return [{ place }];
+    return index === DISTRICTS_AT_FIRST ? [{ city, hidden }] : [];
   });
 };
 

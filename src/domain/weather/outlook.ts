@@ -13,7 +13,7 @@ import {
   type Hazard,
 } from './conditions';
 import { mainFall } from './daySymbol';
-import { forecastSteps, type Step } from './steps';
+import { forecastSteps, stepStart, type Step } from './steps';
 
 export type WetKind = Fall | Hazard | 'mixed';
 
@@ -40,8 +40,6 @@ const DANGER = {
 };
 const dangerOf = (fact: OutlookFact) =>
   DANGER['kind' in fact ? fact.kind : fact.type];
-
-export const stepStart = ({ time, hours }: Step) => time - hours * HOUR;
 
 const hazardIn = (step: Step) => hazardOf(conditionOf(step.conditionCode));
 const isWet = (step: Step) =>

@@ -1,6 +1,7 @@
 import { HOUR } from '@config/durations';
 import { STRIP_SPAN } from '@config/limits';
 import { startOfHour } from '@utils/clock';
+import { memoizeWeakly } from '@utils/lists';
 import type { WeatherPoint } from '../model';
 
 /** A point with the length of the period that ends at it. */
@@ -11,7 +12,7 @@ export interface Step extends WeatherPoint {
 
 const LONGEST_STEP_HOURS = 6;
 
-export const forecastSteps = (points: WeatherPoint[]): Step[] =>
+export const forecastSteps = memoizeWeakly((points: WeatherPoint[]): Step[] =>
   points.map((point, index) => {
     const previous = points[index - 1]?.time ?? point.time - HOUR;
     const next = points[index + 1]?.time ?? Infinity;
@@ -23,7 +24,8 @@ export const forecastSteps = (points: WeatherPoint[]): Step[] =>
       hours: Math.max(1, Math.min(hours, LONGEST_STEP_HOURS)),
       observed: false,
     };
-  });
+  })
+);
 
 export const observedSteps = (points: WeatherPoint[]): Step[] =>
   points.map((point) => ({ ...point, hours: 1, observed: true }));

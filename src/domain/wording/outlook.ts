@@ -1,7 +1,7 @@
 import { clockTime, dateOf, hourOf } from '@utils/clock';
 import { capitalise } from '@utils/text';
-import { stepStart, type OutlookFact, type WetKind } from '../weather/outlook';
-import type { Step } from '../weather/steps';
+import type { OutlookFact, WetKind } from '../weather/outlook';
+import { stepStart, type Step } from '../weather/steps';
 import { END_OF_DAY } from './dates';
 import type { Formatter } from './formatter';
 

@@ -1,5 +1,5 @@
 import { FIX_TIMEOUT, PROMPT_PATIENCE } from '@config/limits';
-import { isUsableFix, resolveFix } from '@domain/places/locate';
+import { isUsableFix } from '@domain/places/locate';
 import { within } from '@utils/async';
 import { reporting } from '../failures/failureThunks';
 import { selectShownWatch } from '../places/selectors';
@@ -14,6 +14,7 @@ import {
   permissionUnanswered,
   type LocationProblem,
 } from './locationEvents';
+import { nameFix } from './namingThunks';
 
 const fail =
   (problem: LocationProblem): Thunk<void> =>
@@ -29,14 +30,14 @@ const takeFix =
     const attempt = dispatch(
       reporting('locate', platform.location.fix(), 'noFix')
     );
-    const list = dispatch(loadResource('places', null));
+    // A first fix needs the list, which may take as long to come.
+    if (!getState().myLocation.last)
+      void dispatch(loadResource('places', null));
     const fix = await within(attempt, FIX_TIMEOUT, 'noFix');
     if (typeof fix === 'string') return dispatch(fail(fix));
     if (!isUsableFix(fix)) return dispatch(fail('noFix'));
 
-    const places = await list;
-    const previous = getState().myLocation.last?.place;
-    const location = places && resolveFix(fix, places, previous, Date.now());
+    const location = await dispatch(nameFix(fix));
     if (!location) return dispatch(fail('noList'));
     dispatch(located({ location, wanted: getState().locating.wanted }));
   };

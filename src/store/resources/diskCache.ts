@@ -55,7 +55,8 @@ export const createDiskCache = (
         });
       const Entry = v.object({ ...Stamped.entries, value: schema });
       const entry = v.safeParse(Entry, parseJson(text));
-      return entry.success ? entry.output : null;
+      // The store walks all of a value that is not frozen yet.
+      return entry.success ? Object.freeze(entry.output) : null;
     },
 
     /** Nobody waits for it: the value is in memory whatever the disk does. */

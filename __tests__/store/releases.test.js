@@ -1,0 +1,71 @@
+// What each release stored. Never edit a fixture: a later format gets its own.
+import { HOUR } from '@config/durations';
+import storedV1 from '../fixtures/stored-v1.json';
+import storedV2 from '../fixtures/stored-v2.json';
+import { createPhone, NOW, pass } from './app';
+
+const phoneWith = (stored) =>
+  createPhone({
+    disk: new Map(
+      Object.entries(stored).map(([key, value]) => [key, JSON.stringify(value)])
+    ),
+  });
+
+const recordsIn = (stored) =>
+  Object.fromEntries(
+    Object.entries(stored)
+      .filter(([key]) => key.includes(':user:'))
+      .map(([key, { state }]) => [key.split(':')[2], state])
+  );
+
+test('release 1.0.0’s records and weather open whole', async () => {
+  const app = await phoneWith(storedV1).launch();
+  const { seenStorms, ...unchanged } = recordsIn(storedV1);
+  expect(Object.keys(unchanged)).toHaveLength(4);
+  expect(app.getState()).toMatchObject(unchanged);
+  expect(app.getState().seenStorms.places).toHaveLength(
+    seenStorms.storms.length
+  );
+  expect(app.getState().settings.notifyOffered).toBe(true);
+  expect(app.resource('forecast', 'kaunas').value.points).toHaveLength(3);
+  expect(app.resource('readings', { code: 'kaunas' }).value).toHaveLength(1);
+  expect(app.resource('warnings').value.alerts).toMatchObject([
+    { level: 'orange', description: { en: 'Gusts of 25 m/s.' } },
+  ]);
+});
+
+test('release 1.1.0’s records and weather open whole', async () => {
+  const app = await phoneWith(storedV2).launch();
+  expect(Object.keys(recordsIn(storedV2))).toHaveLength(6);
+  expect(app.getState()).toMatchObject(recordsIn(storedV2));
+  for (const [key, kind, arg] of [
+    ['forecast:kaunas', 'forecast', 'kaunas'],
+    ['readings:kaunas', 'readings', { code: 'kaunas' }],
+    ['warnings:all', 'warnings', null],
+  ])
+    expect(app.resource(kind, arg)).toMatchObject(
+      storedV2[`live:cache:${key}`]
+    );
+});
+
+test.each([
+  ['1.0.0', storedV1],
+  ['1.1.0', storedV2],
+])('a storm that release %s told of is not told again', async (_, stored) => {
+  const phone = phoneWith(stored);
+  const app = await phone.launch();
+  phone.lhmt.alerts = [
+    { areas: ['Kauno apskritis'], from: NOW + HOUR / 2, to: NOW + 6 * HOUR },
+  ];
+  await pass(HOUR / 2);
+  await app.keepUpInBackground();
+  expect(phone.device.notifications).toEqual([]);
+  phone.lhmt.alerts[0].severity = 'Extreme';
+  await pass(HOUR / 2);
+  await app.keepUpInBackground();
+  expect(phone.device.notifications).toHaveLength(1);
+
+  await app.pick('utena');
+  expect(app.getState().storage.problem).toBeNull();
+  expect(phone.stored(':damaged')).toEqual({});
+});

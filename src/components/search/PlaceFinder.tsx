@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView } from 'react-native';
+import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
+import { MAX_SAVED_PLACES } from '@config/limits';
+import { clearWinner } from '@domain/search/results';
+import { isSearchable } from '@domain/search/searchPlaces';
+import { placeName } from '@domain/wording/places';
+import { useAppDispatch, useFormat } from '@hooks/store';
+import { useGoHome } from '@hooks/useGoHome';
+import { usePlaceSearch } from '@hooks/usePlaceSearch';
+import { choosingBegan } from '@store/location/locationEvents';
+import { pickPlace } from '@store/places/placeThunks';
+import { BodyText, Heading } from '../common/text';
+import { Column, Stack } from '../common/layout';
+import { CardStatus } from '../common/CardStatus';
+import { Notice } from '../common/Notice';
+import { Skeleton } from '../common/Skeleton';
+import { showToast } from '../common/Toasts';
+import type { OnPick } from './PlaceRow';
+import { Results } from './Results';
+import { SearchField } from './SearchField';
+import { Suggestions } from './Suggestions';
+
+const Head = styled(Column)({
+  gap: SPACE.s,
+  paddingTop: SPACE.l,
+  paddingBottom: SPACE.xs,
+});
+const Empty = styled(Stack)({ paddingTop: SPACE.l });
+const AboveKeyboard = styled(KeyboardAvoidingView)({ flex: 1 });
+
+/** As the `first` screen there is no Home yet; it appears with the first place. */
+export const PlaceFinder = ({ first }: { first: boolean }) => {
+  const format = useFormat();
+  const { t } = format;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const [full, setFull] = useState(false);
+  const { list, results } = usePlaceSearch(query);
+  const places = list.value;
+  const searching = isSearchable(query);
+
+  const showHome = useGoHome();
+  const goHome = useCallback(() => {
+    Keyboard.dismiss();
+    if (!first) showHome();
+  }, [first, showHome]);
+  const pick = useCallback<OnPick>(
+    (place, how) => {
+      const outcome = dispatch(pickPlace(place, query));
+      setFull(outcome === 'full');
+      if (outcome === 'duplicate' && how === 'add') {
+        const name = placeName(place, format);
+        showToast(format.t('places.duplicate', { place: name }));
+      }
+      if (outcome !== 'full') goHome();
+    },
+    [dispatch, format, goHome, query]
+  );
+  const submit = () => {
+    const winner = clearWinner(results);
+    if (winner) pick(winner, 'add');
+    else if (results.length > 0) Keyboard.dismiss();
+  };
+  const type = (text: string) => {
+    dispatch(choosingBegan({ first }));
+    setFull(false);
+    setQuery(text);
+  };
+
+  const instead = () => {
+    if (!searching) return <Suggestions onPick={pick} onFollowing={goHome} />;
+    if (!places) return list.loading ? <Skeleton height={200} /> : null;
+    return (
+      <Empty testID="no-results" aria-live="polite">
+        <Heading>{t('search.noResults')}</Heading>
+        <BodyText $tone="secondary">{t('search.noResultsText')}</BodyText>
+      </Empty>
+    );
+  };
+
+  return (
+    <>
+      <Head>
+        <SearchField query={query} onChange={type} onSubmit={submit} />
+        {!places && (
+          <CardStatus
+            testID="list-failure"
+            subject={t('search.listFailed')}
+            of={list}
+          />
+        )}
+        {full && (
+          <Notice
+            testID="places-full"
+            icon="warning"
+            text={t('places.full', { limit: MAX_SAVED_PLACES })}
+            action={{
+              label: t('places.open'),
+              onPress: () =>
+                navigation.navigate('Places', undefined, { pop: true }),
+            }}
+          />
+        )}
+      </Head>
+      {/* Edge to edge, Android no longer resizes the window for the keyboard. */}
+      <AboveKeyboard behavior="padding">
+        <Results
+          query={query}
+          results={results}
+          instead={instead()}
+          onPick={pick}
+        />
+      </AboveKeyboard>
+    </>
+  );
+};
