@@ -34,5 +34,5 @@ body,
 }
 #root {
   display: flex;
-  overflow: hidden;
+  overflow: clip;
 }

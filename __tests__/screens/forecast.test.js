@@ -36,7 +36,10 @@ test('a wind that reads as 0 has no arrow and no direction', async () => {
   ];
   await launchWith({ faults: { latest: { body: { observations } } } });
   expect(id('fact-wind')).toHaveTextContent('Wind0 m/s');
-  expect(within(id('fact-wind')).queryByTestId('wind-arrow')).toBeNull();
+  expect(
+    within(id('fact-wind')).queryByTestId('wind-arrow', { hidden: true })
+  ).toBeNull();
+  expect(screen.getAllByTestId('wind-arrow', { hidden: true })).not.toEqual([]);
   expect(id('current-temperature')).toHaveTextContent('−3°');
 });
 

@@ -271,7 +271,10 @@ describe('Places', () => {
     expect(id('place-kaunas')).toHaveAccessibleName(
       /Red warning: Wind, Forecast for 12:00, 6 degrees, Overcast/
     );
-    expect(within(id('place-vilnius')).queryByTestId('badge-red')).toBeNull();
+    const badgeOf = (code) =>
+      within(id(`place-${code}`)).queryByTestId('badge-red', { hidden: true });
+    expect(badgeOf('kaunas')).toBeTruthy();
+    expect(badgeOf('vilnius')).toBeNull();
   });
 
   test('deleting the last leads to Place Search, also after a restart', async () => {

@@ -1,8 +1,7 @@
-import { HOUR } from '@config/durations';
 import { acceptDamage } from '@store/records/recordThunks';
 import { clearCache } from '@store/resources/resourceThunks';
 import { settingsChanged } from '@store/settings/settingsSlice';
-import { createPhone, NOW, pass } from './app';
+import { createPhone, pass } from './app';
 
 const PLACES = 'live:user:places';
 

@@ -6,6 +6,7 @@ const { buildBundle, PLATFORMS } = require('./releaseBundle');
 
 const journeys = {
   ...require('./phone/journeys/screens'),
+  ...require('./phone/journeys/gestures'),
   ...require('./phone/journeys/location'),
   ...require('./phone/journeys/background'),
   ...require('./phone/journeys/taps'),

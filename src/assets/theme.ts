@@ -173,6 +173,7 @@ export const RADIUS = { field: 6, card: 10, round: 100 };
 
 export const MAX_FONT_SCALE = 2;
 export const MAX_SKY_FONT_SCALE = 1.5;
+export const ICON_SIZE = 22;
 export const TOUCH_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 720;
 

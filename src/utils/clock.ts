@@ -26,7 +26,8 @@ export const repeatedHour = (time: number) => {
   return clock === wallClock(time - HOUR) ? 'winter' : null;
 };
 
-export const hourOf = (time: number) => new Date(wallClock(time)).getUTCHours();
+export const hourOf = (time: number) =>
+  Math.floor((wallClock(time) % DAY) / HOUR);
 
 export const startOfHour = (time: number) => Math.floor(time / HOUR) * HOUR;
 

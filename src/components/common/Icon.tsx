@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ICONS, type IconName } from '@assets/glyphs';
-import type { Colour } from '@assets/theme';
+import { ICON_SIZE, type Colour } from '@assets/theme';
 import { Glyph, type GlyphProps } from './Glyph';
 
 interface Props extends Pick<GlyphProps, 'style' | 'testID'> {
@@ -12,7 +12,7 @@ interface Props extends Pick<GlyphProps, 'style' | 'testID'> {
 
 /** Decorative: whatever holds it carries the label. It grows with the text. */
 export const Icon = memo(
-  ({ name, size = 22, tone = 'title', ...props }: Props) => {
+  ({ name, size = ICON_SIZE, tone = 'title', ...props }: Props) => {
     const { colours, fontScale } = useTheme();
     return (
       <Glyph

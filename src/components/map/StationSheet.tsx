@@ -1,4 +1,5 @@
 import type { Station } from '@domain/model';
+import { stationName } from '@domain/wording/places';
 import { stationFacts } from '@domain/wording/roads';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
@@ -24,7 +25,7 @@ export const StationSheet = ({ station, onClose }: Props) => {
   const head = (
     <Row>
       <Fill>
-        <Heading>{station.name}</Heading>
+        <Heading>{stationName(station, format)}</Heading>
         <Caption>{t(`maps.${kind}`)}</Caption>
       </Fill>
       <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -63,7 +63,8 @@ export const PlaceGlance = memo(
     const { t } = useFormat();
     if (!level && airTemp === undefined) return null;
     return (
-      <Row $gap="xs">
+      // The row’s own label says all of this.
+      <Row $gap="xs" aria-hidden>
         {level && (
           <WarningBadge
             testID={`badge-${level}`}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
+import { ICON_SIZE, SPACE } from '@assets/theme';
 import type { Watch } from '@domain/warnings/areas';
 import { placeName } from '@domain/wording/places';
 import { sentence } from '@domain/wording/spoken';
@@ -40,6 +41,9 @@ const BesideButtons = styled(ListRow)({
   borderBottomWidth: 0,
 });
 
+// In line with the row that has the check mark.
+const UNDER_CHECK = { paddingLeft: ICON_SIZE + SPACE.m };
+
 export const SavedPlaceRow = memo(
   ({ watch, detail, editing, inView, first, last, onAction }: Props) => {
     const format = useFormat();
@@ -73,6 +77,7 @@ export const SavedPlaceRow = memo(
           );
           if (edit) onAction(edit.name, code);
         }}
+        style={!current && !editing && UNDER_CHECK}
         title={title}
         detail={detail}
         icon={current && !editing ? 'check' : undefined}

@@ -35,13 +35,11 @@ const Line = styled(SpokenButton)(({ theme }) => ({
 }));
 
 /** A column that keeps its width from row to row, and grows with the text. */
-const Slot = styled.View<{ $width: number; $grows?: boolean }>(
-  ({ theme, $width, $grows }) => ({
-    minWidth: $width * theme.fontScale,
-    flexGrow: $grows ? 1 : 0,
-    alignItems: $grows ? 'center' : 'flex-start',
-  })
-);
+const Slot = styled.View<{ $centred?: boolean }>(({ theme, $centred }) => ({
+  minWidth: 80 * theme.fontScale,
+  flexGrow: 1,
+  alignItems: $centred ? 'center' : 'flex-start',
+}));
 const Figures = styled(Stack)(({ theme }) => ({
   minWidth: 56 * theme.fontScale,
   alignItems: 'flex-end',
@@ -63,7 +61,7 @@ export const DayRow = memo(
         testID={`day-${day.date}`}
         says={spokenDay(day, format, warning && warningLabel(warning, format))}
         onPress={() => navigation.navigate('Day', { date: day.date })}>
-        <Slot $width={80}>
+        <Slot>
           <BodyText $weight="bold" $tone="title">
             {format.dayName(day.date, now)}
           </BodyText>
@@ -85,7 +83,7 @@ export const DayRow = memo(
             </Corner>
           )}
         </View>
-        <Slot $width={80} $grows>
+        <Slot $centred>
           <BodyText $weight="bold">
             <DegreeRange min={day.min} max={day.max} />
           </BodyText>

@@ -11,7 +11,7 @@ import { useScrollReset } from '@hooks/useScrollReset';
 import { dateOf } from '@utils/clock';
 import { Row, Stack } from '../common/layout';
 import { Footnote } from '../common/text';
-import { StripHour } from './StripHour';
+import { stripHeight, StripHour } from './StripHour';
 
 const COLUMN_WIDTH = 62;
 
@@ -24,7 +24,8 @@ export const HourlyStrip = memo(
     const { t } = format;
     const now = useHour();
     const steps = useMemo(() => upcomingSteps(points, now), [points, now]);
-    const width = COLUMN_WIDTH * useTheme().fontScale;
+    const { fontScale } = useTheme();
+    const width = COLUMN_WIDTH * fontScale;
     const inView = Math.ceil(useWindowDimensions().width / width);
     const drawn = useInViewFirst(inView, place.code);
     const dateAt = (index: number) => dateOf(steps[index]?.time ?? now);
@@ -52,6 +53,7 @@ export const HourlyStrip = memo(
           role="group"
           accessibilityLabel={t('home.next48')}
           tabIndex={0}
+          contentContainerStyle={{ minHeight: stripHeight(steps, fontScale) }}
           showsHorizontalScrollIndicator={false}
           {...scroll}>
           {steps.slice(0, drawn).map((step, index) => (

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
+import { TEXT } from '@assets/theme';
 import type { Place } from '@domain/model';
 import { isDaylight } from '@domain/sky';
 import { conditionOf, isStrongGust } from '@domain/weather/conditions';
@@ -24,6 +25,21 @@ const HourColumn = styled(Spoken)<{ $width: number; $ruled: boolean }>(
     }),
   })
 );
+
+const SYMBOL_SIZE = 36;
+
+/** The tallest column's, so that the strip does not grow as later ones are drawn. */
+export const stripHeight = (steps: Step[], fontScale: number) => {
+  const { caption, body, footnote } = TEXT;
+  const footnotes = Math.max(
+    ...steps.map(
+      ({ precip, hours }) => 1 + Number(precip !== 0) + Number(hours > 1)
+    )
+  );
+  const text =
+    caption.lineHeight + body.lineHeight + footnotes * footnote.lineHeight;
+  return SYMBOL_SIZE + text * fontScale;
+};
 
 interface Props {
   step: Step;
@@ -59,7 +75,7 @@ export const StripHour = memo(({ step, place, startsDay, width }: Props) => {
       <WeatherSymbol
         condition={conditionOf(step.conditionCode)}
         daylight={isDaylight(time, place)}
-        size={36}
+        size={SYMBOL_SIZE}
       />
       <BodyText $weight="bold">
         <Degrees value={step.airTemp} />

@@ -5,6 +5,7 @@ import type { MapMarker } from '../mapMessages';
 import type { Place, WeatherPoint } from '../model';
 import { currentStep, runningStep, stepStart } from '../weather/steps';
 import type { Formatter } from './formatter';
+import { placeName } from './places';
 import { sentence, spokenPrecip } from './spoken';
 
 interface TownForecast {
@@ -41,7 +42,8 @@ export const overview = (
   const usual = sortBy([...byPeriod.values()], ({ length }) => -length)[0]?.[0];
 
   const markers = towns.map(({ town, weather }): MapMarker => {
-    const { code, name, lat, lon } = town;
+    const { code, lat, lon } = town;
+    const name = placeName(town, format);
     const bare = { id: code, kind: 'weather', lat, lon, name } as const;
     if (!weather) return { ...bare, label: name };
     const { airTemp, precip, period } = weather;
