@@ -20,7 +20,7 @@
 }
 @font-face {
   font-family: GiedraGlyphs;
-  src: url('../src/assets/typeface/fonts/GiedraGlyphs.ttf');
+  src: url('../src/assets/typeface/fonts/GiedraGlyphs.ttf?inline');
   font-display: block;
 }
 [data-glyph]::before {

@@ -3,6 +3,7 @@ import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import type { MapMarker } from '@domain/mapMessages';
 import { SEATS } from '@domain/places/municipalities';
+import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { Fill, Stack } from '../common/layout';
 import { MapChrome } from './MapChrome';
 import type { MapPageProps } from './MapPage';
@@ -40,9 +41,8 @@ export const MapFrame = ({
 }: MapPageProps & { children: ReactNode }) => (
   <Sea>
     <Fill>
-      <Suspense>
-        <MapPage {...map} />
-      </Suspense>
+      {/* Loaded in a transition: React holds a shown fallback for 300 ms. */}
+      <Suspense>{useAfterFirstFrame() && <MapPage {...map} />}</Suspense>
     </Fill>
     <MapChrome>
       <Controls>{children}</Controls>

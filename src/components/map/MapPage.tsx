@@ -64,6 +64,12 @@ const MapPage = ({
   const [crashes, setCrashes] = useState(0);
   const restart = () => setCrashes(crashes + 1);
 
+  // First, so that the frames download while the map is drawn.
+  useSent(
+    page,
+    starts,
+    radarRequest && { type: 'loadRadar', request: radarRequest }
+  );
   useSent(page, starts, {
     type: 'scene',
     scene: {
@@ -86,11 +92,6 @@ const MapPage = ({
   });
   useSent(page, starts, { type: 'choosePin', id: chosenPin });
   useSent(page, starts, { type: 'showRadar', time: radarTime });
-  useSent(
-    page,
-    starts,
-    radarRequest && { type: 'loadRadar', request: radarRequest }
-  );
 
   return (
     <Fill>
