@@ -3,7 +3,7 @@ import { FlatList, type ViewToken } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import { Chips } from '@components/common/Chips';
-import { COLUMN, Hairline, Stack } from '@components/common/layout';
+import { COLUMN, Stack } from '@components/common/layout';
 import { CardStatus } from '@components/common/CardStatus';
 import { Screen } from '@components/common/Screen';
 import { Caption } from '@components/common/text';
@@ -15,6 +15,8 @@ import { withShownPlace } from './withShownPlace';
 
 // Rows that only flash past ask for nothing.
 const IN_VIEW = { minimumViewTime: 250, itemVisiblePercentThreshold: 1 };
+
+const FIRST_ROWS = 9;
 
 const Head = styled(Stack)({ paddingTop: SPACE.l });
 
@@ -51,7 +53,7 @@ export const WaterScreen = withShownPlace(({ watch: { place } }) => {
         )}
         viewabilityConfig={IN_VIEW}
         onViewableItemsChanged={onViewChange}
-        ItemSeparatorComponent={Hairline}
+        initialNumToRender={FIRST_ROWS}
         ListHeaderComponent={
           <Head $gap="m">
             <Chips

@@ -24,13 +24,15 @@ interface Props {
 }
 
 const GroupHead = styled.View({ paddingTop: SPACE.m });
-const Line = styled(Row)({
+const Line = styled(Row)(({ theme }) => ({
   minHeight: 64,
   paddingVertical: SPACE.s,
   rowGap: 0,
   alignContent: 'center',
   justifyContent: 'flex-end',
-});
+  borderBottomWidth: 1,
+  borderBottomColor: theme.colours.hairline,
+}));
 const Name = styled.View(({ theme }) => ({
   flexGrow: 1,
   flexShrink: 1,
