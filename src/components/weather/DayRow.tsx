@@ -26,7 +26,7 @@ const Line = styled(SpokenButton)(({ theme }) => ({
   flexWrap: 'wrap',
   alignItems: 'center',
   alignContent: 'center',
-  justifyContent: 'flex-end',
+  justifyContent: 'space-between',
   gap: SPACE.xs,
   minHeight: DAY_ROW_HEIGHT,
   paddingVertical: SPACE.s,
@@ -37,13 +37,14 @@ const Line = styled(SpokenButton)(({ theme }) => ({
 /** A column that keeps its width from row to row, and grows with the text. */
 const Slot = styled.View<{ $centred?: boolean }>(({ theme, $centred }) => ({
   minWidth: 80 * theme.fontScale,
-  flexGrow: 1,
+  flexGrow: $centred ? 1 : 0,
   alignItems: $centred ? 'center' : 'flex-start',
 }));
 const Figures = styled(Stack)(({ theme }) => ({
   minWidth: 56 * theme.fontScale,
   alignItems: 'flex-end',
 }));
+const AtEnd = styled(Row)({ marginLeft: 'auto' });
 const Corner = styled.View({
   position: 'absolute',
   top: -SPACE.s,
@@ -91,7 +92,7 @@ export const DayRow = memo(
             <Footnote>{t(`forecast.${day.coverage}`)}</Footnote>
           )}
         </Slot>
-        <Row $gap="xs">
+        <AtEnd $gap="xs">
           <Figures $gap="xs">
             <Caption $tone={day.precip ? 'text' : 'secondary'}>
               {format.precip(day.precip, day.precipAtLeast)}
@@ -106,7 +107,7 @@ export const DayRow = memo(
               </StrongGust>
             )}
           </Figures>
-        </Row>
+        </AtEnd>
       </Line>
     );
   }
