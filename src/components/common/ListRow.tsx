@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
+import type { IconName } from '@assets/glyphs';
 import { SPACE } from '@assets/theme';
 import { Icon } from './Icon';
-import type { IconName } from '@assets/glyphs';
 import { Fill, Row } from './layout';
 import { BodyText, Caption } from './text';
 import { TouchableRow, type TouchableProps } from './Touchable';

@@ -1,8 +1,8 @@
 import { styled } from 'styled-components/native';
+import type { IconName } from '@assets/glyphs';
 import { RADIUS, SPACE } from '@assets/theme';
 import { TextButton } from './buttons';
 import { Icon } from './Icon';
-import type { IconName } from '@assets/glyphs';
 import { Row } from './layout';
 import { Caption } from './text';
 

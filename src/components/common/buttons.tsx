@@ -1,7 +1,7 @@
 import { styled } from 'styled-components/native';
+import type { IconName } from '@assets/glyphs';
 import { RADIUS, SPACE } from '@assets/theme';
 import { Icon } from './Icon';
-import type { IconName } from '@assets/glyphs';
 import { CENTRED } from './layout';
 import { BodyText } from './text';
 import { Touchable, type TouchableProps } from './Touchable';

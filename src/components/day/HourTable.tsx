@@ -36,7 +36,7 @@ export const HourTable = ({ day, place }: { day: Day; place: Place }) => {
   const { t } = useFormat();
   const now = useHour();
   const [unfolded, setUnfolded] = useState(false);
-  const rowCount = useInViewFirst(FIRST_ROWS, day.date);
+  const rowCount = useInViewFirst(FIRST_ROWS);
   const rows = useMemo(() => tableHours(day), [day]);
   const current = rows.filter(({ time }) => time <= now).length - 1;
   const first = unfolded ? 0 : Math.max(0, current);

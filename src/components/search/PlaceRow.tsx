@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
+import type { IconName } from '@assets/glyphs';
 import { SPACE } from '@assets/theme';
 import type { Place } from '@domain/model';
 import { highlight, type Segment } from '@domain/search/highlight';
 import { placeName } from '@domain/wording/places';
 import { useAppSelector, useFormat } from '@hooks/store';
 import { IconButton } from '../common/buttons';
-import type { IconName } from '@assets/glyphs';
 import { ListRow } from '../common/ListRow';
 import { Span } from '../common/text';
 

@@ -1,9 +1,9 @@
 import { styled } from 'styled-components/native';
+import type { IconName } from '@assets/glyphs';
 import { RADIUS } from '@assets/theme';
 import type { Level } from '@domain/model';
 import { knownPhenomenon, type Phenomenon } from '@domain/warnings/phenomena';
 import { Icon } from '../common/Icon';
-import type { IconName } from '@assets/glyphs';
 import { CENTRED } from '../common/layout';
 
 const ICON_OF: Record<Phenomenon, IconName> = {
