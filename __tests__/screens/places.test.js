@@ -272,7 +272,7 @@ describe('Places', () => {
       /Red warning: Wind, Forecast for 12:00, 6 degrees, Overcast/
     );
     const badgeOf = (code) =>
-      within(id(`place-${code}`)).queryByTestId('badge-red', { hidden: true });
+      within(id(`place-${code}`)).queryByTestId('badge-red');
     expect(badgeOf('kaunas')).toBeTruthy();
     expect(badgeOf('vilnius')).toBeNull();
   });

@@ -1,27 +1,15 @@
 import { useEffect, useRef } from 'react';
-import type {
-  NativeScrollEvent,
-  NativeSyntheticEvent,
-  ScrollView,
-} from 'react-native';
+import type { ScrollView } from 'react-native';
 
-/** Props for a scroll view that goes back to its start for each new `subject`. */
-export const useScrollReset = (
-  subject: string,
-  onOffset?: (offset: number) => void
-) => {
-  const ref = useRef<ScrollView>(null);
-  const offset = useRef(0);
+/** A ref for a scroll view that goes back to its start for each new `subject`. */
+export const useScrollReset = (subject: string) => {
+  const scroller = useRef<ScrollView>(null);
   useEffect(() => {
-    // In a browser even a scroll that goes nowhere lays out the whole page.
-    if (offset.current !== 0)
-      ref.current?.scrollTo({ x: 0, y: 0, animated: false });
+    // With the frame: in a browser a scroll lays out the whole page.
+    const frame = requestAnimationFrame(() =>
+      scroller.current?.scrollTo({ x: 0, y: 0, animated: false })
+    );
+    return () => cancelAnimationFrame(frame);
   }, [subject]);
-  const onScroll = ({
-    nativeEvent: { contentOffset },
-  }: NativeSyntheticEvent<NativeScrollEvent>) => {
-    offset.current = contentOffset.x || contentOffset.y;
-    onOffset?.(offset.current);
-  };
-  return { ref, onScroll, scrollEventThrottle: 50 };
+  return scroller;
 };

@@ -53,8 +53,8 @@ export const HomeScreen = withShownPlace(({ watch }) => {
   );
   useMoveAnnouncement(watch);
 
-  const scroll = useScrollReset(place.code);
-  useScrollToTop(scroll.ref);
+  const scroller = useScrollReset(place.code);
+  useScrollToTop(scroller);
 
   const pull = usePullToRefresh(() => {
     // The weather on screen refreshes without waiting for a fix.
@@ -78,7 +78,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
       <Fill>
         <Backdrop $sky={sky[0]} />
         <ScrollView
-          {...scroll}
+          ref={scroller}
           testID="home"
           refreshControl={
             <RefreshControl {...pull} tintColor={GROUNDS.sky.text} />

@@ -20,7 +20,9 @@ export const Spoken = ({ says, ...props }: Props) => (
   />
 );
 
-/** The same, pressable. Phones want the label on the button, browsers inside it. */
+/** Phones want a button's label on the button, browsers inside it. */
+export const buttonLabel = (says: string) => (inBrowser ? undefined : says);
+
 export const SpokenButton = ({
   onPress,
   testID,
@@ -28,7 +30,7 @@ export const SpokenButton = ({
 }: Props & { onPress(): void }) => (
   <Touchable
     testID={testID}
-    aria-label={inBrowser ? undefined : props.says}
+    aria-label={buttonLabel(props.says)}
     onPress={onPress}>
     <Spoken accessible={false} {...props} />
   </Touchable>

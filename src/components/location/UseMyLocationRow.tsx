@@ -10,6 +10,7 @@ import {
 } from '@store/places/selectors';
 import { Stack } from '../common/layout';
 import { ListRow } from '../common/ListRow';
+import { buttonLabel } from '../common/Spoken';
 import { PlaceGlance, useGlance } from '../places/PlaceGlance';
 import { LocationNotice } from './LocationNotice';
 import { RevokedNotice } from './RevokedNotice';
@@ -28,12 +29,15 @@ const KnownLocation = ({ watch, withWeather, onPress }: KnownProps) => {
   return (
     <ListRow
       testID="my-location"
-      aria-label={sentence([
-        title,
-        watch.place.name,
-        current && format.t('places.current'),
-        ...(withWeather ? glance.spoken : []),
-      ])}
+      aria-current={current}
+      aria-label={buttonLabel(
+        sentence([
+          title,
+          watch.place.name,
+          current && format.t('places.current'),
+          ...(withWeather ? glance.spoken : []),
+        ])
+      )}
       icon={current ? 'check' : 'pin'}
       title={title}
       detail={watch.place.name}

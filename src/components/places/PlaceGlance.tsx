@@ -1,10 +1,12 @@
 import { memo, useEffect } from 'react';
 import { styled } from 'styled-components/native';
+import { SPACE } from '@assets/theme';
 import { isDaylight } from '@domain/sky';
 import type { Watch } from '@domain/warnings/areas';
 import { timelineOf } from '@domain/warnings/timeline';
 import { conditionOf } from '@domain/weather/conditions';
 import { currentStep } from '@domain/weather/steps';
+import { sentence } from '@domain/wording/spoken';
 import { warningLabel } from '@domain/wording/warnings';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
@@ -12,7 +14,7 @@ import { useWarningClock } from '@hooks/useWarnings';
 import { restoreResource } from '@store/resources/resourceThunks';
 import { selectAlerts } from '@store/warnings/selectors';
 import { clockTime } from '@utils/clock';
-import { Row } from '../common/layout';
+import { Spoken } from '../common/Spoken';
 import { BodyText, Footnote } from '../common/text';
 import { WarningBadge } from '../warnings/WarningBadge';
 import { Degrees } from '../weather/Degrees';
@@ -33,27 +35,35 @@ export const useGlance = (watch: Watch, inView: boolean) => {
     if (inView) void dispatch(restoreResource('readings', watch.place));
   }, [dispatch, inView, watch.place]);
   const condition = conditionOf(step?.conditionCode ?? null);
+  const spoken = [
+    warning && warningLabel(warning, format),
+    step && format.t('home.forecastFor', { time: clockTime(step.time) }),
+    step && format.spokenTemperature(step.airTemp),
+    condition && format.condition(condition),
+  ];
   return {
+    spoken,
     shown: {
+      says: sentence(spoken),
       level: warning?.level,
       phenomenon: warning?.phenomenon,
       airTemp: step?.airTemp,
       condition,
       daylight: step !== null && isDaylight(step.time, watch.place),
     },
-    spoken: [
-      warning && warningLabel(warning, format),
-      step && format.t('home.forecastFor', { time: clockTime(step.time) }),
-      step && format.spokenTemperature(step.airTemp),
-      condition && format.condition(condition),
-    ],
   };
 };
 
+const Line = styled(Spoken)({
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACE.xs,
+});
 const Figure = styled.View({ alignItems: 'center' });
 
 export const PlaceGlance = memo(
   ({
+    says,
     level,
     phenomenon,
     airTemp,
@@ -63,8 +73,7 @@ export const PlaceGlance = memo(
     const { t } = useFormat();
     if (!level && airTemp === undefined) return null;
     return (
-      // The row’s own label says all of this.
-      <Row $gap="xs" aria-hidden>
+      <Line accessible={false} says={says}>
         {level && (
           <WarningBadge
             testID={`badge-${level}`}
@@ -90,7 +99,7 @@ export const PlaceGlance = memo(
             </Figure>
           </>
         )}
-      </Row>
+      </Line>
     );
   }
 );

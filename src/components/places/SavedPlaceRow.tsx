@@ -9,6 +9,7 @@ import { selectShownWatch } from '@store/places/selectors';
 import { IconButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { ListRow } from '../common/ListRow';
+import { buttonLabel } from '../common/Spoken';
 import { PlaceGlance, useGlance } from './PlaceGlance';
 
 export type PlaceAction = 'open' | 'delete' | 'moveUp' | 'moveDown';
@@ -61,12 +62,15 @@ export const SavedPlaceRow = memo(
     const line = (
       <Line
         testID={`place-${code}`}
-        aria-label={sentence([
-          title,
-          detail,
-          current && t('places.current'),
-          ...glance.spoken,
-        ])}
+        aria-current={current}
+        aria-label={buttonLabel(
+          sentence([
+            title,
+            detail,
+            current && t('places.current'),
+            ...glance.spoken,
+          ])
+        )}
         accessibilityActions={edits.map(({ name }) => ({
           name,
           label: t(`places.${name}`),

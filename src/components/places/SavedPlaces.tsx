@@ -11,7 +11,7 @@ import { SavedPlaceRow, type PlaceAction } from './SavedPlaceRow';
 import { usePlaceActions } from './usePlaceActions';
 import { useRowGestures, type Scroller } from './useRowGestures';
 
-// A browser ends a gesture with a click on the row under it.
+// A browser ends a gesture with a click on the row under it, unless a new touch has begun.
 const CLICK_AFTER_GESTURE = 50;
 
 interface Props {

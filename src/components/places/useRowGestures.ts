@@ -57,6 +57,7 @@ export const useRowGestures = ({
       windowY: absoluteY,
       fingerY: absoluteY,
       scrollY: scroller.current.y,
+      endedAt: 0,
     });
   };
   const take = (kind: Grip['kind']) => () => {

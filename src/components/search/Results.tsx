@@ -56,7 +56,7 @@ export const Results = ({ query, results, instead, onPick }: Props) => {
 
   return (
     <ScrollView
-      {...useScrollReset(query)}
+      ref={useScrollReset(query)}
       testID="search-results"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"

@@ -31,9 +31,7 @@ export const HourlyStrip = memo(
     const dateAt = (index: number) => dateOf(steps[index]?.time ?? now);
     // The column at the left edge, whose day stays named above the strip.
     const [first, setFirst] = useState(0);
-    const scroll = useScrollReset(place.code, (x) =>
-      setFirst(Math.round(x / width))
-    );
+    const scroller = useScrollReset(place.code);
 
     if (steps.length === 0) return null;
 
@@ -48,6 +46,7 @@ export const HourlyStrip = memo(
           </Footnote>
         </Key>
         <ScrollView
+          ref={scroller}
           horizontal
           testID="hourly-strip"
           role="group"
@@ -55,7 +54,10 @@ export const HourlyStrip = memo(
           tabIndex={0}
           contentContainerStyle={{ minHeight: stripHeight(steps, fontScale) }}
           showsHorizontalScrollIndicator={false}
-          {...scroll}>
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) =>
+            setFirst(Math.round(nativeEvent.contentOffset.x / width))
+          }>
           {steps.slice(0, drawn).map((step, index) => (
             <StripHour
               key={step.time}
