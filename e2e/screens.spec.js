@@ -85,7 +85,11 @@ test.describe('by touch', () => {
       app.lhmt.requests.filter((url) => url.includes('long-term')).length
     ).toBeLessThan(15);
 
-    await drag(page, app.id('place-vilnius'), { dy: 600, hold: 2500 });
+    await drag(page, app.id('place-vilnius'), {
+      dy: 600,
+      hold: 700,
+      until: () => expect(page.getByText(/^Swipe left/)).toBeInViewport(inFull),
+    });
     await expect(page.getByTestId(/^place-(?!name)/).last()).toContainText(
       'Vilnius'
     );

@@ -1,5 +1,5 @@
-/** Drags a finger across an element, in steps, after holding it for `hold` ms. */
-const drag = async (page, locator, { dx = 0, dy = 0, hold = 0 }) => {
+/** Drags a finger across an element, in steps, after holding it for `hold` ms. It lifts after `until`. */
+const drag = async (page, locator, { dx = 0, dy = 0, hold = 0, until }) => {
   await locator.waitFor();
   // Rows take their places a moment after they appear.
   await page.waitForTimeout(800);
@@ -18,6 +18,7 @@ const drag = async (page, locator, { dx = 0, dy = 0, hold = 0 }) => {
     await page.waitForTimeout(30);
   }
   await page.waitForTimeout(hold);
+  await until?.();
   await touch('touchEnd');
 };
 
