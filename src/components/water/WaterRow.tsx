@@ -5,6 +5,7 @@ import { SPACE } from '@assets/theme';
 import type { WaterEntry } from '@domain/water';
 import { isOldObservation } from '@domain/weather/age';
 import { failureReason } from '@domain/wording/failures';
+import { stationName } from '@domain/wording/places';
 import { useClock, useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
@@ -54,8 +55,7 @@ export const WaterRow = memo(({ entry, above, inView }: Props) => {
       ? failureReason(failure, format, minute)
       : null
   );
-  // LHMT's "VMS" is short for water gauging station, after a name in the genitive.
-  const site = station.name.replace(/ VMS$/, ` ${t('common.station')}`);
+  const site = stationName(station, format);
 
   return (
     <>

@@ -40,9 +40,11 @@ export const placeDetail = (
   })}`;
 };
 
-/** LHMT's "AMS" is short for automatic weather station. */
-export const stationName = ({ name }: Station, { t }: Formatter) =>
-  name.replace(/ AMS$/, ` ${t('common.station')}`);
+/** LHMT's "AMS" and "VMS" are short for automatic weather and water gauging station. */
+export const stationName = (
+  { name }: Pick<Station, 'name'>,
+  { t }: Formatter
+) => name.replace(/ [AV]MS$/, ` ${t('common.station')}`);
 
 /** Abroad, "My location" is only the nearest place in Lithuania. */
 export const myLocationLabel = ({ fromAbroad }: Watch, { t }: Formatter) =>
