@@ -1,19 +1,18 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { styled, ThemeProvider, useTheme } from 'styled-components/native';
-import { RADIUS, scaledAtMost, SPACE, type Colour } from '@assets/theme';
+import { styled } from 'styled-components/native';
+import { RADIUS, SPACE, type Colour } from '@assets/theme';
 import { Spoken } from './Spoken';
 import { Footnote } from './text';
+import { TextUpTo } from './TextUpTo';
 
 // The narrowest window, in units of text size, that five columns fit.
 const TABLE_WIDTH = 320;
 
 /** Its text grows with the user's text size only as far as the columns allow. */
 export const Table = ({ children }: { children: ReactNode }) => {
-  const theme = useTheme();
   const fits = Math.max(1, useWindowDimensions().width / TABLE_WIDTH);
-  const capped = useMemo(() => scaledAtMost(theme, fits), [theme, fits]);
-  return <ThemeProvider theme={capped}>{children}</ThemeProvider>;
+  return <TextUpTo scale={fits}>{children}</TextUpTo>;
 };
 
 export const Cell = styled.View<{ $grow?: number }>(({ $grow = 1 }) => ({
