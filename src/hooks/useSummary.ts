@@ -3,15 +3,14 @@ import type { ForecastSnapshot } from '@domain/model';
 import { summaryWarnings } from '@domain/summary';
 import type { Watch } from '@domain/warnings/areas';
 import { isOldForecast } from '@domain/weather/age';
-import { demoScenario } from '@store/device/demoScenario';
 import { selectShownTimeline } from '@store/warnings/selectors';
 import { useClock } from './clock';
-import { useAppDispatch, useAppSelector, useFormat, useOnline } from './store';
+import { useAppSelector, useBuild, useFormat, useOnline } from './store';
 import { useResource } from './useResource';
 import { useWarningClock, useWarnings } from './useWarnings';
 
 export const useSummary = (watch: Watch, snapshot: ForecastSnapshot) => {
-  const dispatch = useAppDispatch();
+  const scenario = useBuild().demoScenario;
   const { language } = useFormat();
   const windUnit = useAppSelector((state) => state.settings.windUnit);
   const timeline = useAppSelector(selectShownTimeline);
@@ -34,9 +33,9 @@ export const useSummary = (watch: Watch, snapshot: ForecastSnapshot) => {
       language,
       warningsChecked,
       windUnit,
-      scenario: dispatch(demoScenario()),
+      scenario,
     }),
-    [dispatch, snapshot, timeline, language, now, warningsChecked, windUnit]
+    [scenario, snapshot, timeline, language, now, warningsChecked, windUnit]
   );
   const { value, failure } = useResource(
     'summary',

@@ -81,6 +81,8 @@ export const startRuntime = (platform: Platform) => {
   store.dispatch(
     buildRead({
       demo: platform.build.demo,
+      demoScenario:
+        (platform.build.demo && platform.build.demoScenario) || undefined,
       hasSummary: services.summary !== null,
       sendsSummary: !platform.build.demo && services.summary !== null,
       hasPrivacyPolicy: Boolean(platform.build.privacyUrl),

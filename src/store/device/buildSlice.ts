@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const initialState = {
   demo: false,
+  /** Undefined in a live build, and in the plain demo. */
+  demoScenario: undefined as string | undefined,
   hasSummary: false,
   /** The summary comes from an endpoint, and not from the demo. */
   sendsSummary: false,
