@@ -22,15 +22,13 @@ export const Glyph = ({
   color,
   style,
   testID,
-}: GlyphProps) => {
-  return (
-    <Text
-      aria-hidden
-      accessible={false}
-      allowFontScaling={false}
-      testID={testID}
-      style={[FONT, { fontSize: size, lineHeight: size, color }, style]}
-      {...content(character)}
-    />
-  );
-};
+}: GlyphProps) => (
+  <Text
+    aria-hidden
+    accessible={false}
+    allowFontScaling={false}
+    testID={testID}
+    style={[FONT, { fontSize: size, lineHeight: size, color }, style]}
+    {...content(character)}
+  />
+);
