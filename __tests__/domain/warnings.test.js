@@ -1,6 +1,7 @@
 import { HOUR } from '@config/durations';
 import { isLithuanian } from '@domain/model';
 import { COUNTIES, MUNICIPALITIES } from '@domain/places/municipalities';
+import { userPlaceOf } from '@domain/places/userPlace';
 import * as areaRules from '@domain/warnings/areas';
 import { warningSections } from '@domain/warnings/sections';
 import { isActive, timelineOf, warningsOn } from '@domain/warnings/timeline';
@@ -11,7 +12,7 @@ import { warningDetails, warningTitle } from '@domain/wording/warnings';
 import { mapPlaces } from '@network/lhmt/listMappers';
 import { describeShared, readShared } from '../support/shared';
 
-const { areaCode, SEA, watchOf } = areaRules;
+const { areaCode, SEA } = areaRules;
 const [en, lt] = ['en', 'lt'].map((language) =>
   createFormatter(language, 'ms')
 );
@@ -28,12 +29,12 @@ const alert = (from, to, { areas = ['LT002'], text = '', ...rest } = {}) => ({
   instruction: BLANK,
   ...rest,
 });
-const watchIn = (municipality, countryCode = 'LT') =>
-  watchOf({ municipality, countryCode });
-const covers = (areaName, watch) =>
-  areaRules.covers({ areas: [{ code: areaCode('', areaName) }] }, watch);
+const userPlaceIn = (municipality, countryCode = 'LT') =>
+  userPlaceOf({ municipality, countryCode });
+const covers = (areaName, userPlace) =>
+  areaRules.covers({ areas: [{ code: areaCode('', areaName) }] }, userPlace);
 
-const KAUNAS = watchIn('Kauno miesto savivaldybė');
+const KAUNAS = userPlaceIn('Kauno miesto savivaldybė');
 
 describe('areas', () => {
   test.each([
@@ -47,7 +48,9 @@ describe('areas', () => {
     ['Vilniaus apskritis', false, false],
   ])('%s covers Kaunas city: %s, its district: %s', (name, city, district) => {
     expect(covers(name, KAUNAS)).toBe(city);
-    expect(covers(name, watchIn('Kauno rajono savivaldybė'))).toBe(district);
+    expect(covers(name, userPlaceIn('Kauno rajono savivaldybė'))).toBe(
+      district
+    );
   });
 
   test('each of the 60 municipalities is under its own name and county only', () => {
@@ -57,7 +60,7 @@ describe('areas', () => {
     ];
     expect(names).toHaveLength(70);
     for (const { name, shortName, county } of MUNICIPALITIES) {
-      expect(names.filter((each) => covers(each, watchIn(name)))).toEqual([
+      expect(names.filter((each) => covers(each, userPlaceIn(name)))).toEqual([
         shortName,
         COUNTIES.find(({ code }) => code === county).name,
       ]);
@@ -65,7 +68,7 @@ describe('areas', () => {
   });
 
   test('a place abroad has none', () => {
-    const abroad = watchIn('Kauno miesto savivaldybė', 'PL');
+    const abroad = userPlaceIn('Kauno miesto savivaldybė', 'PL');
     expect(covers('Kauno apskritis', abroad)).toBe(false);
   });
 
@@ -85,11 +88,11 @@ describeShared('the real place list', () => {
       const row = table.find(
         (each) => each.administrativeDivision === place.municipality
       );
-      const watch = watchOf(place);
+      const userPlace = userPlaceOf(place);
       return !(
-        watch.municipalities[0] === row.municipalityId &&
-        covers(row.shortName, watch) &&
-        covers(row.countyName, watch)
+        userPlace.municipalities[0] === row.municipalityId &&
+        covers(row.shortName, userPlace) &&
+        covers(row.countyName, userPlace)
       );
     });
     expect(missed).toEqual([]);
@@ -150,19 +153,21 @@ test('the list has unplaced warnings first, and the sea for coastal places only'
     alert(0, 5, { areas: [SEA] }),
     alert(0, 5, { areas: ['Pajūris'] }),
   ];
-  const counts = (watch) =>
-    Object.values(warningSections(alerts, [watch], 0)).map(
+  const counts = (userPlace) =>
+    Object.values(warningSections(alerts, [userPlace], 0)).map(
       ({ length }) => length
     );
   expect(counts(KAUNAS)).toEqual([1, 1, 0, 1]);
-  expect(counts(watchIn('Palangos miesto savivaldybė'))).toEqual([1, 0, 1, 1]);
+  expect(counts(userPlaceIn('Palangos miesto savivaldybė'))).toEqual([
+    1, 0, 1, 1,
+  ]);
 });
 
 test('no all-clear is given to a place of an unknown municipality while any warning is out', () => {
   const stateWith = (alerts) =>
     verdictOn(
-      { report: { alerts, doubts: [] } },
-      [watchIn('Naujoji savivaldybė')],
+      { bulletin: { alerts, doubts: [] } },
+      [userPlaceIn('Naujoji savivaldybė')],
       0
     ).state;
   expect([stateWith([]), stateWith([alert(0, 5)])]).toEqual([

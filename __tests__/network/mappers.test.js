@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { HOUR } from '@config/durations';
 import * as model from '@domain/model';
-import { WarningReport } from '@domain/warnings/report';
+import { Bulletin } from '@domain/warnings/bulletin';
 import { RequestFailure } from '@network/failure';
 import { mapPlaces, mapWaterStations } from '@network/lhmt/listMappers';
 import { mapWarnings } from '@network/lhmt/warningMapper';
@@ -54,7 +54,7 @@ test.each([
   [
     'pavojingi_met_reisk_ibl',
     (body) => ({ ...mapWarnings(body, NOW), file: null }),
-    WarningReport,
+    Bulletin,
   ],
 ])('%s with junk anywhere fits the cache or is refused', (path, map, shape) => {
   const damage = fc.tuple(

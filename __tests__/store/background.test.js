@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@config/durations';
-import { MY_LOCATION_CODE } from '@domain/warnings/areas';
+import { MY_LOCATION_CODE } from '@domain/places/userPlace';
 import { located } from '@store/location/locationEvents';
 import { settingsChanged } from '@store/settings/settingsSlice';
 import { removePlace } from '@store/places/placeThunks';

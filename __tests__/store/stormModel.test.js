@@ -1,6 +1,6 @@
 // The real store, mapper and records against a generator that knows the truth.
 import fc from 'fast-check';
-import { watchOf } from '@domain/warnings/areas';
+import { userPlaceOf } from '@domain/places/userPlace';
 import { verdictOn } from '@domain/warnings/verdict';
 import { clearCache } from '@store/resources/resourceThunks';
 import { selectCheck } from '@store/warnings/selectors';
@@ -50,7 +50,7 @@ const live = async (seed) => {
         (code) =>
           verdictOn(
             selectCheck(app.getState()),
-            [watchOf(town(code))],
+            [userPlaceOf(town(code))],
             Date.now()
           ).state === 'clear'
       );

@@ -1,6 +1,6 @@
 // How the feed is read, from its replies to what may be said of Kaunas.
 import { DAY, HOUR, MINUTE } from '@config/durations';
-import { watchOf } from '@domain/warnings/areas';
+import { userPlaceOf } from '@domain/places/userPlace';
 import { timelineOf } from '@domain/warnings/timeline';
 import { verdictOn } from '@domain/warnings/verdict';
 import { clockRead } from '@store/device/deviceSlice';
@@ -8,7 +8,7 @@ import { selectAlerts, selectCheck } from '@store/warnings/selectors';
 import { warningFile } from '../support/fakeLhmt';
 import { createPhone, NOW, pass, town } from './app';
 
-const KAUNAS = watchOf(town('kaunas'));
+const KAUNAS = userPlaceOf(town('kaunas'));
 const AREAS = [{ id: 'lt.lhms.county:LT002' }];
 const ROW = {
   phenomenon: 'wind',

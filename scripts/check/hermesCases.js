@@ -6,7 +6,7 @@ import { SEATS } from '@domain/places/municipalities';
 import { highlight } from '@domain/search/highlight';
 import { searchPlaces } from '@domain/search/searchPlaces';
 import { isDaylight, moonAt, sunTimes } from '@domain/sky';
-import { watchOf } from '@domain/warnings/areas';
+import { userPlaceOf } from '@domain/places/userPlace';
 import { findNews, withStormTold } from '@domain/warnings/news';
 import { forecastDays } from '@domain/weather/days';
 import { tableHours } from '@domain/weather/dayTable';
@@ -104,10 +104,10 @@ const CASES = {
       );
     }),
   warnings: () => {
-    const watches = SEATS.slice(0, 6).map(watchOf);
+    const userPlaces = SEATS.slice(0, 6).map(userPlaceOf);
     let told = [];
     return [9, 10, 5, 30].map((firstHour) => {
-      const news = findNews(alertsFrom(firstHour), watches, told, WINTER);
+      const news = findNews(alertsFrom(firstHour), userPlaces, told, WINTER);
       told = news.storms.reduce(withStormTold, news.told);
       const format = createFormatter('lt', 'ms');
       return [

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { ForecastSnapshot } from '@domain/model';
 import { summaryWarnings } from '@domain/summary';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { isOldForecast } from '@domain/weather/age';
 import { selectShownTimeline } from '@store/warnings/selectors';
 import { useClock } from './clock';
@@ -9,7 +9,10 @@ import { useAppSelector, useBuild, useFormat, useOnline } from './store';
 import { useResource } from './useResource';
 import { useWarningClock, useWarnings } from './useWarnings';
 
-export const useSummary = (watch: Watch, snapshot: ForecastSnapshot) => {
+export const useSummary = (
+  userPlace: UserPlace,
+  snapshot: ForecastSnapshot
+) => {
   const scenario = useBuild().demoScenario;
   const { language } = useFormat();
   const windUnit = useAppSelector((state) => state.settings.windUnit);
@@ -20,7 +23,7 @@ export const useSummary = (watch: Watch, snapshot: ForecastSnapshot) => {
   const isOld = useClock((minute) => isOldForecast(snapshot.issuedAt, minute));
 
   // While warnings are being checked, the last answer stands and nothing is asked.
-  const { state, otherwise } = useWarnings([watch]);
+  const { state, otherwise } = useWarnings([userPlace]);
   const isSettled = otherwise !== 'checking';
   const isChecked = otherwise === 'clear' && state !== 'uncovered';
   const [warningsChecked, setChecked] = useState(isChecked || !isSettled);

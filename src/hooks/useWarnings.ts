@@ -1,5 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { verdictOn } from '@domain/warnings/verdict';
 import { selectHour } from '@store/device/selectors';
 import { selectCheck, selectLastTurn } from '@store/warnings/selectors';
@@ -7,11 +7,11 @@ import { useAppSelector } from './store';
 import { useResource } from './useResource';
 
 /** The feed, kept fresh, and what it allows to be said of these places. */
-export const useWarnings = (watches: Watch[]) => {
+export const useWarnings = (userPlaces: UserPlace[]) => {
   const feed = useResource('warnings', null);
   const check = useAppSelector(selectCheck, shallowEqual);
   const now = useAppSelector(selectLastTurn);
-  return { feed, ...verdictOn(check, watches, now) };
+  return { feed, ...verdictOn(check, userPlaces, now) };
 };
 
 export type WarningsState = ReturnType<typeof useWarnings>;

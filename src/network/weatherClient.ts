@@ -11,7 +11,7 @@ import type {
   WaterStation,
   WeatherPoint,
 } from '@domain/model';
-import type { WarningReport } from '@domain/warnings/report';
+import type { Bulletin } from '@domain/warnings/bulletin';
 
 /** A call rejects with a RequestFailure; null means the provider has no data. */
 export interface WeatherClient {
@@ -21,7 +21,7 @@ export interface WeatherClient {
   /** The last 24 hours, oldest first. */
   observations(stationCode: string): Promise<WeatherPoint[]>;
   /** A file older than `lastFile` is refused. */
-  warnings(lastFile?: string | null): Promise<WarningReport>;
+  warnings(lastFile?: string | null): Promise<Bulletin>;
   climateDay(stationCode: string, date: string): Promise<ClimateDay | null>;
   waterStations(): Promise<WaterStation[]>;
   waterReading(stationCode: string): Promise<WaterReading | null>;

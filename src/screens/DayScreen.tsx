@@ -24,7 +24,7 @@ import { withShownPlace } from './withShownPlace';
 const Part = styled(Stack)({ paddingVertical: SPACE.s });
 const TABLE_HEAD = [1];
 
-export const DayScreen = withShownPlace(({ watch: { place } }) => {
+export const DayScreen = withShownPlace(({ userPlace: { place } }) => {
   const format = useFormat();
   const { t } = format;
   const { params } = useRoute<RouteProp<Routes['Weather'], 'Day'>>();

@@ -40,8 +40,8 @@ const Below = styled.View(({ theme }) => ({
 const Cards = styled(Sections)({ paddingTop: SPACE.m, gap: SPACE.m });
 const AT_LEAST_FULL = { flexGrow: 1 };
 
-export const HomeScreen = withShownPlace(({ watch }) => {
-  const { place, isMyLocation } = watch;
+export const HomeScreen = withShownPlace(({ userPlace }) => {
+  const { place, isMyLocation } = userPlace;
   const { t } = useFormat();
   const dispatch = useAppDispatch();
   const weather = usePlaceWeather(place);
@@ -51,7 +51,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
   const urgent = useClock((now) =>
     timeline.some((each) => isUrgent(each, now))
   );
-  useMoveAnnouncement(watch);
+  useMoveAnnouncement(userPlace);
 
   const scroller = useScrollReset(place.code);
   useScrollToTop(scroller);
@@ -73,7 +73,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
 
   return (
     <Page>
-      <HomeHeader watch={watch} sky={sky[0]} />
+      <HomeHeader userPlace={userPlace} sky={sky[0]} />
       <StatusBars sky={sky[0]} updatedAt={forecast.value?.issuedAt} />
       <Fill>
         <Backdrop $sky={sky[0]} />
@@ -85,7 +85,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
           }
           contentContainerStyle={AT_LEAST_FULL}>
           {urgent && <Above>{banner}</Above>}
-          {watch.fromAbroad && (
+          {userPlace.fromAbroad && (
             <Above>
               <OutsideNotice />
             </Above>
@@ -95,7 +95,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
             <Cards>
               {!urgent && banner}
               <Guard>
-                <HomeWarningStatus watch={watch} />
+                <HomeWarningStatus userPlace={userPlace} />
               </Guard>
               <RevokedNotice />
               <LocationNotice following={isMyLocation} />
@@ -107,7 +107,7 @@ export const HomeScreen = withShownPlace(({ watch }) => {
                   onRefresh={pull.onRefresh}
                 />
               </Guard>
-              <HomeCards watch={watch} snapshot={forecast.value} />
+              <HomeCards userPlace={userPlace} snapshot={forecast.value} />
               <Footnote $align="center">{t('home.credit')}</Footnote>
             </Cards>
           </Below>

@@ -19,12 +19,12 @@ const VIEWS = ['radar', 'europe', 'roads'] as const;
 const Switcher = styled.View({ alignItems: 'center', padding: SPACE.s });
 const Placeholder = styled(Stack)(COLUMN);
 
-export const MapsScreen = withShownPlace(({ watch }) => {
+export const MapsScreen = withShownPlace(({ userPlace }) => {
   const { t } = useFormat();
   const online = useOnline();
   const [view, setView] = useState<(typeof VIEWS)[number]>('radar');
   const maps = {
-    radar: <RadarMap place={watch.place} />,
+    radar: <RadarMap place={userPlace.place} />,
     europe: <EuropeMap />,
     roads: <RoadsMap />,
   };

@@ -12,12 +12,12 @@ import { useResource } from '@hooks/useResource';
 import { capitalise } from '@utils/text';
 import { withShownPlace } from './withShownPlace';
 
-export const OnThisDayScreen = withShownPlace(({ watch }) => {
+export const OnThisDayScreen = withShownPlace(({ userPlace }) => {
   const format = useFormat();
   const { t } = format;
   const today = useToday();
   const stations = useResource('stations', null);
-  const nearby = longRecordStation(watch.place, stations.value ?? []);
+  const nearby = longRecordStation(userPlace.place, stations.value ?? []);
   return (
     <Screen title={t('onThisDay.title')}>
       <ScrollBody>

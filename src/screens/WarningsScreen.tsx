@@ -16,7 +16,7 @@ import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { useAppSelector, useFormat } from '@hooks/store';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 import { useWarningClock, useWarnings } from '@hooks/useWarnings';
-import { selectWatches } from '@store/places/selectors';
+import { selectUserPlaces } from '@store/places/selectors';
 import { selectAlerts } from '@store/warnings/selectors';
 import { withShownPlace } from './withShownPlace';
 
@@ -36,17 +36,17 @@ const useToggleFirst = () => {
   return first;
 };
 
-export const WarningsScreen = withShownPlace(({ watch }) => {
+export const WarningsScreen = withShownPlace(({ userPlace }) => {
   const { t } = useFormat();
   const now = useWarningClock();
-  const watches = useAppSelector(selectWatches);
+  const userPlaces = useAppSelector(selectUserPlaces);
   const alerts = useAppSelector(selectAlerts);
-  const warnings = useWarnings(watches);
+  const warnings = useWarnings(userPlaces);
   const pull = usePullToRefresh(warnings.feed.refresh);
   const toggleFirst = useToggleFirst();
   const sections = useMemo(
-    () => warningSections(alerts, watches, now),
-    [alerts, watches, now]
+    () => warningSections(alerts, userPlaces, now),
+    [alerts, userPlaces, now]
   );
   const filled = SECTIONS.filter((name) => sections[name].length > 0);
   const isDrawn = useAfterFirstFrame();
@@ -60,7 +60,7 @@ export const WarningsScreen = withShownPlace(({ watch }) => {
         testID="warnings"
         refreshControl={<RefreshControl {...pull} />}>
         {toggleFirst && toggle}
-        <FiveDays watch={watch} />
+        <FiveDays userPlace={userPlace} />
         <WarningStatus
           of={warnings}
           testIDs={TEST_IDS}

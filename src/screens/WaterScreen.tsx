@@ -20,7 +20,7 @@ const FIRST_ROWS = 9;
 
 const Head = styled(Stack)({ paddingTop: SPACE.l });
 
-export const WaterScreen = withShownPlace(({ watch: { place } }) => {
+export const WaterScreen = withShownPlace(({ userPlace: { place } }) => {
   const { t } = useFormat();
   const stations = useResource('waterStations', null);
   const [order, setOrder] = useState<WaterOrder>('byDistance');

@@ -1,15 +1,15 @@
 import type { ComponentType } from 'react';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { useAppSelector } from '@hooks/store';
-import { selectShownWatch } from '@store/places/selectors';
+import { selectShownPlace } from '@store/places/selectors';
 
 export interface ShownPlaceProps {
-  watch: Watch;
+  userPlace: UserPlace;
 }
 
 /** Draws nothing in the moment between the last place going and Search opening. */
 export const withShownPlace = (Content: ComponentType<ShownPlaceProps>) =>
   function WithShownPlace() {
-    const watch = useAppSelector(selectShownWatch);
-    return watch && <Content watch={watch} />;
+    const userPlace = useAppSelector(selectShownPlace);
+    return userPlace && <Content userPlace={userPlace} />;
   };

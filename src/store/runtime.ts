@@ -7,7 +7,7 @@ import { buildRead } from './device/buildSlice';
 import { hostPaused } from './failures/failuresSlice';
 import { reportFailure } from './failures/failureThunks';
 import { createLocalPushGateway } from './notifications/pushGateway';
-import { selectShownWatch } from './places/selectors';
+import { selectShownPlace } from './places/selectors';
 import { createRecordKeeper, reducerWithRecords } from './records/recordKeeper';
 import { syncRecords } from './records/recordThunks';
 import { createDiskCache } from './resources/diskCache';
@@ -22,7 +22,7 @@ import { createWidgetUpdater } from './widget/widgetUpdater';
 /** So that the first frame already has the last weather. */
 const restoreHome = (): Thunk => async (dispatch, getState) => {
   await dispatch(syncRecords());
-  const place = selectShownWatch(getState())?.place;
+  const place = selectShownPlace(getState())?.place;
   if (!place) return;
   await Promise.all([
     dispatch(restoreResource('forecast', place.code)),

@@ -4,8 +4,8 @@ import { readDevice } from './device/deviceThunks';
 import { reporting } from './failures/failureThunks';
 import { relocate } from './location/locationThunks';
 import {
-  selectShownWatch,
-  selectWatches,
+  selectShownPlace,
+  selectUserPlaces,
   selectWidgetPlace,
 } from './places/selectors';
 import { syncRecords } from './records/recordThunks';
@@ -18,7 +18,7 @@ export const keepUp =
   (): Thunk =>
   async (dispatch, getState, { push, updateWidget }) => {
     // Unread places would look like none, and blank the widget.
-    const hasPlace = selectShownWatch(getState()) !== null;
+    const hasPlace = selectShownPlace(getState()) !== null;
     if (!hasPlace && getState().storage.problem) return;
     await Promise.all([
       hasPlace && dispatch(reporting('check warnings', push.poll(), null)),
@@ -43,7 +43,7 @@ const isArrivalOf = (action: unknown, ...kinds: Kind[]) =>
 const INPUTS = [
   (state: RootState) => state.device,
   (state: RootState) => state.settings,
-  selectWatches,
+  selectUserPlaces,
   selectWidgetPlace,
 ];
 

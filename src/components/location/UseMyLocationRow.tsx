@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { myLocationLabel } from '@domain/wording/places';
 import { sentence } from '@domain/wording/spoken';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { chooseMyLocation } from '@store/location/locationThunks';
-import {
-  selectMyLocationWatch,
-  selectShownWatch,
-} from '@store/places/selectors';
+import { selectMyLocation, selectShownPlace } from '@store/places/selectors';
 import { Stack } from '../common/layout';
 import { ListRow } from '../common/ListRow';
 import { buttonLabel } from '../common/Spoken';
@@ -16,16 +13,16 @@ import { LocationNotice } from './LocationNotice';
 import { RevokedNotice } from './RevokedNotice';
 
 interface KnownProps {
-  watch: Watch;
+  userPlace: UserPlace;
   withWeather: boolean;
   onPress(): void;
 }
 
-const KnownLocation = ({ watch, withWeather, onPress }: KnownProps) => {
+const KnownLocation = ({ userPlace, withWeather, onPress }: KnownProps) => {
   const format = useFormat();
-  const current = useAppSelector(selectShownWatch) === watch;
-  const glance = useGlance(watch, withWeather);
-  const title = myLocationLabel(watch, format);
+  const current = useAppSelector(selectShownPlace) === userPlace;
+  const glance = useGlance(userPlace, withWeather);
+  const title = myLocationLabel(userPlace, format);
   return (
     <ListRow
       testID="my-location"
@@ -33,14 +30,14 @@ const KnownLocation = ({ watch, withWeather, onPress }: KnownProps) => {
       aria-label={buttonLabel(
         sentence([
           title,
-          watch.place.name,
+          userPlace.place.name,
           current && format.t('places.current'),
           ...(withWeather ? glance.spoken : []),
         ])
       )}
       icon={current ? 'check' : 'pin'}
       title={title}
-      detail={watch.place.name}
+      detail={userPlace.place.name}
       onPress={onPress}>
       {withWeather && <PlaceGlance {...glance.shown} />}
     </ListRow>
@@ -62,7 +59,7 @@ export const UseMyLocationRow = ({
   const { t } = useFormat();
   const dispatch = useAppDispatch();
   const { isFocused } = useNavigation();
-  const mine = useAppSelector(selectMyLocationWatch);
+  const mine = useAppSelector(selectMyLocation);
   const onPress = async () => {
     if ((await dispatch(chooseMyLocation())) && isFocused()) onFollowing();
   };
@@ -70,7 +67,7 @@ export const UseMyLocationRow = ({
     <Stack>
       {mine ? (
         <KnownLocation
-          watch={mine}
+          userPlace={mine}
           withWeather={withWeather}
           onPress={onPress}
         />

@@ -1,21 +1,25 @@
 import { useEffect, useRef } from 'react';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { useFormat } from '@hooks/store';
 import { showToast } from '../common/Toasts';
 
 /** Tells the user when "My location" has become another place under their eyes. */
-export const useMoveAnnouncement = (watch: Watch) => {
+export const useMoveAnnouncement = (userPlace: UserPlace) => {
   const { t } = useFormat();
-  const previous = useRef(watch);
+  const previous = useRef(userPlace);
   useEffect(() => {
     const { isMyLocation, place } = previous.current;
-    previous.current = watch;
-    if (isMyLocation && watch.isMyLocation && place.code !== watch.place.code) {
+    previous.current = userPlace;
+    if (
+      isMyLocation &&
+      userPlace.isMyLocation &&
+      place.code !== userPlace.place.code
+    ) {
       showToast(
-        t(watch.fromAbroad ? 'location.movedAbroad' : 'location.moved', {
-          place: watch.place.name,
+        t(userPlace.fromAbroad ? 'location.movedAbroad' : 'location.moved', {
+          place: userPlace.place.name,
         })
       );
     }
-  }, [watch, t]);
+  }, [userPlace, t]);
 };

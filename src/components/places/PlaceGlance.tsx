@@ -2,7 +2,7 @@ import { memo, useEffect } from 'react';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import { isDaylight } from '@domain/sky';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { timelineOf } from '@domain/warnings/timeline';
 import { conditionOf } from '@domain/weather/conditions';
 import { currentStep } from '@domain/weather/steps';
@@ -21,19 +21,19 @@ import { Degrees } from '../weather/Degrees';
 import { WeatherSymbol } from '../weather/WeatherSymbol';
 
 /** A place's worst warning and this hour's forecast, which is fetched only in view. */
-export const useGlance = (watch: Watch, inView: boolean) => {
+export const useGlance = (userPlace: UserPlace, inView: boolean) => {
   const format = useFormat();
   const now = useWarningClock();
-  const [warning] = timelineOf(useAppSelector(selectAlerts), watch, now);
+  const [warning] = timelineOf(useAppSelector(selectAlerts), userPlace, now);
   const step = currentStep(
-    useResource('forecast', watch.place.code, inView).value?.points ?? [],
+    useResource('forecast', userPlace.place.code, inView).value?.points ?? [],
     now
   );
   const dispatch = useAppDispatch();
   // Home then opens this place whole, in one drawing.
   useEffect(() => {
-    if (inView) void dispatch(restoreResource('readings', watch.place));
-  }, [dispatch, inView, watch.place]);
+    if (inView) void dispatch(restoreResource('readings', userPlace.place));
+  }, [dispatch, inView, userPlace.place]);
   const condition = conditionOf(step?.conditionCode ?? null);
   const spoken = [
     warning && warningLabel(warning, format),
@@ -49,7 +49,7 @@ export const useGlance = (watch: Watch, inView: boolean) => {
       phenomenon: warning?.phenomenon,
       airTemp: step?.airTemp,
       condition,
-      daylight: step !== null && isDaylight(step.time, watch.place),
+      daylight: step !== null && isDaylight(step.time, userPlace.place),
     },
   };
 };

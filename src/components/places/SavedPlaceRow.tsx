@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import { ICON_SIZE, SPACE } from '@assets/theme';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { placeName } from '@domain/wording/places';
 import { sentence } from '@domain/wording/spoken';
 import { useAppSelector, useFormat } from '@hooks/store';
-import { selectShownWatch } from '@store/places/selectors';
+import { selectShownPlace } from '@store/places/selectors';
 import { IconButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { ListRow } from '../common/ListRow';
@@ -15,7 +15,7 @@ import { PlaceGlance, useGlance } from './PlaceGlance';
 export type PlaceAction = 'open' | 'delete' | 'moveUp' | 'moveDown';
 
 interface Props {
-  watch: Watch;
+  userPlace: UserPlace;
   detail: string;
   editing: boolean;
   inView: boolean;
@@ -46,15 +46,15 @@ const BesideButtons = styled(ListRow)({
 const UNDER_CHECK = { paddingLeft: ICON_SIZE + SPACE.m };
 
 export const SavedPlaceRow = memo(
-  ({ watch, detail, editing, inView, first, last, onAction }: Props) => {
+  ({ userPlace, detail, editing, inView, first, last, onAction }: Props) => {
     const format = useFormat();
     const { t } = format;
-    const { code } = watch.place;
-    const title = placeName(watch.place, format);
+    const { code } = userPlace.place;
+    const title = placeName(userPlace.place, format);
     const current = useAppSelector(
-      (state) => selectShownWatch(state) === watch
+      (state) => selectShownPlace(state) === userPlace
     );
-    const glance = useGlance(watch, inView);
+    const glance = useGlance(userPlace, inView);
     const isBarred = { moveUp: first, moveDown: last, delete: false };
     const edits = EDITS.filter(({ name }) => !isBarred[name]);
     const Line = editing ? BesideButtons : ListRow;

@@ -5,7 +5,7 @@ import { placeDetail } from '@domain/wording/places';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { placeMoved } from '@store/places/placesSlice';
-import { selectSavedWatches } from '@store/places/selectors';
+import { selectSavedPlaces } from '@store/places/selectors';
 import { MovableRow } from './MovableRow';
 import { SavedPlaceRow, type PlaceAction } from './SavedPlaceRow';
 import { usePlaceActions } from './usePlaceActions';
@@ -32,11 +32,11 @@ export const SavedPlaces = ({
 }: Props) => {
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const watches = useAppSelector(selectSavedWatches);
-  const places = watches.map(({ place }) => place);
+  const userPlaces = useAppSelector(selectSavedPlaces);
+  const places = userPlaces.map(({ place }) => place);
   const codes = useMemo(
-    () => watches.map(({ place }) => place.code),
-    [watches]
+    () => userPlaces.map(({ place }) => place.code),
+    [userPlaces]
   );
   const isDrawn = useAfterFirstFrame();
   const act = usePlaceActions(codes, onChosen);
@@ -73,24 +73,26 @@ export const SavedPlaces = ({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
-        {watches.slice(0, isDrawn ? Infinity : reach).map((watch, index) => (
-          <MovableRow
-            key={watch.place.code}
-            held={grip?.from === index ? grip.kind : undefined}
-            offset={offset}
-            shift={shiftOf(index)}
-            onHeight={(height) => heights.set(watch.place.code, height)}>
-            <SavedPlaceRow
-              watch={watch}
-              detail={placeDetail(watch.place, places, format)}
-              editing={editing}
-              inView={isDrawn && index < reach}
-              first={index === 0}
-              last={index === watches.length - 1}
-              onAction={onAction}
-            />
-          </MovableRow>
-        ))}
+        {userPlaces
+          .slice(0, isDrawn ? Infinity : reach)
+          .map((userPlace, index) => (
+            <MovableRow
+              key={userPlace.place.code}
+              held={grip?.from === index ? grip.kind : undefined}
+              offset={offset}
+              shift={shiftOf(index)}
+              onHeight={(height) => heights.set(userPlace.place.code, height)}>
+              <SavedPlaceRow
+                userPlace={userPlace}
+                detail={placeDetail(userPlace.place, places, format)}
+                editing={editing}
+                inView={isDrawn && index < reach}
+                first={index === 0}
+                last={index === userPlaces.length - 1}
+                onAction={onAction}
+              />
+            </MovableRow>
+          ))}
       </View>
     </GestureDetector>
   );

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { watchCode } from '@domain/warnings/areas';
-import { placeDetail, watchName } from '@domain/wording/places';
+import { userPlaceCode } from '@domain/places/userPlace';
+import { placeDetail, userPlaceName } from '@domain/wording/places';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import {
-  selectChosenWidgetWatch,
-  selectWatches,
+  selectChosenWidgetPlace,
+  selectUserPlaces,
 } from '@store/places/selectors';
 import { settingsChanged } from '@store/settings/settingsSlice';
 import { ListRow } from '../common/ListRow';
@@ -12,26 +12,26 @@ import { ListRow } from '../common/ListRow';
 export const WidgetPlacePicker = () => {
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const watches = useAppSelector(selectWatches);
-  const chosen = useAppSelector(selectChosenWidgetWatch);
-  const places = watches.map(({ place }) => place);
+  const userPlaces = useAppSelector(selectUserPlaces);
+  const chosen = useAppSelector(selectChosenWidgetPlace);
+  const places = userPlaces.map(({ place }) => place);
   return (
     <View role="radiogroup">
-      {[null, ...watches].map((watch) => {
-        const code = watch && watchCode(watch);
+      {[null, ...userPlaces].map((userPlace) => {
+        const code = userPlace && userPlaceCode(userPlace);
         return (
           <ListRow
             key={code ?? ''}
             testID={`widget-place-${code ?? 'shown'}`}
             role="radio"
-            aria-checked={watch === chosen}
+            aria-checked={userPlace === chosen}
             title={
-              watch
-                ? watchName(watch, format)
+              userPlace
+                ? userPlaceName(userPlace, format)
                 : format.t('settings.widgetFollows')
             }
-            detail={watch && placeDetail(watch.place, places, format)}
-            trailingIcon={watch === chosen ? 'check' : undefined}
+            detail={userPlace && placeDetail(userPlace.place, places, format)}
+            trailingIcon={userPlace === chosen ? 'check' : undefined}
             onPress={() => dispatch(settingsChanged({ widgetPlaceCode: code }))}
           />
         );

@@ -1,9 +1,9 @@
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE, type Colour } from '@assets/theme';
 import { LEVELS } from '@domain/model';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { severityOf, warningsOn } from '@domain/warnings/timeline';
-import { watchName } from '@domain/wording/places';
+import { userPlaceName } from '@domain/wording/places';
 import { sentence } from '@domain/wording/spoken';
 import { useToday } from '@hooks/clock';
 import { useAppSelector, useFormat } from '@hooks/store';
@@ -46,12 +46,12 @@ const Segment = styled.View<{ $fill?: Colour }>(
 );
 
 /** Each day's worst level as one to four segments, so never by colour alone. */
-export const FiveDays = ({ watch }: { watch: Watch }) => {
+export const FiveDays = ({ userPlace }: { userPlace: UserPlace }) => {
   const format = useFormat();
   const { t } = format;
   const today = useToday();
   const timeline = useAppSelector(selectShownTimeline);
-  const { state, otherwise } = useWarnings([watch]);
+  const { state, otherwise } = useWarnings([userPlace]);
   if (state === 'uncovered') return null;
 
   const isClear = otherwise === 'clear';
@@ -100,7 +100,7 @@ export const FiveDays = ({ watch }: { watch: Watch }) => {
   };
   return (
     <Stack testID="five-days">
-      <SectionHead title={watchName(watch, format)} />
+      <SectionHead title={userPlaceName(userPlace, format)} />
       <Table>
         <Row $gap="xs">
           {range(DAYS).map((day) => cell(addDays(today, day)))}

@@ -1,4 +1,4 @@
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { useAppSelector } from '@hooks/store';
 import { useWarnings } from '@hooks/useWarnings';
 import { selectShownSeaWarning } from '@store/warnings/selectors';
@@ -11,8 +11,8 @@ const TEST_IDS = {
   unchecked: 'warnings-unchecked',
 };
 
-export const HomeWarningStatus = ({ watch }: { watch: Watch }) => {
-  const warnings = useWarnings([watch]);
+export const HomeWarningStatus = ({ userPlace }: { userPlace: UserPlace }) => {
+  const warnings = useWarnings([userPlace]);
   const atSea = useAppSelector(selectShownSeaWarning) !== undefined;
   return (
     warnings.state !== 'uncovered' && (

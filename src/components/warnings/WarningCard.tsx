@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import type { ListedWarning } from '@domain/warnings/sections';
 import { isActive } from '@domain/warnings/timeline';
-import { watchName } from '@domain/wording/places';
+import { userPlaceName } from '@domain/wording/places';
 import { warningDetails, warningHours } from '@domain/wording/warnings';
 import { useFormat } from '@hooks/store';
 import { capitalise } from '@utils/text';
@@ -23,7 +23,9 @@ export const WarningCard = memo(
   ({ warning, now }: { warning: ListedWarning; now: number }) => {
     const format = useFormat();
     const { t } = format;
-    const places = warning.watches.map((watch) => watchName(watch, format));
+    const places = warning.userPlaces.map((userPlace) =>
+      userPlaceName(userPlace, format)
+    );
     const { areas, parts, instructions } = warningDetails(warning, format, now);
     return (
       <Frame testID="warning">

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { ForecastSnapshot } from '@domain/model';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { useToday } from '@hooks/clock';
 import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { useBuild } from '@hooks/store';
@@ -12,31 +12,31 @@ import { SunAndMoon } from './SunAndMoon';
 import { TodayLinks } from './TodayLinks';
 
 interface Props {
-  watch: Watch;
+  userPlace: UserPlace;
   snapshot: ForecastSnapshot | undefined;
 }
 
 /** The cards below the forecast, drawn after the weather is on screen. */
-export const HomeCards = memo(({ watch, snapshot }: Props) => {
+export const HomeCards = memo(({ userPlace, snapshot }: Props) => {
   const { hasSummary } = useBuild();
   const today = useToday();
-  if (!useAfterFirstFrame(watch.place.code)) return null;
+  if (!useAfterFirstFrame(userPlace.place.code)) return null;
   return (
     <>
       <NotifyOffer />
       <Guard>
         {hasSummary && snapshot && (
-          <SummaryCard watch={watch} snapshot={snapshot} />
+          <SummaryCard userPlace={userPlace} snapshot={snapshot} />
         )}
       </Guard>
       <Guard>
-        <SunAndMoon place={watch.place} date={today} />
+        <SunAndMoon place={userPlace.place} date={today} />
       </Guard>
       <Guard>
         <TodayLinks today={today} />
       </Guard>
       <Guard>
-        <AirCard place={watch.place} />
+        <AirCard place={userPlace.place} />
       </Guard>
     </>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import {
   myLocationLabel,
   placeDetail,
@@ -20,14 +20,14 @@ import { Touchable } from '../common/Touchable';
 const PlaceButton = styled(Touchable)({ flex: 1 });
 
 export const HomeHeader = memo(
-  ({ watch, sky }: { watch: Watch; sky: string }) => {
+  ({ userPlace, sky }: { userPlace: UserPlace; sky: string }) => {
     const format = useFormat();
     const { t } = format;
     const dispatch = useAppDispatch();
     const navigation = useNavigation();
-    const { place, isMyLocation } = watch;
+    const { place, isMyLocation } = userPlace;
     const area = isMyLocation
-      ? myLocationLabel(watch, format)
+      ? myLocationLabel(userPlace, format)
       : placeDetail(place, [], format);
     const name = placeName(place, format);
     return (

@@ -1,5 +1,5 @@
 import type { ForecastSnapshot } from '@domain/model';
-import type { Watch } from '@domain/warnings/areas';
+import type { UserPlace } from '@domain/places/userPlace';
 import { useFormat, useOnline } from '@hooks/store';
 import { useSummary } from '@hooks/useSummary';
 import { Icon } from '../common/Icon';
@@ -8,14 +8,14 @@ import { Skeleton } from '../common/Skeleton';
 import { BodyText, Caption, Heading } from '../common/text';
 
 interface Props {
-  watch: Watch;
+  userPlace: UserPlace;
   snapshot: ForecastSnapshot;
 }
 
-export const SummaryCard = ({ watch, snapshot }: Props) => {
+export const SummaryCard = ({ userPlace, snapshot }: Props) => {
   const { t } = useFormat();
   const online = useOnline();
-  const { text, hidden } = useSummary(watch, snapshot);
+  const { text, hidden } = useSummary(userPlace, snapshot);
   if (online && hidden) return null;
   return (
     <Card testID="summary">

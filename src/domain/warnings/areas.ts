@@ -1,13 +1,11 @@
-import type { Place } from '../model';
 import {
   areaNameKey,
   COUNTIES,
   MUNICIPALITIES,
   municipalityNamed,
-  municipalityOf,
-  wellPlaced,
 } from '../places/municipalities';
-import type { Alert } from './report';
+import type { UserPlace } from '../places/userPlace';
+import type { Alert } from './bulletin';
 
 export const SEA = 'LT801';
 export const COUNTRY = 'LT';
@@ -52,31 +50,7 @@ type Areas = Pick<Alert, 'areas'>;
 export const isPlaced = ({ areas }: Areas) =>
   areas.length > 0 && areas.every(({ code }) => KNOWN_CODES.has(code));
 
-/** A place of the user's, with the municipalities whose warnings concern it. */
-export interface Watch {
-  place: Place;
-  isMyLocation: boolean;
-  /** The user is outside Lithuania, and this is only the nearest place in it. */
-  fromAbroad?: boolean;
-  municipalities: string[];
-}
-
-/** What stands for "My location" among place codes, none of which has a space. */
-export const MY_LOCATION_CODE = 'my location';
-
-export const watchCode = ({ place, isMyLocation }: Watch) =>
-  isMyLocation ? MY_LOCATION_CODE : place.code;
-
-export const watchOf = (place: Place): Watch => {
-  const municipality = municipalityOf(place);
-  return {
-    place: wellPlaced(place),
-    isMyLocation: false,
-    municipalities: municipality ? [municipality.code] : [],
-  };
-};
-
-export const covers = ({ areas }: Areas, { municipalities }: Watch) =>
+export const covers = ({ areas }: Areas, { municipalities }: UserPlace) =>
   municipalities.some((own) =>
     areas.some(
       ({ code }) =>
@@ -84,6 +58,6 @@ export const covers = ({ areas }: Areas, { municipalities }: Watch) =>
     )
   );
 
-export const isAtSeaBy = ({ areas }: Areas, { municipalities }: Watch) =>
+export const isAtSeaBy = ({ areas }: Areas, { municipalities }: UserPlace) =>
   areas.some(({ code }) => code === SEA) &&
   municipalities.some((code) => COASTAL.includes(code));

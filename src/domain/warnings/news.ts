@@ -2,8 +2,8 @@
 import * as v from 'valibot';
 import { HOUR } from '@config/durations';
 import { groupBy, sortBy } from '@utils/lists';
-import { watchCode, type Watch } from './areas';
-import type { Alert } from './report';
+import { userPlaceCode, type UserPlace } from '../places/userPlace';
+import type { Alert } from './bulletin';
 import { sharedByPlaces, type ListedWarning } from './sections';
 import {
   overlap,
@@ -34,12 +34,12 @@ export interface Storm {
 const MAX_PASSAGE = 12 * HOUR;
 
 /** A place that is new to the record knows what its municipality was told. */
-const toldTo = (watch: Watch, spells: Spell[], told: ToldPlace[]) => {
-  const own = told.find(({ code }) => code === watchCode(watch));
+const toldTo = (userPlace: UserPlace, spells: Spell[], told: ToldPlace[]) => {
+  const own = told.find(({ code }) => code === userPlaceCode(userPlace));
   if (own) return own.spells;
   const nearby = told
     .filter(({ municipalities }) =>
-      municipalities.some((code) => watch.municipalities.includes(code))
+      municipalities.some((code) => userPlace.municipalities.includes(code))
     )
     .flatMap((each) => each.spells);
   return [...heardOf(spells, nearby), ...nearby];
@@ -51,19 +51,19 @@ const isIn = (spell: Spell, warning: Warning) =>
   overlap(warning, spell);
 
 interface PlaceNews {
-  watch: Watch;
+  userPlace: UserPlace;
   timeline: Warning[];
   news: Spell[];
 }
 
 const stormsIn = (places: PlaceNews[]): Storm[] => {
-  const visits = places.flatMap(({ watch, timeline, news }) =>
+  const visits = places.flatMap(({ userPlace, timeline, news }) =>
     [...groupBy(news, ({ phenomenon }) => phenomenon)].flatMap(
       ([phenomenon, spells]) =>
         runsOf(spells, 0).map((run) => ({
           ...run,
           phenomenon,
-          watch,
+          userPlace,
           timeline,
         }))
     )
@@ -73,8 +73,8 @@ const stormsIn = (places: PlaceNews[]): Storm[] => {
     const passing = storms.find(
       (storm) =>
         storm.every(
-          ({ phenomenon, watch }) =>
-            phenomenon === visit.phenomenon && watch !== visit.watch
+          ({ phenomenon, userPlace }) =>
+            phenomenon === visit.phenomenon && userPlace !== visit.userPlace
         ) && storm.some(({ endsAt }) => visit.startsAt - endsAt <= MAX_PASSAGE)
     );
     if (passing) passing.push(visit);
@@ -82,14 +82,14 @@ const stormsIn = (places: PlaceNews[]): Storm[] => {
   }
   return storms.flatMap((storm) => {
     const warnings = sharedByPlaces(
-      storm.flatMap(({ parts, timeline, watch }) =>
+      storm.flatMap(({ parts, timeline, userPlace }) =>
         timeline
           .filter((warning) => parts.some((spell) => isIn(spell, warning)))
-          .map((warning) => ({ warning, watch }))
+          .map((warning) => ({ warning, userPlace }))
       )
     );
-    const spells = storm.flatMap(({ parts, watch }) =>
-      parts.map((spell) => ({ code: watchCode(watch), spell }))
+    const spells = storm.flatMap(({ parts, userPlace }) =>
+      parts.map((spell) => ({ code: userPlaceCode(userPlace), spell }))
     );
     return warnings[0] ? [{ worst: warnings[0], warnings, spells }] : [];
   });
@@ -98,19 +98,22 @@ const stormsIn = (places: PlaceNews[]): Storm[] => {
 /** Compares the feed, as it was read at `readAt`, with what has been told. */
 export const findNews = (
   alerts: Alert[],
-  watches: Watch[],
+  userPlaces: UserPlace[],
   told: ToldPlace[],
   readAt: number
 ) => {
-  const places = watches.map((watch) => {
-    const timeline = timelineOf(alerts, watch, readAt);
+  const places = userPlaces.map((userPlace) => {
+    const timeline = timelineOf(alerts, userPlace, readAt);
     const spells = spellsOf(timeline);
-    const earlier = toldTo(watch, spells, told);
-    return { watch, timeline, ...compareSpells(spells, earlier, readAt) };
+    const earlier = toldTo(userPlace, spells, told);
+    return { userPlace, timeline, ...compareSpells(spells, earlier, readAt) };
   });
   // A deleted place fades as a lifted warning does, so Undo repeats nothing.
   const fading = told
-    .filter(({ code }) => !watches.some((watch) => watchCode(watch) === code))
+    .filter(
+      ({ code }) =>
+        !userPlaces.some((userPlace) => userPlaceCode(userPlace) === code)
+    )
     .map((each) => ({
       ...each,
       spells: compareSpells([], each.spells, readAt).kept,
@@ -119,9 +122,9 @@ export const findNews = (
   return {
     storms: stormsIn(places),
     told: [
-      ...places.map(({ watch, kept }) => ({
-        code: watchCode(watch),
-        municipalities: watch.municipalities,
+      ...places.map(({ userPlace, kept }) => ({
+        code: userPlaceCode(userPlace),
+        municipalities: userPlace.municipalities,
         spells: kept,
       })),
       ...fading,

@@ -1,17 +1,18 @@
 // The Warnings tab's list.
 import { groupBy } from '@utils/lists';
-import { covers, isAtSeaBy, isPlaced, type Watch } from './areas';
-import type { Alert } from './report';
+import type { UserPlace } from '../places/userPlace';
+import { covers, isAtSeaBy, isPlaced } from './areas';
+import type { Alert } from './bulletin';
 import { timelineOf, warningsOf, worstFirst, type Warning } from './timeline';
 
 export interface ListedWarning extends Warning {
   /** The user's places that have it at just these hours. */
-  watches: Watch[];
+  userPlaces: UserPlace[];
 }
 
 /** Places whose warnings would read the same share one. */
 export const sharedByPlaces = (
-  each: { warning: Warning; watch: Watch }[]
+  each: { warning: Warning; userPlace: UserPlace }[]
 ): ListedWarning[] =>
   worstFirst(
     [...groupBy(each, ({ warning }) => warning.id).values()].map((alike) => ({
@@ -25,7 +26,7 @@ export const sharedByPlaces = (
           ],
           alike[0].warning.parts
         ),
-      watches: alike.map(({ watch }) => watch),
+      userPlaces: alike.map(({ userPlace }) => userPlace),
     }))
   );
 
@@ -39,25 +40,28 @@ export const SECTIONS = ['unplaced', 'mine', 'sea', 'elsewhere'] as const;
 
 export const warningSections = (
   alerts: Alert[],
-  watches: Watch[],
+  userPlaces: UserPlace[],
   now: number
 ): Record<(typeof SECTIONS)[number], ListedWarning[]> => {
   const sections = groupBy(alerts, (alert) => {
-    if (watches.some((watch) => covers(alert, watch))) return 'mine';
+    if (userPlaces.some((userPlace) => covers(alert, userPlace))) return 'mine';
     if (!isPlaced(alert)) return 'unplaced';
-    const isNear = watches.some((watch) => isAtSeaBy(alert, watch));
+    const isNear = userPlaces.some((userPlace) => isAtSeaBy(alert, userPlace));
     return isNear ? 'sea' : 'elsewhere';
   });
   const byAreas = (name: 'unplaced' | 'sea' | 'elsewhere') =>
     warningsOf(sections.get(name) ?? [], now, areasOf).map((warning) => ({
       ...warning,
-      watches: [],
+      userPlaces: [],
     }));
   return {
     unplaced: byAreas('unplaced'),
     mine: sharedByPlaces(
-      watches.flatMap((watch) =>
-        timelineOf(alerts, watch, now).map((warning) => ({ warning, watch }))
+      userPlaces.flatMap((userPlace) =>
+        timelineOf(alerts, userPlace, now).map((warning) => ({
+          warning,
+          userPlace,
+        }))
       )
     ),
     sea: byAreas('sea'),

@@ -4,8 +4,9 @@ import { BANNER_LOOKAHEAD } from '@config/limits';
 import { endOfDay, startOfDay } from '@utils/clock';
 import { groupBy, sortBy } from '@utils/lists';
 import { LEVELS, type Level, type Period } from '../model';
-import { covers, type Watch } from './areas';
-import type { Alert } from './report';
+import type { UserPlace } from '../places/userPlace';
+import { covers } from './areas';
+import type { Alert } from './bulletin';
 
 /** Rows of one phenomenon and level that touch or overlap. */
 export interface Warning
@@ -77,9 +78,13 @@ export const warningsOf = (
     )
   );
 
-export const timelineOf = (alerts: Alert[], watch: Watch, now: number) =>
+export const timelineOf = (
+  alerts: Alert[],
+  userPlace: UserPlace,
+  now: number
+) =>
   warningsOf(
-    alerts.filter((alert) => covers(alert, watch)),
+    alerts.filter((alert) => covers(alert, userPlace)),
     now
   );
 

@@ -1,12 +1,12 @@
 // The one decision between warnings, checking, could not check and all-clear.
 import { isLithuanian } from '../model';
-import type { Watch } from './areas';
-import type { WarningReport } from './report';
+import type { UserPlace } from '../places/userPlace';
+import type { Bulletin } from './bulletin';
 import { timelineOf } from './timeline';
 
 /** The last check of the feed. */
 export interface Check {
-  report: WarningReport | undefined;
+  bulletin: Bulletin | undefined;
   /** Another check is due or under way. */
   pending: boolean;
   failed: boolean;
@@ -20,23 +20,23 @@ export interface Verdict {
 }
 
 export const verdictOn = (
-  { report, pending, failed }: Check,
-  watches: Watch[],
+  { bulletin, pending, failed }: Check,
+  userPlaces: UserPlace[],
   now: number
 ): Verdict => {
-  const alerts = report?.alerts ?? [];
-  const covered = watches.filter(({ place }) => isLithuanian(place));
+  const alerts = bulletin?.alerts ?? [];
+  const covered = userPlaces.filter(({ place }) => isLithuanian(place));
   // No warning can be ruled out for a place whose municipality is unknown.
   const unmatchable =
     covered.some(({ municipalities }) => municipalities.length === 0) &&
     alerts.some(({ endsAt }) => endsAt > now);
-  const isDoubted = failed || unmatchable || Boolean(report?.doubts.length);
-  const unlessDoubted = report && !pending ? 'clear' : 'checking';
+  const isDoubted = failed || unmatchable || Boolean(bulletin?.doubts.length);
+  const unlessDoubted = bulletin && !pending ? 'clear' : 'checking';
   const otherwise = isDoubted ? 'unchecked' : unlessDoubted;
 
   if (covered.length === 0) return { state: 'uncovered', otherwise };
   const isWarned = covered.some(
-    (watch) => timelineOf(alerts, watch, now).length > 0
+    (userPlace) => timelineOf(alerts, userPlace, now).length > 0
   );
   return { state: isWarned ? 'warnings' : otherwise, otherwise };
 };

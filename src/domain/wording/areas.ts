@@ -1,7 +1,7 @@
 import { groupBy } from '@utils/lists';
 import { COUNTIES, MUNICIPALITIES } from '../places/municipalities';
 import { COUNTRY } from '../warnings/areas';
-import type { Alert } from '../warnings/report';
+import type { Alert } from '../warnings/bulletin';
 import type { Formatter } from './formatter';
 
 const MAX_EXCEPTIONS = 3;

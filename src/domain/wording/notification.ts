@@ -3,7 +3,7 @@ import { sortBy } from '@utils/lists';
 import type { Storm } from '../warnings/news';
 import type { ListedWarning } from '../warnings/sections';
 import type { Formatter } from './formatter';
-import { watchName } from './places';
+import { userPlaceName } from './places';
 import { warningGist, warningLabel } from './warnings';
 
 // By weekday, since a notification may be read the next day.
@@ -33,7 +33,9 @@ export const stormText = (
   const levelOf = ({ level }: ListedWarning) => format.t(`levels.${level}`);
   const isMixed = warnings.some(({ level }) => level !== worst.level);
   const lines = sortBy(warnings, ({ startsAt }) => startsAt).map((warning) => {
-    const places = warning.watches.map((watch) => watchName(watch, format));
+    const places = warning.userPlaces.map((userPlace) =>
+      userPlaceName(userPlace, format)
+    );
     const level = isMixed ? ` (${levelOf(warning).toLowerCase()})` : '';
     return `${places.join(', ')}: ${lastingHours(warning, format, now)}${level}`;
   });

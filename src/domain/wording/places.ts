@@ -2,7 +2,7 @@ import { isLithuanian, type Place, type Station } from '../model';
 import { LITHUANIAN_NAMES } from '../places/lithuanianNames';
 import { municipalityOf } from '../places/municipalities';
 import { namesakeHint } from '../places/namesakes';
-import type { Watch } from '../warnings/areas';
+import type { UserPlace } from '../places/userPlace';
 import type { NearbyStation } from '../weather/stations';
 import type { Formatter } from './formatter';
 import { genitiveOf } from './genitive';
@@ -47,13 +47,13 @@ export const stationName = (
 ) => name.replace(/ [AV]MS$/, ` ${t('common.station')}`);
 
 /** Abroad, "My location" is only the nearest place in Lithuania. */
-export const myLocationLabel = ({ fromAbroad }: Watch, { t }: Formatter) =>
+export const myLocationLabel = ({ fromAbroad }: UserPlace, { t }: Formatter) =>
   t(fromAbroad ? 'location.nearest' : 'location.mine');
 
-export const watchName = (watch: Watch, format: Formatter) =>
-  watch.isMyLocation
-    ? `${myLocationLabel(watch, format)} (${watch.place.name})`
-    : placeName(watch.place, format);
+export const userPlaceName = (userPlace: UserPlace, format: Formatter) =>
+  userPlace.isMyLocation
+    ? `${myLocationLabel(userPlace, format)} (${userPlace.place.name})`
+    : placeName(userPlace.place, format);
 
 export const stationLabel = (
   { station, km }: NearbyStation,

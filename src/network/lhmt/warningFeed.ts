@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { DAY, HOUR, MINUTE } from '@config/durations';
 import { WARNING_INDEX_URL } from '@config/endpoints';
-import type { WarningReport } from '@domain/warnings/report';
+import type { Bulletin } from '@domain/warnings/bulletin';
 import { parseInstant } from '@utils/clock';
 import { readEnvelope, RequestFailure } from '../failure';
 import { readWith, type Reply } from '../http';
@@ -51,7 +51,7 @@ const clockDoubts = ({ clockGap }: Reply) =>
 export const readWarningFeed = async (
   get: (url: string) => Promise<Reply>,
   lastFile: string | null = null
-): Promise<WarningReport> => {
+): Promise<Bulletin> => {
   const index = await get(WARNING_INDEX_URL);
   const newest = readWith((json) => {
     const file = newestWarningFile(json);

@@ -4,7 +4,7 @@ import { OPEN_WARNING_SPAN } from '@config/limits';
 import type { Bilingual, Level } from '@domain/model';
 import { areaCode, areaName, isPlaced } from '@domain/warnings/areas';
 import { bareName } from '@domain/warnings/phenomena';
-import type { Alert } from '@domain/warnings/report';
+import type { Alert } from '@domain/warnings/bulletin';
 import { readEnvelope } from '../failure';
 import { anyList, instant, lastPerKey, optionalText, readRows } from './rows';
 

@@ -2,7 +2,7 @@ import { FIX_TIMEOUT, PROMPT_PATIENCE } from '@config/limits';
 import { isUsableFix } from '@domain/places/locate';
 import { within } from '@utils/async';
 import { reporting } from '../failures/failureThunks';
-import { selectShownWatch } from '../places/selectors';
+import { selectShownPlace } from '../places/selectors';
 import { loadResource } from '../resources/resourceThunks';
 import type { Thunk } from '../state';
 import {
@@ -19,7 +19,7 @@ import { nameFix } from './namingThunks';
 const fail =
   (problem: LocationProblem): Thunk<void> =>
   (dispatch, getState) => {
-    const wasShown = selectShownWatch(getState())?.isMyLocation === true;
+    const wasShown = selectShownPlace(getState())?.isMyLocation === true;
     dispatch(locatingFailed({ problem, wasShown }));
   };
 

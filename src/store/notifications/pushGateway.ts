@@ -6,7 +6,7 @@ import type { Platform } from '@platform/types';
 import { dateOf } from '@utils/clock';
 import { notificationAccessRead } from '../device/deviceSlice';
 import { reporting } from '../failures/failureThunks';
-import { selectWatches } from '../places/selectors';
+import { selectUserPlaces } from '../places/selectors';
 import { refreshResource } from '../resources/resourceThunks';
 import { selectFormatter } from '../settings/selectors';
 import type { AppStore } from '../state';
@@ -62,7 +62,7 @@ export const createLocalPushGateway = (
 
     const news = findNews(
       value.alerts,
-      selectWatches(state),
+      selectUserPlaces(state),
       places,
       fetchedAt
     );

@@ -7,9 +7,9 @@ import * as model from '@domain/model';
 import type { SummaryRequest } from '@domain/summary';
 import {
   firstEnd,
-  updateReport,
-  type WarningReport,
-} from '@domain/warnings/report';
+  updateBulletin,
+  type Bulletin,
+} from '@domain/warnings/bulletin';
 import { isAhead } from '@domain/weather/age';
 import { RequestFailure } from '@network/failure';
 import type { Providers } from '@network/providers';
@@ -111,14 +111,15 @@ const definitions = {
         ? gatherReadings(place, stations(), context)
         : [],
   }),
-  warnings: single<WarningReport>({
+  warnings: single<Bulletin>({
     schema: StoredWarnings,
     maxAge: 10 * MINUTE,
     // What was read while a warning ran says nothing of the time after it.
-    maxAgeOf: (report, fetchedAt) => firstEnd(report, fetchedAt) - fetchedAt,
+    maxAgeOf: (bulletin, fetchedAt) =>
+      firstEnd(bulletin, fetchedAt) - fetchedAt,
     fetch: async (_, { client, previous, report }) => {
       const read = await client.warnings(previous?.file);
-      const updated = updateReport(previous, read, Date.now());
+      const updated = updateBulletin(previous, read, Date.now());
       if (updated.doubts.length > 0)
         report('warnings', updated.doubts.join('; '));
       return updated;

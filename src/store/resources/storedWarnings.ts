@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Alert, WarningReport } from '@domain/warnings/report';
+import { Alert, Bulletin } from '@domain/warnings/bulletin';
 
 const ReportV1 = v.object({
   warnings: v.array(
@@ -15,10 +15,10 @@ const ReportV1 = v.object({
 
 /** Known warnings outlast an upgrade, so the first format is still read. */
 export const StoredWarnings = v.union([
-  WarningReport,
+  Bulletin,
   v.pipe(
     ReportV1,
-    v.transform(({ warnings, complete }): WarningReport => ({
+    v.transform(({ warnings, complete }): Bulletin => ({
       alerts: warnings.flatMap(({ parts, ...shared }) =>
         parts.map((part) => ({
           ...shared,

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isAtSeaBy } from '@domain/warnings/areas';
-import type { Alert } from '@domain/warnings/report';
+import type { Alert } from '@domain/warnings/bulletin';
 import { timelineOf, warningsOf } from '@domain/warnings/timeline';
 import type { Check } from '@domain/warnings/verdict';
-import { selectShownWatch } from '../places/selectors';
+import { selectShownPlace } from '../places/selectors';
 import { isStale } from '../resources/freshness';
 import { resourceSelector } from '../resources/resourceApi';
 import type { RootState } from '../state';
@@ -31,7 +31,7 @@ export const selectCheck = createSelector(
     isStale('warnings', selectWarnings(state), state.device.now),
   (state: RootState) => state.device.online,
   ({ value, fetching, lastFailure }, stale, online): Check => ({
-    report: value,
+    bulletin: value,
     pending: stale || fetching || lastFailure !== undefined,
     failed: online
       ? lastFailure !== undefined && lastFailure.kind !== 'offline'
@@ -41,18 +41,19 @@ export const selectCheck = createSelector(
 
 export const selectShownTimeline = createSelector(
   selectAlerts,
-  selectShownWatch,
+  selectShownPlace,
   selectLastTurn,
-  (alerts, watch, now) => (watch ? timelineOf(alerts, watch, now) : [])
+  (alerts, userPlace, now) =>
+    userPlace ? timelineOf(alerts, userPlace, now) : []
 );
 
 export const selectShownSeaWarning = createSelector(
   selectAlerts,
-  selectShownWatch,
+  selectShownPlace,
   selectLastTurn,
-  (alerts, watch, now) =>
+  (alerts, userPlace, now) =>
     warningsOf(
-      alerts.filter((alert) => watch && isAtSeaBy(alert, watch)),
+      alerts.filter((alert) => userPlace && isAtSeaBy(alert, userPlace)),
       now
     )[0]
 );

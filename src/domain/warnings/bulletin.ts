@@ -17,14 +17,14 @@ export const Alert = v.object({
 });
 export type Alert = v.InferOutput<typeof Alert>;
 
-export const WarningReport = v.object({
+export const Bulletin = v.object({
   alerts: v.array(Alert),
   /** The stamp of the newest file read; null where the index listed none. */
   file: v.nullable(v.string()),
   /** What was not understood or not trusted. With any, silence is no all-clear. */
   doubts: v.array(v.string()),
 });
-export type WarningReport = v.InferOutput<typeof WarningReport>;
+export type Bulletin = v.InferOutput<typeof Bulletin>;
 
 const restates = (alert: Alert, known: Alert, now: number) =>
   alert.phenomenon === known.phenomenon &&
@@ -36,11 +36,11 @@ const restates = (alert: Alert, known: Alert, now: number) =>
   );
 
 /** A known warning is lifted only by a file that is wholly understood. */
-export const updateReport = (
-  known: WarningReport | undefined,
-  read: WarningReport,
+export const updateBulletin = (
+  known: Bulletin | undefined,
+  read: Bulletin,
   now: number
-): WarningReport => {
+): Bulletin => {
   const standing = known?.alerts.filter(({ endsAt }) => endsAt > now) ?? [];
   const doubts =
     read.file === null && standing.length > 0
@@ -56,8 +56,8 @@ export const updateReport = (
   };
 };
 
-/** When the first warning of a report runs out, and it is time to look again. */
-export const firstEnd = ({ alerts }: WarningReport, readAt: number) =>
+/** When the first warning of a bulletin runs out, and it is time to look again. */
+export const firstEnd = ({ alerts }: Bulletin, readAt: number) =>
   alerts.reduce(
     (first, { endsAt }) => (endsAt > readAt ? Math.min(first, endsAt) : first),
     Infinity
