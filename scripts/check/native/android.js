@@ -63,7 +63,25 @@ const translationFaults = () => {
   );
 };
 
+// FETCH_JOB_ID in the background fetch library's BackgroundFetchConfig.java.
+const WARNING_JOB = 999;
+
+const jobIdFaults = () => {
+  const [, firstId = '0'] =
+    /Configuration\.Provider[^]*setJobSchedulerJobIdRange\(([\d_]+)/.exec(
+      read(`${MAIN}/java/lt/giedra/app/MainApplication.kt`)
+    ) ?? [];
+  const isConfigured = xmlValues(
+    MANIFEST,
+    `//meta-data[@*[local-name()="node"]="remove"]/${NAME}`
+  ).includes('androidx.work.WorkManagerInitializer');
+  return isConfigured && Number(firstId.replace(/_/g, '')) > WARNING_JOB
+    ? []
+    : [`WorkManager may take job id ${WARNING_JOB}`];
+};
+
 const checkAndroid = () => [
+  ...jobIdFaults(),
   ...permissionFaults(),
   ...classFaults(),
   ...resourceFaults(),

@@ -50,5 +50,17 @@
           android:name="android.appwidget.provider"
           android:resource="@xml/weather_widget" />
       </receiver>
+
+      <!-- WorkManager then takes its configuration from MainApplication. -->
+      <provider
+        android:name="androidx.startup.InitializationProvider"
+        android:authorities="${applicationId}.androidx-startup"
+        android:exported="false"
+        tools:node="merge">
+        <meta-data
+          android:name="androidx.work.WorkManagerInitializer"
+          android:value="androidx.startup"
+          tools:node="remove" />
+      </provider>
     </application>
 </manifest>
