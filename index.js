@@ -7,12 +7,11 @@ import { startRuntime } from '@store/runtime';
 import { App } from './App';
 import { name } from './app.json';
 
-const runtime = startRuntime(createPhonePlatform());
+const { appOpened } = registerBackgroundTask(() =>
+  runtime.keepUpInBackground()
+);
+const runtime = startRuntime(createPhonePlatform(appOpened));
 const Root = () => <App runtime={runtime} />;
-const backgroundTask = registerBackgroundTask(runtime.keepUpInBackground);
 
-AppRegistry.registerComponent(name, () => {
-  backgroundTask.appOpened();
-  return Root;
-});
+AppRegistry.registerComponent(name, () => Root);
 registerAndroidWidget();

@@ -90,9 +90,9 @@ test('a time has its day unless that is today', () => {
 test('a period names its second day only where it has one', () => {
   const lasting = (span) =>
     en.period({ startsAt: NOW, endsAt: NOW + span }, NOW);
-  expect(lasting(HOUR)).toBe('today 00:30 – 01:30');
+  expect(lasting(HOUR)).toBe('today 00:30–01:30');
   expect(lasting(DAY)).toBe('today 00:30 – tomorrow 00:30');
-  expect(lasting(23.5 * HOUR)).toBe('today 00:30 – 24:00');
+  expect(lasting(23.5 * HOUR)).toBe('today 00:30–24:00');
   expect(lasting(3 * DAY)).toBe('today 00:30 – Sunday 00:30');
   expect(lasting(7 * DAY)).toBe('today 00:30 – 14 Jan 00:30');
   expect(lt.start(NOW + 2 * DAY, NOW)).toBe('šeštadienio 00:30');

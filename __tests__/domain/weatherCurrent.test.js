@@ -4,7 +4,7 @@ import { borrowedValues, currentWeather } from '@domain/weather/current';
 import { EXTRAS, longRecordStation } from '@domain/weather/stations';
 import { RequestFailure } from '@network/failure';
 import { mapPlaces, mapStations } from '@network/lhmt/listMappers';
-import { gatherReadings } from '@store/resources/gatherReadings';
+import { gatherReadings, withEarlier } from '@store/resources/gatherReadings';
 import { describeShared, readShared } from '../support/shared';
 import { point, readingsAt } from './weatherPoints';
 
@@ -83,7 +83,7 @@ describe('gathering readings', () => {
     ['vilniaus-ams', 55.5],
   ].map(([code, lat]) => ({ code, name: code, lat, lon: 24, type: 'meteo' }));
 
-  const gather = async (replies, previous) => {
+  const gather = async (replies, previous = []) => {
     const asked = [];
     const observations = async (code) => {
       asked.push(code);
@@ -96,7 +96,7 @@ describe('gathering readings', () => {
       previous,
       report: () => {},
     });
-    return { asked, weather: currentWeather(all, NOW) };
+    return { asked, weather: currentWeather(withEarlier(all, previous), NOW) };
   };
   const down = new RequestFailure('unavailable', 'down');
 

@@ -114,7 +114,7 @@ test('a byte order mark is read past', async () => {
   expect(await client.warnings()).toEqual({
     alerts: [],
     file: null,
-    doubts: [],
+    doubts: [{ cause: 'The index is empty' }],
   });
 });
 

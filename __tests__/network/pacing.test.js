@@ -49,6 +49,7 @@ describe('after a 429', () => {
     expect(await forecast()).toBe('ok');
     refusal = {};
     await expectPause(15 * SECOND);
+    await expectPause(30 * SECOND);
   });
 
   test.each([

@@ -112,7 +112,7 @@ test('the toggle says when the system blocks it, and a tapped notification opens
   expect(device.notifications).toMatchObject([
     {
       title: 'Orange warning: Wind',
-      body: 'Kaunas: Thursday 12:00 – 18:00\nGusts of 25 m/s.',
+      body: 'Kaunas: Thursday 12:00–18:00\nGusts of 25 m/s.',
     },
   ]);
 

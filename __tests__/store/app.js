@@ -1,6 +1,8 @@
 // The store on a fake phone and a fake provider, without any screen.
 import axios from 'axios';
+import { municipalityOf } from '@domain/places/municipalities';
 import { readDevice } from '@store/device/deviceThunks';
+import { located } from '@store/location/locationEvents';
 import { setNotifications } from '@store/notifications/notificationThunks';
 import { pickPlace } from '@store/places/placeThunks';
 import { syncRecords } from '@store/records/recordThunks';
@@ -26,8 +28,8 @@ export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 export const createPhone = (options) => {
   jest.useFakeTimers({ now: NOW });
   const lhmt = createFakeLhmt();
-  axios.defaults.adapter = adapterFor(lhmt);
   const { platform, device } = createFakePlatform(options);
+  axios.defaults.adapter = adapterFor(lhmt, device);
 
   const launch = async () => {
     const runtime = startRuntime(platform);
@@ -56,6 +58,16 @@ export const createPhone = (options) => {
       pick: async (...codes) => {
         codes.forEach((code) => dispatch(pickPlace(town(code), code)));
         await pass();
+      },
+      /** Puts "My location" in the first town, beside the others' municipalities. */
+      moveTo: (...codes) => {
+        const location = {
+          place: town(codes[0]),
+          municipalities: codes.map((code) => municipalityOf(town(code)).code),
+          abroadKm: null,
+          locatedAt: Date.now(),
+        };
+        dispatch(located({ location, wanted: false }));
       },
       /** What Home and the upkeep beside it ask for. */
       openHome: (code) =>

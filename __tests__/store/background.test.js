@@ -3,6 +3,7 @@ import { MY_LOCATION_CODE } from '@domain/places/userPlace';
 import { located } from '@store/location/locationEvents';
 import { settingsChanged } from '@store/settings/settingsSlice';
 import { removePlace } from '@store/places/placeThunks';
+import { delay } from '@utils/async';
 import { createPhone, NOW, pass, town } from './app';
 
 let phone;
@@ -56,13 +57,49 @@ describe('the background task', () => {
     expect(phone.device.widgets).toEqual([]);
   });
 
-  test('asks for nothing offline, and keeps the widget’s last weather', async () => {
+  test('does not end before its cache is written', async () => {
+    const { setItem } = phone.platform.storage;
+    phone.platform.storage.setItem = (key, text) =>
+      delay(key.includes(':cache:') ? 2000 : 0).then(() => setItem(key, text));
+    const run = app.keepUpInBackground().then(() => phone.stored(':cache:'));
+    await pass(3000);
+    expect(Object.keys(await run)).toContain('live:cache:warnings:all');
+  });
+
+  test('asks whatever the system says of the connection, and takes a reply for online', async () => {
+    phone.device.stuckOffline = true;
+    phone.lhmt.alerts = [{ areas: ['Lietuva'], from: NOW, to: NOW + HOUR }];
+    await app.keepUpInBackground();
+    expect(phone.device.notifications).toHaveLength(1);
+    expect(widget().temperature).toBe('4°');
+    expect(app.getState().device.online).toBe(true);
+  });
+
+  test.each([200, 500])(
+    'checks warnings at each run, and weather that answers %d at every other',
+    async (status) => {
+      await app.keepUp();
+      phone.lhmt.faults = { 'api.meteo.lt': { status } };
+      phone.lhmt.requests = [];
+      for (let run = 0; run < 8; run++) {
+        await pass(15 * MINUTE);
+        await (await phone.launch()).keepUpInBackground();
+      }
+      expect(
+        ['list_JSON', 'long-term', 'kauno-ams'].map(
+          (part) =>
+            phone.lhmt.requests.filter((url) => url.includes(part)).length
+        )
+      ).toEqual([8, 4, 4]);
+    }
+  );
+
+  test('offline, keeps the widget’s last weather and notes no failure', async () => {
     await app.keepUp();
     await pass(HOUR);
     phone.device.online = false;
-    phone.lhmt.requests = [];
     await (await phone.launch()).keepUpInBackground();
-    expect(phone.lhmt.requests).toEqual([]);
+    expect(phone.stored(':failures')).toEqual({});
     expect(widget()).toMatchObject({ temperature: '4°', time: '12:00' });
   });
 

@@ -1,8 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@config/durations';
-import { located } from '@store/location/locationEvents';
-import { pickPlace } from '@store/places/placeThunks';
 import { clearCache } from '@store/resources/resourceThunks';
-import { createPhone, NOW, pass, town } from './app';
+import { createPhone, NOW, pass } from './app';
 
 const at = (hours) => NOW - 20 * MINUTE + hours * HOUR;
 const KAUNAS = 'Kauno apskritis';
@@ -42,7 +40,7 @@ describe('a new warning', () => {
     expect(phone.device.notifications).toMatchObject([
       {
         title: 'Orange warning: Severe wind',
-        body: 'Kaunas: Wednesday 16:00 – 22:00\nGusts of 30 m/s.',
+        body: 'Kaunas: Wednesday 16:00–22:00\nGusts of 30 m/s.',
       },
     ]);
   });
@@ -59,17 +57,7 @@ describe('a new warning', () => {
 
   test('is announced for "My location"', async () => {
     await setUp();
-    app.dispatch(
-      located({
-        location: {
-          place: town('klaipeda'),
-          municipalities: ['LT021'],
-          abroadKm: null,
-          locatedAt: NOW,
-        },
-        wanted: false,
-      })
-    );
+    app.moveTo('klaipeda');
     expect(await check(storm({ areas: ['Klaipėdos apskritis'] }))).toBe(1);
     expect(phone.device.notifications[0].body).toMatch(
       /^My location \(Klaipėda\): /
@@ -87,7 +75,7 @@ describe('a new warning', () => {
   test('is one notification for three back-to-back parts', async () => {
     const part = (from, to) => storm({ from: at(from), to: at(to) - 1000 });
     expect(await check(part(6, 9), part(1, 6), part(9, 11))).toBe(1);
-    expect(phone.device.notifications[0].body).toMatch(/13:00 – 23:00/);
+    expect(phone.device.notifications[0].body).toMatch(/13:00–23:00/);
   });
 
   test('is one notification when foreground and background check at once', async () => {
@@ -239,9 +227,7 @@ describe('a warning already announced', () => {
 
   test('is forgotten once long over', async () => {
     const seen = () =>
-      JSON.parse(
-        phone.device.disk.get('live:user:seenStorms')
-      ).state.places.flatMap(({ spells }) => spells);
+      JSON.parse(phone.device.disk.get('live:user:seenStorms')).state.told;
     expect(seen()).not.toEqual([]);
     await pass(2 * DAY);
     await check();
@@ -263,7 +249,7 @@ describe('each place has its own timeline', () => {
   test('and its own hours in the one notification', () => {
     expect(phone.device.notifications).toMatchObject([
       {
-        body: 'Klaipėda: Thursday 06:00 – 12:00\nVilnius: Thursday 11:00 – 23:00\nGusts of 25 m/s.',
+        body: 'Klaipėda: Thursday 06:00–12:00\nVilnius: Thursday 11:00–23:00\nGusts of 25 m/s.',
       },
     ]);
   });
@@ -272,7 +258,7 @@ describe('each place has its own timeline', () => {
     await pass(28 * HOUR);
     expect(await check(inland, { ...coast, from: at(33), to: at(40) })).toBe(1);
     expect(phone.device.notifications[1].body).toMatch(
-      /^Klaipėda: Thursday 21:00 – Friday 04:00\nGusts/
+      /^Vilnius: .*\nKlaipėda: Thursday 21:00 – Friday 04:00\nGusts/
     );
   });
 });
@@ -281,6 +267,11 @@ describe('each place has its own timeline', () => {
 const of = (severity) => (from, to) =>
   storm({ severity, from: at(from), to: at(to) - 1000 });
 const [yellow, orange, red] = ['Moderate', 'Severe', 'Extreme'].map(of);
+const stray = (phenomenon) => ({
+  ...yellow(0, 168),
+  phenomenon,
+  areas: ['Pamarys'],
+});
 test.each([
   [
     'a cancelled red, then an orange in its old hours',
@@ -289,9 +280,9 @@ test.each([
     [48, 1, orange(62, 70)],
   ],
   [
-    'the same with no check between',
+    'the same with no check between, which is a part of the hours told',
     [0, 1, red(18, 72)],
-    [48, 1, orange(62, 70)],
+    [48, 0, orange(62, 70)],
   ],
   [
     'a cancelled storm, and at once one much later',
@@ -383,13 +374,55 @@ test.each([
   ],
   [
     'two storms at once',
-    [0, 2, orange(2, 6), orange(12, 18)],
+    [0, 1, orange(2, 6), orange(12, 18)],
     [1, 0, orange(2, 6), orange(12, 18)],
   ],
   [
     'the first of two cancelled, and a third added',
-    [0, 2, red(4, 6), red(12, 15)],
+    [0, 1, red(4, 6), red(12, 15)],
     [1, 1, red(12, 15), red(22, 25)],
+  ],
+  [
+    'a start put off, first seen after the old one',
+    [0, 1, red(5, 8)],
+    [5.5, 0, red(12, 20)],
+  ],
+  [
+    'an orange whose daytimes are lowered',
+    [0, 1, orange(9, 60)],
+    [
+      3,
+      0,
+      orange(9, 20),
+      yellow(20, 33),
+      orange(33, 44),
+      yellow(44, 57),
+      orange(57, 60),
+    ],
+  ],
+  [
+    'a warning with no end, and two days later only a new one',
+    [0, 1, storm({ from: at(0), to: null })],
+    [44, 1, orange(45, 58)],
+  ],
+  [
+    'a storm cancelled and another issued, beside a flood in an unknown area',
+    [0, 1, orange(0, 40), stray('flood')],
+    [2, 0, stray('flood')],
+    [20, 1, orange(20, 40), stray('flood')],
+  ],
+  [
+    'the same beside a wind in an unknown area',
+    [0, 1, orange(0, 40), stray('wind')],
+    [2, 0, stray('wind')],
+    [20, 1, orange(20, 30), stray('wind')],
+  ],
+  [
+    'a storm whose area cannot be read for hours',
+    [0, 1, orange(0, 40)],
+    [2, 0, stray('wind')],
+    [5, 0, stray('wind')],
+    [8, 0, orange(8, 40)],
   ],
   [
     'a warning with no end, for three days',
@@ -407,11 +440,10 @@ test.each([
     counts.push(await check(...alerts));
   }
   expect(counts).toEqual(steps.map(([, count]) => count));
-  const ids = phone.device.notifications.map(({ id }) => id);
-  expect(new Set(ids).size).toBe(ids.length);
+  expect(phone.device.tray.size).toBe(1);
 });
 
-test('with the disk full, eight cold runs in one storm share one id', async () => {
+test('with the disk full, eight cold runs in one storm sound once', async () => {
   phone.platform.storage.setItem = () =>
     Promise.reject(new Error('disk is full'));
   for (let run = 0; run < 8; run++) {
@@ -419,7 +451,153 @@ test('with the disk full, eight cold runs in one storm share one id', async () =
     app = await phone.launch();
     await check(storm({ from: Date.now(), to: at(10) }));
   }
-  expect(new Set(phone.device.notifications.map(({ id }) => id)).size).toBe(1);
+  expect(phone.device.notifications).toHaveLength(1);
+});
+
+test('with the record unreadable, only what the tray does not say sounds', async () => {
+  await check(storm());
+  const { getItem } = phone.platform.storage;
+  phone.platform.storage.getItem = (key) =>
+    key.endsWith('seenStorms')
+      ? Promise.reject(new Error('I/O'))
+      : getItem(key);
+  app = await phone.launch();
+  expect(await check(storm({ to: at(14), text: 'Reworded.' }))).toBe(0);
+  app = await phone.launch();
+  expect(await check(storm({ severity: 'Extreme' }))).toBe(1);
+});
+
+test('a storm that has ended since it was read is not told', async () => {
+  await app.setNotifications(false);
+  await check(orange(0, 2));
+  phone.lhmt.faults = { list_JSON: { status: 500 } };
+  await pass(3 * HOUR);
+  await app.setNotifications(true);
+  expect(await check()).toBe(0);
+  expect(phone.device.tray.size).toBe(0);
+});
+
+test('nor does it make a later, told storm sound again', async () => {
+  await check(orange(20, 30));
+  await app.setNotifications(false);
+  await check(orange(0, 2), orange(20, 30));
+  phone.lhmt.faults = { list_JSON: { status: 500 } };
+  await pass(3 * HOUR);
+  await app.setNotifications(true);
+  expect(await check()).toBe(0);
+});
+
+test('"My location" on a county border is told of one storm once', async () => {
+  await setUp();
+  app.moveTo('kaisiadorys', 'elektrenai');
+  const next = { ...orange(6, 30), areas: [VILNIUS] };
+  expect(await check(orange(0, 8))).toBe(1);
+  expect(await check(orange(0, 8), next)).toBe(0);
+  await pass(20 * HOUR);
+  expect(await check(next)).toBe(0);
+  expect(await check({ ...next, severity: 'Extreme' })).toBe(1);
+});
+
+describe('the tray', () => {
+  const tray = () =>
+    [...phone.device.tray.values()].map(
+      ({ title, body }) => `${title}\n${body}`
+    );
+  const inVilnius = {
+    ...yellow(2, 8),
+    areas: [VILNIUS],
+    text: 'Gusts of 15–17 m/s.',
+  };
+  const LIFTED = 'Kaunas: LHMT has lifted the warning.';
+
+  test('gives each place its own text', async () => {
+    await check(inVilnius, { ...yellow(2, 8), text: 'Gusts of 25–27 m/s.' });
+    expect(tray()).toEqual([
+      'Yellow warning: Wind\nKaunas: Wednesday 14:00–20:00. Gusts of 25–27 m/s.\nVilnius: Wednesday 14:00–20:00. Gusts of 15–17 m/s.',
+    ]);
+  });
+
+  test('declines Lithuanian days', async () => {
+    phone.device.language = 'lt';
+    await check(orange(16, 28), orange(76, 102));
+    expect(tray()[0]).toContain(
+      'Kaunas: ketvirtadienį 04:00–16:00\nKaunas: nuo šeštadienio 16:00 iki sekmadienio 18:00'
+    );
+  });
+
+  test('follows a fall and a moved end in silence, and is otherwise left alone', async () => {
+    await check(red(0, 10));
+    expect(await check(orange(0, 6))).toBe(0);
+    expect(tray()).toEqual([
+      'Orange warning: Wind\nKaunas: Wednesday 12:00–18:00\nGusts of 25 m/s.',
+    ]);
+    const show = jest.spyOn(phone.platform.notifier, 'show');
+    await check(orange(0, 6));
+    expect(show).not.toHaveBeenCalled();
+  });
+
+  test('says that a warning is lifted, until its hours have passed', async () => {
+    await check(red(0, 10));
+    expect(await check()).toBe(0);
+    await pass(8 * HOUR);
+    app = await phone.launch();
+    await check();
+    expect(tray()).toEqual([`Warning lifted: Wind\n${LIFTED}`]);
+    await pass(2 * HOUR);
+    await check();
+    expect(tray()).toEqual([]);
+  });
+
+  test('says for which place it is lifted, and calls none lifted that has run out', async () => {
+    await check(red(0, 5), inVilnius);
+    await check(inVilnius);
+    expect(tray()[0]).toMatch(
+      /^Yellow.*\nVilnius: .*\n.*15–17.*\nKaunas: LHMT has lifted/
+    );
+    await pass(5 * HOUR);
+    await check(inVilnius);
+    expect(tray()[0]).not.toContain('Kaunas');
+  });
+
+  test('calls nothing lifted on a doubted file, even with the cache lost', async () => {
+    await check(red(0, 10));
+    const before = tray();
+    phone.device.disk.delete('live:cache:warnings:all');
+    app = await phone.launch();
+    await check(stray('wind'));
+    expect(tray()).toEqual(before);
+  });
+
+  test('calls nothing lifted that the user has only left', async () => {
+    await setUp();
+    app.moveTo('kaunas');
+    await check(red(0, 10));
+    app.moveTo('vilnius');
+    await check(red(0, 10));
+    expect(tray()).toEqual([]);
+  });
+
+  test('gets a dismissed notification back only with news', async () => {
+    await check(orange(0, 10));
+    phone.device.tray.clear();
+    await check(orange(0, 14));
+    await check();
+    expect(tray()).toEqual([]);
+    expect(await check(red(0, 14))).toBe(1);
+  });
+
+  test('is put right where release 1.1.0 left several', async () => {
+    await check(orange(0, 10));
+    phone.device.tray = new Map(
+      [
+        'wind|red|2027-01-06|0|0',
+        'wind|orange|2027-01-06|1|0',
+        'fog|yellow|2027-01-03|0|0',
+      ].map((id) => [id, {}])
+    );
+    expect(await check(orange(0, 10))).toBe(0);
+    expect(tray()).toEqual([expect.stringMatching(/^Orange warning: Wind/)]);
+  });
 });
 
 test('an outage over a storm’s old end does not make its extension news', async () => {
@@ -433,12 +611,13 @@ test('an outage over a storm’s old end does not make its extension news', asyn
   expect(await check(orange(2, 12))).toBe(0);
 });
 
-test('a place added in a storm is told, unless its municipality has been', async () => {
+test('a place added in a storm is told, unless a row that was told covers it', async () => {
   await check(storm());
-  app.dispatch(pickPlace({ ...town('kaunas'), code: 'kaunas-centras' }, ''));
-  expect(await check(storm())).toBe(0);
+  const listed = [storm(), storm({ areas: ['Utenos apskritis'] })];
   await app.pick('jonava');
-  expect(await check(storm())).toBe(1);
+  expect(await check(...listed)).toBe(0);
+  await app.pick('utena');
+  expect(await check(...listed)).toBe(1);
 });
 
 test('a phone that release 1.0.0 told of two places’ pooled hours is not told again', async () => {

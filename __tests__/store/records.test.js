@@ -37,8 +37,34 @@ test('records survive a restart and Clear cache', async () => {
   const before = phone.stored(':user:');
   expect(await (await phone.launch()).dispatch(clearCache())).toBe(true);
   await pass();
-  expect(phone.stored('')).toEqual(before);
+  expect(phone.stored(':user:')).toEqual(before);
+  expect(Object.keys(phone.stored(':cache:'))).toEqual([
+    'live:cache:warnings:all',
+  ]);
   expect(await codesAfterRestart()).toEqual(['vilnius', 'kaunas']);
+});
+
+test('writes that hang are noticed, hold up no later one, and undo none when they end', async () => {
+  const app = await phone.launch();
+  const hung = [];
+  const mend = tamper(
+    'setItem',
+    (setItem, ...args) =>
+      new Promise((resolve) => hung.unshift(() => resolve(setItem(...args))))
+  );
+  await app.pick('alytus');
+  await pass(5000);
+  expect(problemOf(app)).toBe('unsaved');
+
+  mend();
+  await app.pick('utena');
+  await pass(5000);
+  const all = ['vilnius', 'kaunas', 'alytus', 'utena'];
+  expect(problemOf(app)).toBeNull();
+  expect(await codesAfterRestart()).toEqual(all);
+  hung.forEach((end) => end());
+  await pass();
+  expect(await codesAfterRestart()).toEqual(all);
 });
 
 describe('a corrupt record', () => {

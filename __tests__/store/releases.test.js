@@ -23,21 +23,27 @@ test('release 1.0.0’s records and weather open whole', async () => {
   const { seenStorms, ...unchanged } = recordsIn(storedV1);
   expect(Object.keys(unchanged)).toHaveLength(4);
   expect(app.getState()).toMatchObject(unchanged);
-  expect(app.getState().seenStorms.places).toHaveLength(
-    seenStorms.storms.length
+  const [{ municipalities, ...storm }] = seenStorms.storms;
+  expect(
+    app.getState().seenStorms.told.filter(({ level }) => level === 'orange')
+  ).toMatchObject(
+    municipalities.map((municipality) => ({ ...storm, municipality }))
   );
   expect(app.getState().settings.notifyOffered).toBe(true);
   expect(app.resource('forecast', 'kaunas').value.points).toHaveLength(3);
   expect(app.resource('readings', { code: 'kaunas' }).value).toHaveLength(1);
-  expect(app.resource('warnings').value.alerts).toMatchObject([
-    { level: 'orange', description: { en: 'Gusts of 25 m/s.' } },
-  ]);
 });
 
 test('release 1.1.0’s records and weather open whole', async () => {
   const app = await phoneWith(storedV2).launch();
-  expect(Object.keys(recordsIn(storedV2))).toHaveLength(6);
-  expect(app.getState()).toMatchObject(recordsIn(storedV2));
+  const { seenStorms, ...unchanged } = recordsIn(storedV2);
+  expect(Object.keys(unchanged)).toHaveLength(5);
+  expect(app.getState()).toMatchObject(unchanged);
+  expect(
+    app
+      .getState()
+      .seenStorms.told.filter(({ municipality }) => municipality === 'LT019')
+  ).toMatchObject(seenStorms.places.at(-1).spells);
   for (const [key, kind, arg] of [
     ['forecast:kaunas', 'forecast', 'kaunas'],
     ['readings:kaunas', 'readings', { code: 'kaunas' }],
@@ -69,3 +75,21 @@ test.each([
   expect(app.getState().storage.problem).toBeNull();
   expect(phone.stored(':damaged')).toEqual({});
 });
+
+test.each([
+  ['1.0.0', 'wind', 'Kauno apskritis', storedV1],
+  ['1.1.0', 'wind', 'Kauno apskritis', storedV2],
+  // It was told of one with no end.
+  ['1.1.0', 'snow', 'Klaipėdos apskritis', storedV2],
+])(
+  'after release %s, a new %s first seen at the upgrade sounds',
+  async (_, phenomenon, area, stored) => {
+    const phone = phoneWith(stored);
+    await pass(7 * HOUR);
+    phone.lhmt.alerts = [
+      { phenomenon, areas: [area], from: NOW + 9 * HOUR, to: NOW + 20 * HOUR },
+    ];
+    await (await phone.launch()).keepUpInBackground();
+    expect(phone.device.notifications).toHaveLength(1);
+  }
+);

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@config/durations';
-import { connectivityRead } from '@store/device/deviceSlice';
+import { appResumed, connectivityRead } from '@store/device/deviceSlice';
 import { clearCache } from '@store/resources/resourceThunks';
 import { SOURCES } from '@store/resources/sources';
 import { createPhone, NOW, pass, town } from './app';
@@ -110,6 +110,26 @@ describe('Home', () => {
     await pass(2 * MINUTE);
     expect(await ask()).toHaveLength(1);
     expect(app.resource('forecast', 'kaunas').failure).toBeUndefined();
+  });
+
+  test('cuts a long pause short on resume', async () => {
+    lhmt.faults = { 'long-term': { status: 500 } };
+    const ask = (force) =>
+      requestsOf(() => app.refresh('forecast', 'kaunas', force));
+    for (let failure = 0; failure < 5; failure++) await ask(true);
+    await pass(2 * MINUTE);
+    await app.wake();
+    expect(await ask()).toHaveLength(0);
+    app.dispatch(appResumed());
+    expect(await ask()).toHaveLength(1);
+  });
+
+  test('tries a refresh while said to be offline, and any reply ends that', async () => {
+    app.dispatch(connectivityRead(false));
+    lhmt.faults = { 'long-term': { status: 500 } };
+    await app.refresh('forecast', 'kaunas', true);
+    expect(app.resource('forecast', 'kaunas').failure.status).toBe(500);
+    expect(app.getState().device.online).toBe(true);
   });
 
   test('asks for nothing offline, and catches up once back online', async () => {

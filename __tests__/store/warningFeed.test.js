@@ -18,10 +18,11 @@ const ROW = {
   description: { lt: 'Gūsiai.', en: 'Gusts.' },
 };
 
+let phone;
 let lhmt;
 let app;
 beforeEach(async () => {
-  const phone = createPhone();
+  phone = createPhone();
   lhmt = phone.lhmt;
   app = await phone.launch();
 });
@@ -151,7 +152,23 @@ describe.each([
     fileOf({ ...group({}), areas: [{ id: 'x:LT999' }] }),
   ],
   ['a warning with no area', fileOf({ ...group({}), areas: null })],
-  ['a file over 45 days old', [], { body: [warningFile(NOW - 46 * DAY)] }],
+  [
+    'groups inside one more list',
+    { phenomenon_groups: [fileOf(group({})).phenomenon_groups] },
+  ],
+  ['area groups inside one more list', fileOf([group({})])],
+  [
+    'rows inside one more list',
+    fileOf({ areas: AREAS, single_alerts: [[ROW]] }),
+  ],
+  ['groups under another key', { phenomenon_groups: null, groups: [{}] }],
+  [
+    'area groups under another key',
+    { phenomenon_groups: [{ groups: [group({})] }] },
+  ],
+  ['rows under another key', fileOf({ areas: AREAS, alerts: [ROW] })],
+  ['an empty index', [], { body: [] }],
+  ['a file over 14 days old', [], { body: [warningFile(NOW - 15 * DAY)] }],
   ['a file with no stamp', [], { body: ['https://www.meteo.lt/pavojingi'] }],
   ['a clock over an hour ahead', [], dated(-61 * MINUTE)],
   ['a clock over an hour behind', [], dated(61 * MINUTE)],
@@ -170,22 +187,77 @@ describe.each([
 });
 
 test.each([
-  ['an empty index with nothing in force', { body: [] }],
-  ['a file 44 days old', { body: [warningFile(NOW - 44 * DAY)] }],
+  ['a file 13 days old', { body: [warningFile(NOW - 13 * DAY)] }],
   ['a clock 59 minutes off', dated(59 * MINUTE)],
 ])('%s is no doubt', async (_, index) => {
   expect((await read([], index)).state).toBe('clear');
 });
 
-test('an empty index is believed once the known warning is over', async () => {
-  await read(fileOf(group({})));
-  expect(await read([], { body: [] })).toMatchObject({
-    levels: ['orange'],
-    otherwise: 'unchecked',
-  });
-  await pass(6 * HOUR);
-  expect((await read([], { body: [] })).state).toBe('clear');
+test('the Date of the file itself is no doubt', async () => {
+  lhmt.faults = { pavojingi: dated(-DAY) };
+  await app.refresh('warnings');
+  expect(seen().state).toBe('clear');
 });
+
+describe('a doubtful row', () => {
+  const UTENA = [{ name: 'Utenos apskritis' }];
+  const RED = { severity: 'Extreme' };
+  const BROKEN = { t_to: 'tomorrow' };
+
+  test.each([
+    ['for another county', { ...group(BROKEN), areas: UTENA }],
+    ['that has ended', group({ t_from: 'noon', t_to: '2027-01-06T10:00:00Z' })],
+    [
+      'reversed a week ago',
+      group({ t_from: '2026-12-30T12:00:00Z', t_to: '2026-12-30T06:00:00Z' }),
+    ],
+  ])(
+    '%s neither withholds the all-clear nor keeps a warning',
+    async (_, doubtful) => {
+      await read(fileOf({ ...group(RED), areas: [{ name: 'Lietuva' }] }));
+      expect((await read(fileOf(doubtful))).state).toBe('clear');
+    }
+  );
+
+  test('keeps only the known warnings of its own phenomenon', async () => {
+    await read(fileOf(group(RED, { phenomenon: 'fog' })));
+    expect(
+      await read(fileOf(group({ ...BROKEN, phenomenon: 'fog' })))
+    ).toMatchObject({
+      timeline: [{ phenomenon: 'fog' }],
+      otherwise: 'unchecked',
+    });
+  });
+
+  test.each([
+    ['lower', { severity: 'Moderate' }],
+    ['shorten', { ...RED, t_to: '2027-01-06T12:00:00Z' }],
+    ['put off', { ...RED, t_from: '2027-01-06T14:00:00Z' }],
+  ])('lets its file not %s a known warning', async (_, change) => {
+    const [known] = (await read(fileOf(group(RED)))).timeline;
+    const { timeline } = await read(fileOf(group(change, BROKEN)));
+    expect(timeline[0].id).toBe(known.id);
+  });
+});
+
+test.each([
+  ['2,000 areas by 2,000 rows', 2000, 2000, ''],
+  ['201 areas', 201, 1, ''],
+  ['2,001 rows', 1, 2001, ''],
+  ['a long name for many rows', 1, 1000, 'x'.repeat(5000)],
+])(
+  'a file of %s is refused, and nothing is written',
+  async (_, areas, rows, name) => {
+    await read(
+      fileOf({
+        areas: Array.from({ length: areas }, (__, id) => ({ name: name + id })),
+        single_alerts: Array(rows).fill({ phenomenon: 'wind' }),
+      })
+    );
+    expect(app.resource('warnings').failure.cause).toMatch(/^Over 200 areas/);
+    expect(phone.stored(':cache:')).toEqual({});
+  }
+);
 
 test('an older file is refused, also after an empty index', async () => {
   await read([]);
@@ -199,17 +271,18 @@ test('a stamp from the far future does not shut out later files', async () => {
   expect((await read(fileOf(group({})))).levels).toEqual(['orange']);
 });
 
-test('the all-clear gives way to "checking" when a check is due or under way', async () => {
+test('the all-clear stands through the next check, and for 15 minutes at most', async () => {
   await read([]);
-  await pass(9 * MINUTE);
+  await pass(15 * MINUTE);
   expect(seen().state).toBe('clear');
   await pass(MINUTE);
   expect(seen().state).toBe('checking');
 
   await read([]);
+  await pass(11 * MINUTE);
   const checking = read([], { delay: 5000 });
   await pass(1000);
-  expect(seen().state).toBe('checking');
+  expect(seen().state).toBe('clear');
   await pass(5000);
   expect((await checking).state).toBe('clear');
 });

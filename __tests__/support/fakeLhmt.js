@@ -212,8 +212,9 @@ const createFakeLhmt = (now = () => Date.now()) => {
 };
 
 /** An axios adapter that answers from the fake, on the test's clock. */
-const adapterFor = (lhmt) => (config) =>
+const adapterFor = (lhmt, device) => (config) =>
   new Promise((resolve, reject) => {
+    if (device?.online === false) throw new Error('Network Error');
     const { status, body, delay, headers = {} } = lhmt.respond(config.url);
     const answer = () => resolve({ status, data: body, headers, config });
     config.signal.addEventListener('abort', () => reject(new Error('aborted')));

@@ -4,6 +4,8 @@ const createFakePlatform = ({ disk = new Map(), build, ...overrides } = {}) => {
     disk,
     language: 'en-GB',
     online: true,
+    /** The system says "offline" whatever the truth is. */
+    stuckOffline: false,
     /** 'granted', 'denied', 'blocked' or 'off'. */
     access: 'denied',
     /** What the permission prompt answers; a promise may stand for it. */
@@ -13,7 +15,10 @@ const createFakePlatform = ({ disk = new Map(), build, ...overrides } = {}) => {
     fixesTaken: 0,
     settingsOpened: [],
     notificationsAllowed: true,
+    backgroundAllowed: true,
+    /** Those that sounded. */
     notifications: [],
+    tray: new Map(),
     widgets: [],
     shared: [],
     urlsOpened: [],
@@ -61,23 +66,30 @@ const createFakePlatform = ({ disk = new Map(), build, ...overrides } = {}) => {
       isAllowed: async () => device.notificationsAllowed,
       requestPermission: async () => device.notificationsAllowed,
       show: async (notice) => {
-        device.notifications.push(notice);
+        // As on Android, only one that is in the tray can be posted in silence.
+        if (notice.sound || !device.tray.has(notice.id))
+          device.notifications.push(notice);
+        device.tray.set(notice.id, notice);
       },
+      shown: async () =>
+        [...device.tray].map(([id, { memo = null }]) => ({ id, memo })),
+      remove: async (id) => device.tray.delete(id),
       onTap: (handler) => {
         device.tapNotification = handler;
         return () => {};
       },
-      openSettings: async () => {
-        device.settingsOpened.push('notifications');
+      openSettings: async (page) => {
+        device.settingsOpened.push(page);
       },
     },
     connectivity: {
-      isOnline: async () => device.online,
+      isOnline: async () => device.online && !device.stuckOffline,
       onChange: (handler) => {
         device.connectivityHandlers.add(handler);
         return () => device.connectivityHandlers.delete(handler);
       },
     },
+    scheduleChecks: async () => device.backgroundAllowed,
     publishWidget: async (snapshot) => {
       device.widgets.push(snapshot);
     },

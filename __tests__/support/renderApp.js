@@ -50,8 +50,8 @@ export const launch = async ({
   ...phone
 } = {}) => {
   jest.setSystemTime(Date.parse(now));
-  axios.defaults.adapter = adapterFor(lhmt);
   const { platform, device } = createFakePlatform(phone);
+  axios.defaults.adapter = adapterFor(lhmt, device);
   const listeners = new Set();
   AppState.currentState = 'active';
   AppState.addEventListener = (_, listener) => {

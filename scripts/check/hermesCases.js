@@ -7,12 +7,12 @@ import { highlight } from '@domain/search/highlight';
 import { searchPlaces } from '@domain/search/searchPlaces';
 import { isDaylight, moonAt, sunTimes } from '@domain/sky';
 import { userPlaceOf } from '@domain/places/userPlace';
-import { findNews, withStormTold } from '@domain/warnings/news';
+import { noticeOf } from '@domain/tray';
+import { findNews, toldBy } from '@domain/warnings/news';
 import { forecastDays } from '@domain/weather/days';
 import { tableHours } from '@domain/weather/dayTable';
 import { outlookOf } from '@domain/weather/outlook';
 import { createFormatter } from '@domain/wording/formatter';
-import { stormText } from '@domain/wording/notification';
 import { outlookText } from '@domain/wording/outlook';
 import { placeDetail } from '@domain/wording/places';
 import * as lists from '@network/lhmt/listMappers';
@@ -104,16 +104,20 @@ const CASES = {
       );
     }),
   warnings: () => {
-    const userPlaces = SEATS.slice(0, 6).map(userPlaceOf);
+    const places = SEATS.slice(0, 6).map(userPlaceOf);
     let told = [];
     return [9, 10, 5, 30].map((firstHour) => {
-      const news = findNews(alertsFrom(firstHour), userPlaces, told, WINTER);
-      told = news.storms.reduce(withStormTold, news.told);
+      const alerts = alertsFrom(firstHour);
+      const found = findNews(alerts, places, told, WINTER);
+      told = [...found.told, ...toldBy(alerts, places, WINTER)];
       const format = createFormatter('lt', 'ms');
-      return [
-        told,
-        news.storms.map((storm) => stormText(storm, format, WINTER)),
-      ];
+      const situation = {
+        bulletin: { alerts, doubts: [] },
+        places,
+        format,
+        now: WINTER,
+      };
+      return [found, noticeOf('wind', undefined, situation)];
     });
   },
   text: () =>

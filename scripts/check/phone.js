@@ -10,6 +10,7 @@ const journeys = {
   ...require('./phone/journeys/location'),
   ...require('./phone/journeys/background'),
   ...require('./phone/journeys/taps'),
+  ...require('./phone/journeys/tray'),
 };
 
 /** Any exception or logged error fails a journey, also one that the app caught. */

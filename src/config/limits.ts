@@ -17,6 +17,8 @@ export const MAX_FORECAST_DAYS = 10;
 export const BANNER_LOOKAHEAD = DAY;
 // A warning with no end stands this long after it was last read.
 export const OPEN_WARNING_SPAN = 48 * HOUR;
+// Warnings are checked again sooner than this, so an open app does not flicker.
+export const ALL_CLEAR_SPAN = 15 * MINUTE;
 export const RECORD_YEARS = 10;
 export const RADAR_FRAME_COUNT = 12;
 export const RADAR_INTERVAL = 5 * MINUTE;
@@ -29,7 +31,8 @@ export const CLOCK_TICK = 10 * SECOND;
 export const RETRY_PAUSE = MINUTE;
 export const LONGEST_RETRY_PAUSE = HOUR;
 export const MAX_LOGGED_FAILURES = 20;
-export const BACKGROUND_INTERVAL = 30 * MINUTE;
+export const BACKGROUND_INTERVAL = 15 * MINUTE;
+export const BACKGROUND_WEATHER_INTERVAL = 30 * MINUTE;
 
 // How long the app waits for the device before it goes on without the answer.
 export const CACHE_PATIENCE = SECOND;

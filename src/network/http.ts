@@ -15,6 +15,8 @@ export interface Reply {
 interface Options {
   body?: object;
   headers?: Record<string, string>;
+  /** Called for any answer, whatever it says. */
+  onReply?(): void;
 }
 
 const TOO_LARGE = `Over ${MAX_RESPONSE_BYTES} bytes`;
@@ -71,6 +73,7 @@ export const requestJson = async (
   options: Options = {}
 ): Promise<Reply> => {
   const { status, headers, data } = await send(address, options);
+  options.onReply?.();
   const failure = (kind: FailureKind, cause: string, pausedUntil?: number) =>
     new RequestFailure(kind, cause, { address, status, pausedUntil });
 

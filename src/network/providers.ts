@@ -15,7 +15,8 @@ export interface Providers {
 /** The only place that chooses between live and stand-in. */
 export const createProviders = (
   build: BuildSettings,
-  pauses?: Pauses
+  pauses?: Pauses,
+  onReply?: () => void
 ): Providers =>
   build.demo
     ? {
@@ -23,7 +24,7 @@ export const createProviders = (
         summary: createLocalSummaryService(build.demoScenario),
       }
     : {
-        client: createLiveClient(build, pauses),
+        client: createLiveClient(build, pauses, onReply),
         summary: build.summaryUrl
           ? createHttpSummaryService(build.summaryUrl)
           : null,

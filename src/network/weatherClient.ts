@@ -20,8 +20,7 @@ export interface WeatherClient {
   forecast(placeCode: string): Promise<ForecastSnapshot>;
   /** The last 24 hours, oldest first. */
   observations(stationCode: string): Promise<WeatherPoint[]>;
-  /** A file older than `lastFile` is refused. */
-  warnings(lastFile?: string | null): Promise<Bulletin>;
+  warnings(): Promise<Bulletin>;
   climateDay(stationCode: string, date: string): Promise<ClimateDay | null>;
   waterStations(): Promise<WaterStation[]>;
   waterReading(stationCode: string): Promise<WaterReading | null>;

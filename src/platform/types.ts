@@ -32,22 +32,35 @@ export interface LocationProvider {
   openSettings: ((reason: 'blocked' | 'off') => Promise<void>) | null;
 }
 
-export interface LocalNotification {
+export interface ShownNotification {
   id: string;
+  /** The app's own note, kept with the notification and never shown. */
+  memo: string | null;
+}
+
+export interface LocalNotification extends ShownNotification {
+  memo: string;
   title: string;
   body: string;
+  /** False only to rewrite one that is shown. */
+  sound: boolean;
+  expiresAt: number;
   /** What Android's settings call this kind of notification. */
   channelName: string;
 }
 
+export type SettingsPage = 'notifications' | 'application';
+
 export interface Notifier {
   isAllowed(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
-  /** Sounds, unless it replaces a notice with this id that is still shown. */
+  /** It takes the place of any with the same id. */
   show(notification: LocalNotification): Promise<void>;
+  shown(): Promise<ShownNotification[]>;
+  remove(id: string): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(handler: () => void): Unsubscribe;
-  openSettings: (() => Promise<void>) | null;
+  openSettings: ((page: SettingsPage) => Promise<void>) | null;
 }
 
 export interface Connectivity {
@@ -61,6 +74,8 @@ export interface Platform {
   location: LocationProvider;
   notifier: Notifier;
   connectivity: Connectivity;
+  /** Asks for background runs. False while the system's settings forbid them. */
+  scheduleChecks(): Promise<boolean>;
   /** Null puts the widgets in their "open the app" state. */
   publishWidget(snapshot: WidgetSnapshot | null): Promise<void>;
   /** Hands text to the system's share sheet, or else to the clipboard. */

@@ -2,8 +2,10 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { ReportFailure } from '@domain/failure';
 import { createProviders } from '@network/providers';
+import type { Pauses } from '@network/requestGate';
 import type { Platform } from '@platform/types';
 import { buildRead } from './device/buildSlice';
+import { connectivityRead } from './device/deviceSlice';
 import { hostPaused } from './failures/failuresSlice';
 import { reportFailure } from './failures/failureThunks';
 import { createLocalPushGateway } from './notifications/pushGateway';
@@ -13,7 +15,7 @@ import { syncRecords } from './records/recordThunks';
 import { createDiskCache } from './resources/diskCache';
 import { resourceApi } from './resources/resourceApi';
 import { restoreResource } from './resources/resourceThunks';
-import { keyOf } from './resources/sources';
+import { WARNINGS_KEY } from './resources/sources';
 import type { Services } from './services';
 import type { AppDispatch, AppStore, Thunk } from './state';
 import { createUpkeep, keepUpInBackground } from './upkeep';
@@ -37,16 +39,19 @@ const createServices = (platform: Platform, store: AppStore) => {
   const report: ReportFailure = (task, error) =>
     store.dispatch(reportFailure(task, error));
   const diskCache = createDiskCache(storage, namespace, report);
-  // On a full disk, weather makes way for records, but known warnings do not.
-  const freeSpace = () => diskCache.clear(keyOf('warnings', null));
+  // On a full disk, weather makes way for records.
+  const freeSpace = () => diskCache.clear(WARNINGS_KEY);
+  const pauses: Pauses = {
+    get: (host) => store.getState().failures.pauses[host],
+    set: (host, pause) => store.dispatch(hostPaused({ host, pause })),
+  };
+  // The system's "offline" can be out of date, and a reply cannot.
+  const onReply = () => store.dispatch(connectivityRead(true));
   const push = createLocalPushGateway(store, platform);
   push.onWarning(push.showLocal);
   platform.onFailure(report);
   return {
-    ...createProviders(build, {
-      get: (host) => store.getState().failures.pauses[host],
-      set: (host, pause) => store.dispatch(hostPaused({ host, pause })),
-    }),
+    ...createProviders(build, pauses, onReply),
     platform,
     diskCache,
     push,

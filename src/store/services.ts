@@ -10,5 +10,5 @@ export interface Services extends Providers {
   diskCache: DiskCache;
   records: { sync(store: AppStore): Promise<void>; acceptDamage(): void };
   push: PushGateway;
-  updateWidget(): Promise<void>;
+  updateWidget(inBackground: boolean): Promise<void>;
 }

@@ -1,5 +1,7 @@
 // What goes on by itself, whichever screen is open.
 import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { RECORD_PATIENCE } from '@config/limits';
+import { within } from '@utils/async';
 import { readDevice } from './device/deviceThunks';
 import { reporting } from './failures/failureThunks';
 import { relocate } from './location/locationThunks';
@@ -10,19 +12,24 @@ import {
 } from './places/selectors';
 import { syncRecords } from './records/recordThunks';
 import { resourceApi } from './resources/resourceApi';
-import type { Kind } from './resources/sources';
+import { cacheCleared } from './resources/resourceThunks';
 import type { AppDispatch, RootState, Thunk } from './state';
+import { selectWarnings } from './warnings/selectors';
+import { selectWidgetWeather } from './widget/widgetUpdater';
 
 /** Warnings, their notifications and the widget. It takes no position fix. */
 export const keepUp =
-  (): Thunk =>
+  (inBackground = false): Thunk =>
   async (dispatch, getState, { push, updateWidget }) => {
     // Unread places would look like none, and blank the widget.
     const hasPlace = selectShownPlace(getState()) !== null;
     if (!hasPlace && getState().storage.problem) return;
     await Promise.all([
-      hasPlace && dispatch(reporting('check warnings', push.poll(), null)),
-      dispatch(reporting('update the widget', updateWidget(), null)),
+      hasPlace &&
+        dispatch(reporting('check warnings', push.poll(inBackground), null)),
+      dispatch(
+        reporting('update the widget', updateWidget(inBackground), null)
+      ),
     ]);
   };
 
@@ -30,21 +37,20 @@ export const keepUpInBackground =
   (): Thunk =>
   async (dispatch, _getState, { diskCache }) => {
     await Promise.all([dispatch(readDevice()), dispatch(syncRecords())]);
-    await dispatch(keepUp());
+    await dispatch(keepUp(true));
     // The system may end the process as soon as this is over.
-    await diskCache.written();
+    await within(diskCache.settled(), RECORD_PATIENCE, undefined);
     await dispatch(syncRecords());
   };
-
-const isArrivalOf = (action: unknown, ...kinds: Kind[]) =>
-  resourceApi.endpoints.resource.matchFulfilled(action) &&
-  kinds.includes(action.meta.arg.originalArgs.kind);
 
 const INPUTS = [
   (state: RootState) => state.device,
   (state: RootState) => state.settings,
   selectUserPlaces,
   selectWidgetPlace,
+  (state: RootState) => selectWarnings(state).fetchedAt,
+  (state: RootState) => selectWidgetWeather(state)?.forecast.fetchedAt,
+  (state: RootState) => selectWidgetWeather(state)?.readings.fetchedAt,
 ];
 
 export const createUpkeep = () => {
@@ -57,8 +63,7 @@ export const createUpkeep = () => {
     predicate: (action, state, before) =>
       state.device.phase === 'active' &&
       (INPUTS.some((select) => select(state) !== select(before)) ||
-        isArrivalOf(action, 'warnings', 'forecast', 'readings') ||
-        resourceApi.util.resetApiState.match(action)),
+        cacheCleared.match(action)),
     effect: async (_, { cancelActiveListeners, delay, dispatch }) => {
       // One run for a burst of changes, and after the screen has drawn them.
       cancelActiveListeners();
@@ -75,7 +80,9 @@ export const createUpkeep = () => {
 
   startListening({
     predicate: (action, { locating }) =>
-      locating.problem === 'noList' && isArrivalOf(action, 'places'),
+      locating.problem === 'noList' &&
+      resourceApi.endpoints.resource.matchFulfilled(action) &&
+      action.meta.arg.originalArgs.kind === 'places',
     effect: (_, { dispatch }) => dispatch(relocate()),
   });
 

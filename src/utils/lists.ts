@@ -33,3 +33,8 @@ export const memoizeWeakly = <K extends object, V>(compute: (key: K) => V) => {
     return result;
   };
 };
+
+export const lastPerKey = <T>(
+  rows: T[],
+  keyOf: (row: T) => string | number
+) => [...new Map(rows.map((row) => [keyOf(row), row])).values()];

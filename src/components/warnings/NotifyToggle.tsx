@@ -15,13 +15,22 @@ import { Notice } from '../common/Notice';
 import { Caption } from '../common/text';
 import { Toggle } from '../common/Toggle';
 
+const PAGE_FOR = {
+  blocked: 'notifications',
+  background: 'application',
+} as const;
+
 export const NotifyToggle = ({ testID }: { testID: string }) => {
   const { t, moment } = useFormat();
   const now = useHour();
   const dispatch = useAppDispatch();
   const { opensSettings } = useBuild();
   const on = useAppSelector((state) => state.settings.notifyWarnings);
-  const blocked = useAppSelector((state) => state.device.notificationsBlocked);
+  const obstacle = useAppSelector(({ device }) =>
+    device.notificationsBlocked
+      ? 'blocked'
+      : device.backgroundBlocked && 'background'
+  );
   const checkedAt = useAppSelector((state) => selectWarnings(state).fetchedAt);
   return (
     <Stack $gap="xs">
@@ -31,14 +40,15 @@ export const NotifyToggle = ({ testID }: { testID: string }) => {
         on={on}
         onChange={(wanted) => dispatch(setNotifications(wanted))}
       />
-      {blocked && (
+      {obstacle && (
         <Notice
-          testID="notify-blocked"
-          text={t('notify.blocked')}
+          testID={`notify-${obstacle}`}
+          text={t(`notify.${obstacle}`)}
           action={
             opensSettings && {
               label: t('common.openSettings'),
-              onPress: () => dispatch(openNotificationSettings()),
+              onPress: () =>
+                dispatch(openNotificationSettings(PAGE_FOR[obstacle])),
             }
           }
         />

@@ -5,7 +5,6 @@ import {
   municipalityNamed,
 } from '../places/municipalities';
 import type { UserPlace } from '../places/userPlace';
-import type { Alert } from './bulletin';
 
 export const SEA = 'LT801';
 export const COUNTRY = 'LT';
@@ -44,19 +43,23 @@ export const areaName = (code: string) =>
   COUNTIES.find((county) => county.code === code)?.name ??
   MUNICIPALITIES.find((municipality) => municipality.code === code)?.shortName;
 
-type Areas = Pick<Alert, 'areas'>;
+interface Areas {
+  areas: { code: string }[];
+}
 
 /** False where it may be for a place that the app cannot tell. */
 export const isPlaced = ({ areas }: Areas) =>
   areas.length > 0 && areas.every(({ code }) => KNOWN_CODES.has(code));
 
-export const covers = ({ areas }: Areas, { municipalities }: UserPlace) =>
-  municipalities.some((own) =>
-    areas.some(
-      ({ code }) =>
-        code === own || code === COUNTY_OF.get(own) || code === COUNTRY
-    )
+/** Whether an area is one of these, or lies within one. */
+export const contains = ({ areas }: Areas, inner: string) =>
+  areas.some(
+    ({ code }) =>
+      code === inner || code === COUNTY_OF.get(inner) || code === COUNTRY
   );
+
+export const covers = (alert: Areas, { municipalities }: UserPlace) =>
+  municipalities.some((own) => contains(alert, own));
 
 export const isAtSeaBy = ({ areas }: Areas, { municipalities }: UserPlace) =>
   areas.some(({ code }) => code === SEA) &&

@@ -1,114 +1,138 @@
-// What each place has been told, and what in its timeline is news beside that.
+// The record of what the user has been told, and how it follows the feed.
 import * as v from 'valibot';
 import { HOUR } from '@config/durations';
-import { groupBy, sortBy } from '@utils/lists';
+import { groupBy } from '@utils/lists';
 import { LEVELS, period } from '../model';
-import { overlap, runsOf, severityOf, type Warning } from './timeline';
+import { contains } from './areas';
+import type { Alert } from './bulletin';
+import { overlap, runsOf, severityOf } from './timeline';
 
-/** A stretch of time in which a phenomenon is at `level` or worse. */
-export const Spell = v.object({
+/** Hours in which a municipality has a phenomenon at `level` or worse. */
+export const Stretch = v.object({
+  municipality: v.string(),
   phenomenon: v.string(),
   level: v.picklist(LEVELS),
   ...period,
+  noStart: v.boolean(),
+  /** Its hours then reach only to the last check that listed it. */
+  noEnd: v.boolean(),
+  /** At the last check that listed it. */
+  begun: v.boolean(),
   /** When it ended, or the feed was first seen without it. */
   goneAt: v.optional(v.number()),
+  /** A doubt may be all that hides it. */
+  unconfirmed: v.optional(v.boolean()),
 });
-export type Spell = v.InferOutput<typeof Spell>;
+export type Stretch = v.InferOutput<typeof Stretch>;
 
 // Gone for less than this, a warning that comes back is the same one.
 const MAX_BREAK = 2 * HOUR;
 const MAX_ADVANCE = 3 * HOUR;
 const MAX_POSTPONEMENT = 12 * HOUR;
 
-/** A red is also a spell of orange and of yellow, so a fall is never news. */
-export const spellsOf = (timeline: Warning[]): Spell[] =>
-  [...groupBy(timeline, ({ phenomenon }) => phenomenon)].flatMap(
-    ([phenomenon, warnings]) =>
-      LEVELS.flatMap((level) =>
+/** A red is also a stretch of orange and of yellow, so a fall is never news. */
+export const stretchesIn = (
+  municipality: string,
+  rows: Alert[],
+  now: number
+) => {
+  const own = rows.filter((row) => contains(row, municipality));
+  return [...groupBy(own, (row) => row.phenomenon)].flatMap(
+    ([phenomenon, alike]) =>
+      LEVELS.flatMap((level, severity) =>
         runsOf(
-          warnings.filter(
-            (each) => severityOf(each.level) >= severityOf(level)
-          ),
+          alike.filter((row) => severityOf(row.level) >= severity),
           MAX_BREAK - 1
-        ).map(({ startsAt, endsAt }) => ({
-          phenomenon,
-          level,
-          startsAt,
-          endsAt,
-        }))
+        )
+          .filter(({ endsAt }) => endsAt > now)
+          .map(({ startsAt, parts }): Stretch => ({
+            municipality,
+            phenomenon,
+            level,
+            startsAt,
+            endsAt: Math.max(
+              now,
+              ...parts.map((row) => (row.noEnd ? row.startsAt : row.endsAt))
+            ),
+            noStart: parts[0].noStart,
+            noEnd: parts.some(({ noEnd }) => noEnd),
+            begun: startsAt <= now,
+          }))
       )
   );
+};
 
-const isAlike = (a: Spell, b: Spell) =>
-  a.phenomenon === b.phenomenon && a.level === b.level;
-
-const continues = (spell: Spell, told: Spell, now: number) => {
-  if (!isAlike(spell, told)) return false;
-  const isGone = told.goneAt !== undefined;
-  if (told.startsAt <= now) {
-    const lastInForce = Math.min(told.endsAt, told.goneAt ?? now);
-    return spell.startsAt - lastInForce < MAX_BREAK;
-  }
+/** Whether someone who was told of the one knows of the other. */
+export const answersFor = (told: Stretch, listed: Stretch, now: number) => {
+  const isLater =
+    listed.startsAt - told.endsAt >= MAX_BREAK &&
+    !(told.noEnd && listed.noStart);
+  const isSooner =
+    told.startsAt > now && told.startsAt - listed.startsAt >= MAX_ADVANCE;
+  if (isLater || isSooner) return false;
+  if (told.goneAt === undefined) return true;
   // After a cancellation, other hours are another storm.
-  const delay = spell.startsAt - told.startsAt;
-  return (
-    delay > -MAX_ADVANCE &&
-    (isGone ? delay < MAX_ADVANCE : delay <= MAX_POSTPONEMENT)
-  );
+  const shift = Math.max(listed.startsAt, now) - Math.max(told.startsAt, now);
+  const sameEnd = told.noEnd ? listed.noEnd : listed.endsAt === told.endsAt;
+  const isBack = now - told.goneAt < MAX_BREAK || (told.unconfirmed && sameEnd);
+  return Math.abs(shift) < MAX_BREAK && isBack;
 };
 
-/** Spells that lie within what was told to another place of the same area. */
-export const heardOf = (spells: Spell[], toldNearby: Spell[]) =>
-  spells.filter((spell) =>
-    toldNearby.some(
-      (told) =>
-        told.goneAt === undefined &&
-        isAlike(spell, told) &&
-        overlap(spell, told) &&
-        spell.startsAt > told.startsAt - MAX_ADVANCE
-    )
-  );
-
-/** Each told spell answers for one listed spell at most, nearest pairs first. */
-const pairUp = (spells: Spell[], told: Spell[], now: number) => {
-  const pairs = told.flatMap((earlier) =>
-    spells
-      .filter((spell) => continues(spell, earlier, now))
-      .map((spell) => ({ spell, earlier }))
-  );
-  const successors = new Map<Spell, Spell>();
-  const news = new Set(spells);
-  for (const { spell, earlier } of sortBy(pairs, (pair) =>
-    Math.abs(
-      Math.max(pair.spell.startsAt, now) - Math.max(pair.earlier.startsAt, now)
-    )
-  )) {
-    if (!successors.has(earlier) && news.delete(spell))
-      successors.set(earlier, spell);
-  }
-  return { successors, news: [...news] };
+const successorsOf = (told: Stretch, listed: Stretch[], now: number) => {
+  const found = listed.filter((each) => answersFor(told, each, now));
+  // Once its told hours are over, nobody is waiting for a storm that was put off.
+  const isAwaited =
+    !told.begun && !told.goneAt && (told.noEnd || told.endsAt > now);
+  const next = listed.find(({ endsAt }) => endsAt > told.startsAt);
+  if (found.length > 0 || !isAwaited || !next) return found;
+  const delay = next.startsAt - told.startsAt;
+  return delay > 0 && delay <= MAX_POSTPONEMENT ? [next] : [];
 };
 
-/** `kept` is what the place knows once `told` has shrunk with the feed. */
-export const compareSpells = (spells: Spell[], told: Spell[], now: number) => {
-  const remembered = told.filter(
-    ({ goneAt = now }) => now - goneAt < MAX_BREAK
-  );
-  const { successors, news } = pairUp(spells, remembered, now);
-  const listed = [...successors].map(([earlier, spell]) => ({
-    ...spell,
-    // Small advances add up, so a start that was told is not brought forward.
-    startsAt:
-      spell.startsAt > now
-        ? Math.max(spell.startsAt, earlier.startsAt)
-        : spell.startsAt,
+const trackOf = ({ municipality, phenomenon, level }: Stretch) =>
+  `${municipality}|${level}|${phenomenon}`;
+
+/** The record once it has followed the feed, and the listed stretches it lacks. */
+export const follow = (record: Stretch[], listed: Stretch[], now: number) => {
+  const tracks = groupBy(listed, trackOf);
+  const toldStarts = new Map<Stretch, number>();
+  const remnants = record.flatMap((told) => {
+    const track = tracks.get(trackOf(told)) ?? [];
+    const successors = successorsOf(told, track, now);
+    for (const each of successors) {
+      // Small advances add up, so a start that was told is not brought forward.
+      const start = Math.max(each.startsAt, each.begun ? 0 : told.startsAt);
+      toldStarts.set(each, Math.min(start, toldStarts.get(each) ?? start));
+    }
+    if (
+      successors.some(
+        ({ startsAt }) => startsAt <= Math.max(told.startsAt, now)
+      )
+    )
+      return [];
+    // Its hours still hold, within a stretch that is news for starting sooner.
+    const isSwallowed =
+      !successors[0] && track.some((each) => overlap(each, told));
+    return isSwallowed ? told : { goneAt: Math.min(now, told.endsAt), ...told };
+  });
+  const told = [...toldStarts].map(([each, startsAt]) => ({
+    ...each,
+    startsAt,
   }));
-  const gone = remembered
-    .filter(
-      (earlier) =>
-        (successors.get(earlier)?.startsAt ?? Infinity) >
-        Math.max(earlier.startsAt, now)
-    )
-    .map((earlier) => ({ goneAt: Math.min(now, earlier.endsAt), ...earlier }));
-  return { news, kept: [...listed, ...gone] };
+  return {
+    told: [...told, ...remnants],
+    untold: listed.filter((each) => !toldStarts.has(each)),
+  };
 };
+
+/** What has gone is remembered for two hours, and while a doubt keeps it on screen. */
+export const forgetGone = (told: Stretch[], kept: Alert[], now: number) =>
+  told.flatMap((each) => {
+    if (each.goneAt === undefined) return each;
+    const unconfirmed = stretchesIn(each.municipality, kept, now).some(
+      (other) => trackOf(other) === trackOf(each)
+    );
+    return unconfirmed || now - each.goneAt < MAX_BREAK
+      ? { ...each, unconfirmed }
+      : [];
+  });

@@ -1,13 +1,14 @@
 // The one decision between warnings, checking, could not check and all-clear.
 import { isLithuanian } from '../model';
 import type { UserPlace } from '../places/userPlace';
+import { covers } from './areas';
 import type { Bulletin } from './bulletin';
-import { timelineOf } from './timeline';
 
 /** The last check of the feed. */
 export interface Check {
   bulletin: Bulletin | undefined;
-  /** Another check is due or under way. */
+  readAt?: number;
+  /** It is too old to stand for the present, until another has ended. */
   pending: boolean;
   failed: boolean;
 }
@@ -20,7 +21,7 @@ export interface Verdict {
 }
 
 export const verdictOn = (
-  { bulletin, pending, failed }: Check,
+  { bulletin, readAt, pending, failed }: Check,
   userPlaces: UserPlace[],
   now: number
 ): Verdict => {
@@ -30,13 +31,19 @@ export const verdictOn = (
   const unmatchable =
     covered.some(({ municipalities }) => municipalities.length === 0) &&
     alerts.some(({ endsAt }) => endsAt > now);
-  const isDoubted = failed || unmatchable || Boolean(bulletin?.doubts.length);
-  const unlessDoubted = bulletin && !pending ? 'clear' : 'checking';
-  const otherwise = isDoubted ? 'unchecked' : unlessDoubted;
+  const isDoubted = bulletin?.doubts.some(
+    ({ areas }) => !areas || covered.some((each) => covers({ areas }, each))
+  );
+  const [isWarned, wasWarned] = [now, readAt ?? now].map((time) =>
+    alerts.some(
+      (row) => row.endsAt > time && covered.some((each) => covers(row, each))
+    )
+  );
+  // What was read while a warning ran says nothing of the time after it.
+  const ifSound =
+    bulletin && !pending && (isWarned || !wasWarned) ? 'clear' : 'checking';
+  const otherwise = failed || unmatchable || isDoubted ? 'unchecked' : ifSound;
 
   if (covered.length === 0) return { state: 'uncovered', otherwise };
-  const isWarned = covered.some(
-    (userPlace) => timelineOf(alerts, userPlace, now).length > 0
-  );
   return { state: isWarned ? 'warnings' : otherwise, otherwise };
 };

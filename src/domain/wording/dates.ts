@@ -6,10 +6,12 @@ import { capitalise } from '@utils/text';
 import type { Language, Period } from '../model';
 
 export const END_OF_DAY = '24:00';
-const NEAR_DAYS = 6;
+// With yesterday, they make a week in which no weekday comes twice.
+const NEAR_DAYS = 5;
 
-/** `weekdaysOf` is the form after "from" and "until". */
-type Weekdays = 'weekdays' | 'weekdaysShort' | 'weekdaysOf';
+/** Lithuanian has one form for "on" a day, and one after "from" and "until". */
+type DayForm = 'On' | 'Of';
+type Weekdays = `weekdays${'' | 'Short' | DayForm}`;
 type Months = 'months' | 'monthsShort';
 
 export const createDateWording = (t: Translate, language: Language) => {
@@ -23,34 +25,51 @@ export const createDateWording = (t: Translate, language: Language) => {
   const weekday = (date: string, style: Weekdays = 'weekdays') =>
     nameIn(style, dateParts(date).weekday);
 
-  const relativeDay = (date: string, now: number) => {
-    const today = dateOf(now);
-    if (date === today) return t('dates.today');
-    if (date === addDays(today, 1)) return t('dates.tomorrow');
-    return date === addDays(today, -1) ? t('dates.yesterday') : null;
+  const relativeDay = (date: string, now: number, form: DayForm = 'On') => {
+    const index = [-1, 0, 1].findIndex(
+      (by) => date === addDays(dateOf(now), by)
+    );
+    return LISTS[language][`nearDays${form}`][index];
   };
-  /** Holds on whichever day it is read. */
-  const lastingDay = (date: string, now: number, style?: Weekdays) =>
-    date >= dateOf(now) && date <= addDays(dateOf(now), NEAR_DAYS)
-      ? weekday(date, style)
+  const lastingDay = (date: string, now: number, form: DayForm) =>
+    date >= addDays(dateOf(now), -1) && date <= addDays(dateOf(now), NEAR_DAYS)
+      ? weekday(date, `weekdays${form}`)
       : dayMonth(date, 'monthsShort');
-  const nearDay = (date: string, now: number, style?: Weekdays) =>
-    relativeDay(date, now) ?? lastingDay(date, now, style);
-
-  const withDay = (
-    date: string,
-    clock: string,
-    now: number,
-    style?: Weekdays
-  ) => (date === dateOf(now) ? clock : `${nearDay(date, now, style)} ${clock}`);
   // Midnight ends the day before it.
   const endOf = (time: number) =>
     [dateOf(time - 1), clockTime(time).replace('00:00', END_OF_DAY)] as const;
 
+  /** Times with their day, which is left out where it is today unless `lasting`. */
+  const times = (lasting: boolean) => {
+    const named = (date: string, clock: string, now: number, form: DayForm) =>
+      `${(!lasting && relativeDay(date, now, form)) || lastingDay(date, now, form)} ${clock}`;
+    const brief: typeof named = (date, clock, now, form) =>
+      !lasting && date === dateOf(now) ? clock : named(date, clock, now, form);
+    return {
+      moment: (time: number, now: number) =>
+        brief(dateOf(time), clockTime(time), now, 'On'),
+      /** These two follow "from" and "until". */
+      start: (time: number, now: number) =>
+        brief(dateOf(time), clockTime(time), now, 'Of'),
+      end: (time: number, now: number) => brief(...endOf(time), now, 'Of'),
+      period: ({ startsAt, endsAt }: Period, now: number) => {
+        const [first, from] = [dateOf(startsAt), clockTime(startsAt)];
+        const [last, until] = endOf(endsAt);
+        if (first === last) return named(first, `${from}–${until}`, now, 'On');
+        return t('dates.fromUntil', {
+          from: named(first, from, now, 'Of'),
+          until: named(last, until, now, 'Of'),
+        });
+      },
+    };
+  };
+
   return {
     dayMonth,
     weekday,
-    lastingDay,
+    ...times(false),
+    /** The same times, worded to hold on whichever day they are read. */
+    lasting: times(true),
     /** "Today", "Tomorrow" or the weekday. */
     dayName: (date: string, now: number, style: Weekdays = 'weekdaysShort') =>
       capitalise(relativeDay(date, now) ?? weekday(date, style)),
@@ -60,20 +79,6 @@ export const createDateWording = (t: Translate, language: Language) => {
       ),
     dated: (time: number) =>
       `${dayMonth(dateOf(time), 'monthsShort')} ${clockTime(time)}`,
-    /** The time, with its day unless that is today. */
-    moment: (time: number, now: number) =>
-      withDay(dateOf(time), clockTime(time), now),
-    /** The same, to follow "from" and "until". */
-    start: (time: number, now: number) =>
-      withDay(dateOf(time), clockTime(time), now, 'weekdaysOf'),
-    end: (time: number, now: number) =>
-      withDay(...endOf(time), now, 'weekdaysOf'),
-    period: ({ startsAt, endsAt }: Period, now: number, day = nearDay) => {
-      const first = dateOf(startsAt);
-      const [last, clock] = endOf(endsAt);
-      const end = first === last ? clock : `${day(last, now)} ${clock}`;
-      return `${day(first, now)} ${clockTime(startsAt)} – ${end}`;
-    },
     age: (time: number, now: number) =>
       now - time < 2 * DAY
         ? t('dates.hoursAgo', { count: Math.floor((now - time) / HOUR) })

@@ -1,48 +1,43 @@
-import { clockTime, dateOf } from '@utils/clock';
-import { sortBy } from '@utils/lists';
-import type { Storm } from '../warnings/news';
-import type { ListedWarning } from '../warnings/sections';
+import { groupBy, sortBy, unique } from '@utils/lists';
+import type { UserPlace } from '../places/userPlace';
+import type { Warning } from '../warnings/timeline';
 import type { Formatter } from './formatter';
 import { userPlaceName } from './places';
-import { warningGist, warningLabel } from './warnings';
+import { warningGist, warningHours } from './warnings';
 
-// By weekday, since a notification may be read the next day.
-const lastingHours = (
-  warning: ListedWarning,
+/** A line for each set of places with the same hours and text. An empty timeline is lifted. */
+export const notificationBody = (
+  places: { place: UserPlace; timeline: Warning[] }[],
   format: Formatter,
   now: number
 ) => {
-  const { t, lastingDay } = format;
-  const at = (time: number, style?: 'weekdaysOf') =>
-    `${lastingDay(dateOf(time), now, style)} ${clockTime(time)}`;
-  if (warning.noEnd)
-    return [!warning.noStart && at(warning.startsAt), t('warnings.noEnd')]
-      .filter(Boolean)
-      .join(', ');
-  return warning.noStart
-    ? t('warnings.until', { time: at(warning.endsAt, 'weekdaysOf') })
-    : format.period(warning, now, lastingDay);
-};
-
-/** A line for each set of places with its own hours, then what LHMT says. */
-export const stormText = (
-  { worst, warnings }: Storm,
-  format: Formatter,
-  now: number
-) => {
-  const levelOf = ({ level }: ListedWarning) => format.t(`levels.${level}`);
-  const isMixed = warnings.some(({ level }) => level !== worst.level);
-  const lines = sortBy(warnings, ({ startsAt }) => startsAt).map((warning) => {
-    const places = warning.userPlaces.map((userPlace) =>
-      userPlaceName(userPlace, format)
-    );
-    const level = isMixed ? ` (${levelOf(warning).toLowerCase()})` : '';
-    return `${places.join(', ')}: ${lastingHours(warning, format, now)}${level}`;
-  });
-  return {
-    title: warningLabel(worst, format),
-    body: [...lines, warningGist(worst, format, now)]
-      .filter(Boolean)
-      .join('\n'),
-  };
+  const { t } = format;
+  const namesOf = (list: { place: UserPlace }[]) =>
+    list.map(({ place }) => userPlaceName(place, format)).join(', ');
+  const each = places.flatMap(({ place, timeline }) =>
+    timeline.map((warning) => ({
+      ...warning,
+      place,
+      // By weekday, since a notification may be read the next day.
+      hours: warningHours(warning, { ...format, ...format.lasting }, now),
+      gist: warningGist(warning, format, now),
+    }))
+  );
+  const differ = (field: 'level' | 'gist') =>
+    unique(each.map((warning) => warning[field])).length > 1;
+  const lines = groupBy(
+    sortBy(each, ({ startsAt }) => startsAt),
+    ({ hours, level, gist }) =>
+      hours +
+      (differ('level') ? ` (${t(`levels.short.${level}`)})` : '') +
+      (differ('gist') && gist ? `. ${gist}` : '')
+  );
+  const lifted = namesOf(places.filter(({ timeline }) => !timeline[0]));
+  return [
+    ...[...lines].map(([line, alike]) => `${namesOf(alike)}: ${line}`),
+    !differ('gist') && each[0]?.gist,
+    lifted && t('notify.lifted', { places: lifted }),
+  ]
+    .filter(Boolean)
+    .join('\n');
 };

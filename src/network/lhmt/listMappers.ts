@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import type { Place, Station, WaterStation } from '@domain/model';
+import { lastPerKey } from '@utils/lists';
 import { readEnvelope } from '../failure';
-import { anyList, lastPerKey, optionalText, usableRows } from './rows';
+import { anyList, optionalText, usableRows } from './rows';
 
 const degrees = (limit: number) =>
   v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));

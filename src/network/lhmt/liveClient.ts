@@ -23,13 +23,15 @@ export const createLiveClient = (
     proxyPrefix,
     requestHeaders,
   }: Pick<BuildSettings, 'proxyPrefix' | 'requestHeaders'>,
-  pauses: Pauses = new Map()
+  pauses: Pauses = new Map(),
+  onReply?: () => void
 ): WeatherClient => {
   // A gate for each host, so a throttled API does not hold up warnings.
   const gateTo = (host: string) =>
     createRequestGate(host, pauses, (url) =>
       requestJson(proxyPrefix ? url.replace('https://', proxyPrefix) : url, {
         headers: requestHeaders,
+        onReply,
       })
     );
   const [apiGate, siteGate] = [gateTo('api'), gateTo('site')];
@@ -55,7 +57,7 @@ export const createLiveClient = (
         mapForecast(json, code)
       ),
     observations: (station) => hours(station, 'latest'),
-    warnings: (lastFile) => readWarningFeed(siteGate, lastFile),
+    warnings: () => readWarningFeed(siteGate),
 
     climateDay: async (station, date) => {
       // The provider's days are UTC days, and a Vilnius day spans two.

@@ -50,8 +50,3 @@ export const usableRows = <S extends v.GenericSchema>(
   }
   return good;
 };
-
-export const lastPerKey = <T>(
-  rows: T[],
-  keyOf: (row: T) => string | number
-) => [...new Map(rows.map((row) => [keyOf(row), row])).values()];

@@ -10,7 +10,7 @@ import { mapWarnings } from './warningMapper';
 
 // A pattern, since React Native's URL class does not parse as browsers do.
 const LHMT_FILE = /^https?:\/\/((?:[a-z0-9-]+\.)*meteo\.lt\/[\w./%?=&-]*)$/i;
-const MAX_FILE_AGE = 45 * DAY;
+const MAX_FILE_AGE = 14 * DAY;
 const MAX_CLOCK_GAP = HOUR;
 
 /** "20240910115424-00000280", which sorts as time does; empty if there is none. */
@@ -33,45 +33,36 @@ export const newestWarningFile = (index: unknown) => {
   return { url: `https://${address}`, stamp: stampOf(newest) };
 };
 
-const refuseOlder = (stamp: string, lastStamp: string) => {
+export const refuseOlder = ({ file }: Bulletin, { file: last }: Bulletin) => {
   // One stamp from the future must not shut out every file after it.
-  if (stamp < lastStamp && ageOf(lastStamp) > -DAY) {
+  if (file !== null && last && file < last && ageOf(last) > -DAY) {
     throw new RequestFailure(
       'unreadable',
-      `The newest file is ${stamp || 'unstamped'}, after ${lastStamp} was read`
+      `The newest file is ${file || 'unstamped'}, after ${last} was read`
     );
   }
 };
 
-const clockDoubts = ({ clockGap }: Reply) =>
-  Math.abs(clockGap) > MAX_CLOCK_GAP
-    ? [`LHMT's clock is ${Math.round(clockGap / MINUTE)} min from the device's`]
-    : [];
-
 export const readWarningFeed = async (
-  get: (url: string) => Promise<Reply>,
-  lastFile: string | null = null
+  get: (url: string) => Promise<Reply>
 ): Promise<Bulletin> => {
   const index = await get(WARNING_INDEX_URL);
-  const newest = readWith((json) => {
-    const file = newestWarningFile(json);
-    if (file && lastFile) refuseOlder(file.stamp, lastFile);
-    return file;
-  })(index);
-  if (!newest) return { alerts: [], file: null, doubts: clockDoubts(index) };
+  const newest = readWith(newestWarningFile)(index);
+  if (!newest)
+    return {
+      alerts: [],
+      file: null,
+      doubts: [{ cause: 'The index is empty' }],
+    };
 
-  const reply = await get(newest.url);
-  const { alerts, doubts } = readWith((json) => mapWarnings(json, Date.now()))(
-    reply
+  const { alerts, doubts } = await get(newest.url).then(
+    readWith((json) => mapWarnings(json, Date.now()))
   );
   const isRecent = ageOf(newest.stamp) <= MAX_FILE_AGE;
-  return {
-    alerts,
-    file: newest.stamp,
-    doubts: [
-      ...doubts,
-      ...(isRecent ? [] : [`Old or unstamped file: ${newest.url}`]),
-      ...[index, reply].flatMap(clockDoubts).slice(0, 1),
-    ],
-  };
+  if (!isRecent) doubts.push({ cause: `Old or unstamped file: ${newest.url}` });
+  if (Math.abs(index.clockGap) > MAX_CLOCK_GAP) {
+    const minutes = Math.round(index.clockGap / MINUTE);
+    doubts.push({ cause: `LHMT's clock is ${minutes} min from the device's` });
+  }
+  return { alerts, file: newest.stamp, doubts };
 };

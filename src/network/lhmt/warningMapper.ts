@@ -1,145 +1,123 @@
 import * as v from 'valibot';
-import { HOUR, MINUTE } from '@config/durations';
-import { OPEN_WARNING_SPAN } from '@config/limits';
-import type { Bilingual, Level } from '@domain/model';
 import { areaCode, areaName, isPlaced } from '@domain/warnings/areas';
-import { bareName } from '@domain/warnings/phenomena';
-import type { Alert } from '@domain/warnings/bulletin';
-import { readEnvelope } from '../failure';
-import { anyList, instant, lastPerKey, optionalText, readRows } from './rows';
+import type { Alert, Doubt } from '@domain/warnings/bulletin';
+import { isPresent, lastPerKey } from '@utils/lists';
+import { describeIssue, readEnvelope, RequestFailure } from '../failure';
+import { anyList, optionalText, readRows } from './rows';
+import { AlertRow, mapRow, notList, Placeholder, reachOf } from './warningRow';
 
-const list = v.nullish(anyList, []);
-const word = v.pipe(optionalText, v.trim(), v.toLowerCase());
-const time = v.nullish(
-  v.pipe(
-    v.string(),
-    v.transform((text) => text || null),
-    v.nullable(instant)
-  ),
-  null
+// Lithuania has 72 areas, and a stormy day has tens of rows.
+const MAX_AREAS = 200;
+const MAX_ROWS = 2000;
+/** In characters, once each row has its own copy of its group's areas. */
+const MAX_SIZE = 2_000_000;
+
+const isFilled = (value: unknown) => Array.isArray(value) && value.length > 0;
+
+/** A missing list is an empty one, unless it seems to have another name now. */
+const holding = <Holder extends object>(
+  key: keyof Holder & string,
+  beside?: string
+) =>
+  v.check<Holder, string>(
+    (holder) =>
+      isPresent(holder[key]) ||
+      Object.entries(holder).every(
+        ([name, value]) => name === beside || !isFilled(value)
+      ),
+    `No ${key}, but a list under another name`
+  );
+
+const AreaGroup = v.pipe(
+  notList,
+  v.looseObject({
+    areas: v.nullish(anyList, []),
+    single_alerts: v.nullish(anyList),
+  }),
+  holding('single_alerts', 'areas')
 );
-const texts = v.fallback(
-  v.union([
-    v.object({ lt: optionalText, en: optionalText }),
-    v.pipe(
-      v.string(),
-      v.transform((lt) => ({ lt, en: '' }))
-    ),
-  ]),
-  { lt: '', en: '' }
+const PhenomenonGroup = v.pipe(
+  notList,
+  v.looseObject({
+    phenomenon_category: optionalText,
+    area_groups: v.nullish(anyList),
+  }),
+  holding('area_groups')
 );
-
-const Content = v.object({
-  phenomenon: v.nullish(v.pipe(v.string(), v.trim(), v.toLowerCase()), ''),
-  severity: word,
-  headline: texts,
-  description: texts,
-  instruction: texts,
-});
-
-const isBlank = ({ lt, en }: Bilingual) => `${lt}${en}`.trim() === '';
-
-const Placeholder = v.union([
-  v.object({ response_type: v.object({ none: v.literal(true) }) }),
-  v.pipe(
-    Content,
-    v.check(
-      ({ phenomenon, severity, headline, description, instruction }) =>
-        phenomenon === 'none' ||
-        (severity === 'minor' && isBlank(description)) ||
-        (!phenomenon && [headline, description, instruction].every(isBlank))
-    )
-  ),
-]);
-
-const AlertRow = v.pipe(
-  v.object({ ...Content.entries, t_from: time, t_to: time }),
-  v.check(
-    ({ t_from, t_to }) => (t_from ?? -Infinity) <= (t_to ?? Infinity),
-    't_to is before t_from'
-  )
-);
-type AlertRow = v.InferOutput<typeof AlertRow>;
-
-const Area = v.object({ id: optionalText, name: optionalText });
-const AreaGroup = v.object({ areas: list, single_alerts: list });
-const PhenomenonGroup = v.object({
-  phenomenon_category: word,
-  area_groups: list,
-});
 // Without this key, a reply is not known to be a warning file at all.
-const WarningFile = v.object({ phenomenon_groups: v.nullable(anyList, []) });
+const WarningFile = v.pipe(
+  v.looseObject({ phenomenon_groups: v.nullable(anyList) }),
+  holding('phenomenon_groups')
+);
 
-export const LEVEL_OF_SEVERITY = new Map<string, Level>([
-  ['moderate', 'yellow'],
-  ['severe', 'orange'],
-  ['extreme', 'red'],
-]);
+const Area = v.fallback(v.object({ id: optionalText, name: optionalText }), {
+  id: '',
+  name: '',
+});
 
-const levelOf = ({ severity, phenomenon }: AlertRow) =>
-  LEVEL_OF_SEVERITY.get(severity) ??
-  LEVEL_OF_SEVERITY.get(phenomenon.split('-')[0] ?? '') ??
-  'yellow';
-
-/** The feed ends its parts a second or a minute short: 11:59 means 12:00. */
-const roundedEnd = (end: number) => {
-  const minutes = Math.ceil(end / MINUTE);
-  return (minutes % 60 === 59 ? minutes + 1 : minutes) * MINUTE;
-};
-
-const hoursOf = ({ t_from, t_to }: AlertRow, readAt: number) => {
-  // The clock on screen may be a minute behind, and must find it active.
-  const startsAt = t_from ?? Math.min(readAt, t_to ?? readAt) - 2 * MINUTE;
-  return {
-    startsAt,
-    endsAt:
-      t_to === null
-        ? Math.max(readAt + OPEN_WARNING_SPAN, startsAt + HOUR)
-        : roundedEnd(t_to),
-    noStart: t_from === null,
-    noEnd: t_to === null,
-  };
-};
-
-const toArea = ({ id, name }: v.InferOutput<typeof Area>) => {
+export const mapArea = (area: unknown) => {
+  const { id, name } = v.parse(Area, area);
   const code = areaCode(id, name);
   return { code, name: name || (areaName(code) ?? id) };
+};
+
+const refuseOversized = (groups: { areas: unknown[]; rows: unknown[] }[]) => {
+  let [count, size] = [0, 0];
+  for (const { areas, rows } of groups) {
+    count += rows.length;
+    size += JSON.stringify(rows).length;
+    size += JSON.stringify(areas).length * rows.length;
+    if (areas.length > MAX_AREAS || count > MAX_ROWS || size > MAX_SIZE)
+      throw new RequestFailure(
+        'unreadable',
+        `Over ${MAX_AREAS} areas, ${MAX_ROWS} rows or ${MAX_SIZE} characters`
+      );
+  }
 };
 
 /** `doubts` says what was not understood; the rest is still read. */
 export const mapWarnings = (body: unknown, readAt: number) => {
   const alerts: Alert[] = [];
-  const doubts: string[] = [];
-  const read = <S extends v.GenericSchema>(schema: S, rows: unknown[]) => {
-    const { good, issues } = readRows(schema, rows);
-    doubts.push(...issues);
+  const doubts: Doubt[] = [];
+  const read = <S extends v.GenericSchema>(
+    schema: S,
+    rows?: unknown[] | null
+  ) => {
+    const { good, issues } = readRows(schema, rows ?? []);
+    for (const cause of issues) doubts.push({ cause });
     return good;
   };
 
   // With nothing to warn of, the file may be an empty list.
-  const groups = v.is(v.strictTuple([]), body)
+  const phenomena = v.is(v.strictTuple([]), body)
     ? []
     : readEnvelope(WarningFile, body).phenomenon_groups;
-  for (const group of read(PhenomenonGroup, groups)) {
-    for (const { areas, single_alerts } of read(AreaGroup, group.area_groups)) {
-      const rows = single_alerts.filter((row) => !v.is(Placeholder, row));
-      for (const row of read(AlertRow, rows)) {
-        alerts.push({
-          ...hoursOf(row, readAt),
-          phenomenon: bareName(row.phenomenon || group.phenomenon_category),
-          level: levelOf(row),
-          areas: lastPerKey(read(Area, areas).map(toArea), ({ code }) => code),
-          headline: row.headline,
-          description: row.description,
-          instruction: row.instruction,
-        });
-      }
+  const groups = read(PhenomenonGroup, phenomena)
+    .flatMap(({ phenomenon_category: category, area_groups }) =>
+      read(AreaGroup, area_groups).map(({ areas, single_alerts }) => ({
+        category,
+        areas,
+        rows: (single_alerts ?? []).filter((row) => !v.is(Placeholder, row)),
+      }))
+    )
+    .filter(({ rows }) => rows.length > 0);
+  refuseOversized(groups);
+
+  for (const group of groups) {
+    const areas = lastPerKey(group.areas.map(mapArea), ({ code }) => code);
+    const placed = isPlaced({ areas });
+    const names = areas.map(({ name }) => name).join(', ') || '(none listed)';
+    for (const raw of group.rows) {
+      const row = v.safeParse(AlertRow, raw);
+      const alert = row.success && mapRow(row.output, group.category, readAt);
+      if (alert) alerts.push({ ...alert, areas });
+      const { phenomenon, endsAt } = alert || reachOf(raw);
+      if ((alert && placed) || endsAt <= readAt) continue;
+      const cause = row.success
+        ? `Unknown area in: ${names}`
+        : describeIssue(row.issues[0]);
+      doubts.push({ cause, phenomenon, ...(placed && { areas }) });
     }
   }
-
-  const unplaced = alerts
-    .filter((alert) => alert.endsAt > readAt && !isPlaced(alert))
-    .map(({ areas }) => areas.map(({ name }) => name).join(', '))
-    .map((names) => `Unknown area in: ${names || '(none listed)'}`);
-  return { alerts, doubts: [...doubts, ...unplaced] };
+  return { alerts, doubts: lastPerKey(doubts, JSON.stringify) };
 };

@@ -4,16 +4,9 @@ import type {
   WaterReading,
   WeatherPoint,
 } from '@domain/model';
-import { sortBy } from '@utils/lists';
+import { lastPerKey, sortBy } from '@utils/lists';
 import { readEnvelope, RequestFailure } from '../failure';
-import {
-  anyList,
-  instant,
-  lastPerKey,
-  measurement,
-  readRows,
-  usableRows,
-} from './rows';
+import { anyList, instant, measurement, readRows, usableRows } from './rows';
 
 const temperature = measurement(-90, 70);
 const speed = measurement(0, 120);

@@ -33,7 +33,8 @@ export const createBrowserPlatform = (): Platform => ({
   location: createLocation(),
   notifier: createNotifier(),
   connectivity,
-  // A browser has no home-screen widgets.
+  // A browser has no background runs to allow, and no home-screen widgets.
+  scheduleChecks: async () => true,
   publishWidget: async () => {},
   share: (text) =>
     navigator.share?.({ text }) ?? navigator.clipboard.writeText(text),

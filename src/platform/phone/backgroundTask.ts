@@ -11,10 +11,7 @@ export const registerBackgroundTask = (refresh: () => Promise<void>) => {
       .catch(reportedAs('run in the background', null))
       .then(() => BackgroundFetch.finish(taskId));
 
-  let scheduled = false;
-  const schedule = () => {
-    if (scheduled) return;
-    scheduled = true;
+  const configure = () =>
     BackgroundFetch.configure(
       {
         minimumFetchInterval: BACKGROUND_INTERVAL / MINUTE,
@@ -25,7 +22,18 @@ export const registerBackgroundTask = (refresh: () => Promise<void>) => {
       },
       run,
       (taskId) => BackgroundFetch.finish(taskId)
-    ).catch(reportedAs('schedule background checks', null));
+    ).then(() => true, reportedAs('schedule background checks', false));
+
+  // While Background App Refresh is off, iOS refuses and schedules nothing.
+  let scheduled: Promise<boolean> | undefined;
+  const schedule = () => {
+    scheduled =
+      scheduled?.then(async (wasScheduled) => {
+        const status = await BackgroundFetch.status();
+        const isAllowed = status === BackgroundFetch.STATUS_AVAILABLE;
+        return isAllowed && (wasScheduled || configure());
+      }) ?? configure();
+    return scheduled;
   };
 
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
@@ -33,6 +41,6 @@ export const registerBackgroundTask = (refresh: () => Promise<void>) => {
   );
   // iOS has no headless task, so every launch must listen. On Android
   // scheduling ends the job under way, which may be what loaded this code.
-  if (Platform.OS === 'ios') schedule();
+  if (Platform.OS === 'ios') void schedule();
   return { appOpened: schedule };
 };

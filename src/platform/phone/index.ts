@@ -10,7 +10,9 @@ import { location } from './location';
 import { createNotifier } from './notifier';
 import { publishWidget } from './widget/widgets';
 
-export const createPhonePlatform = (): Platform => ({
+export const createPhonePlatform = (
+  scheduleChecks: Platform['scheduleChecks']
+): Platform => ({
   build: {
     demo: Config.DEMO === 'true',
     demoScenario: Config.DEMO_SCENARIO ?? '',
@@ -25,6 +27,7 @@ export const createPhonePlatform = (): Platform => ({
   location,
   notifier: createNotifier(),
   connectivity: createConnectivity(),
+  scheduleChecks,
   publishWidget,
   share: (message) => Share.share({ message }),
   openUrl: (url) => Linking.openURL(url),

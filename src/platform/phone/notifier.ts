@@ -34,16 +34,8 @@ const asPlainText = (text: string) =>
         .replace(/\n/g, '<br>')
     : text;
 
-/** iOS has no `onlyAlertOnce`. In doubt, the notification sounds. */
-const isShownOnIos = async (id: string) =>
-  Platform.OS === 'ios' &&
-  (
-    await notifee
-      .getDisplayedNotifications()
-      .catch(reportedAs('list notifications', []))
-  ).some((shown) => shown.id === id);
-
-const show = async ({ id, title, body, channelName }: LocalNotification) => {
+const show = async (notification: LocalNotification) => {
+  const { id, title, body, sound, expiresAt, memo, channelName } = notification;
   await notifee.createChannel({
     id: CHANNEL,
     name: channelName,
@@ -57,17 +49,19 @@ const show = async ({ id, title, body, channelName }: LocalNotification) => {
     id,
     title: asPlainText(title),
     body: asPlainText(body),
-    data: showingData(),
+    data: { ...showingData(), memo },
     android: {
       channelId: CHANNEL,
       // Android 7 has no channels.
       sound: SOUND,
-      onlyAlertOnce: true,
+      onlyAlertOnce: !sound,
+      // iOS has no such timer, and the next check takes the notification away.
+      timeoutAfter: Math.max(1, expiresAt - Date.now()),
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) },
     },
-    ios: (await isShownOnIos(id)) ? IOS_LIST_ONLY : { sound: SOUND },
+    ios: sound ? { sound: SOUND } : IOS_LIST_ONLY,
   });
 };
 
@@ -80,6 +74,14 @@ export const createNotifier = (): Notifier => ({
   requestPermission: async () =>
     isAuthorised(await notifee.requestPermission()),
   show,
+  shown: async () =>
+    (await notifee.getDisplayedNotifications()).map(
+      ({ id = '', notification }) => ({
+        id,
+        memo: notification.data?.memo?.toString() ?? null,
+      })
+    ),
+  remove: (id) => notifee.cancelDisplayedNotification(id),
   onTap: listenForTaps(),
-  openSettings: () => openSettings('notifications'),
+  openSettings,
 });

@@ -12,6 +12,8 @@ interface DeviceState {
   wokeAt: number;
   language: Language;
   notificationsBlocked: boolean;
+  /** The system does not let the closed app check for warnings. */
+  backgroundBlocked: boolean;
 }
 
 const initialState: DeviceState = {
@@ -21,6 +23,7 @@ const initialState: DeviceState = {
   wokeAt: 0,
   language: 'en',
   notificationsBlocked: false,
+  backgroundBlocked: false,
 };
 
 export const deviceSlice = createSlice({
@@ -45,6 +48,9 @@ export const deviceSlice = createSlice({
     ) => {
       state.notificationsBlocked = payload === 'blocked';
     },
+    checksScheduled: (state, { payload }: PayloadAction<boolean>) => {
+      state.backgroundBlocked = !payload;
+    },
     appResumed: (state) => {
       state.phase = 'active';
       state.wokeAt = state.now;
@@ -58,6 +64,7 @@ export const deviceSlice = createSlice({
 export const {
   appResumed,
   appSuspended,
+  checksScheduled,
   clockRead,
   connectivityRead,
   languageRead,

@@ -8,6 +8,7 @@ import type { Thunk } from '../state';
 import {
   appResumed,
   appSuspended,
+  checksScheduled,
   clockRead,
   connectivityRead,
   languageRead,
@@ -42,6 +43,9 @@ export const watchDevice =
       await dispatch(readDevice());
       if (!isActive) return;
       dispatch(appResumed());
+      void platform
+        .scheduleChecks()
+        .then((on) => dispatch(checksScheduled(on)));
       await dispatch(syncRecords());
       await dispatch(relocate());
     };

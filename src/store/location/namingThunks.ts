@@ -1,4 +1,3 @@
-import { CACHE_PATIENCE } from '@config/limits';
 import type { Place } from '@domain/model';
 import { resolveFix, type Fix, type MyLocation } from '@domain/places/locate';
 import {
@@ -6,7 +5,6 @@ import {
   Surroundings,
   surroundingsOf,
 } from '@domain/places/surroundings';
-import { within } from '@utils/async';
 import { isOlderThan } from '@utils/clock';
 import { loadResource } from '../resources/resourceThunks';
 import { SOURCES } from '../resources/sources';
@@ -22,11 +20,7 @@ export const nameFix =
     const among = (places: Place[]) =>
       resolveFix(fix, places, getState().myLocation.last?.place, Date.now());
 
-    const known = await within(
-      diskCache.read(KEY, Surroundings),
-      CACHE_PATIENCE,
-      null
-    );
+    const known = await diskCache.read(KEY, Surroundings);
     if (
       known &&
       !isOlderThan(known.fetchedAt, SOURCES.places.maxAge, Date.now()) &&

@@ -1,3 +1,4 @@
+import type { SettingsPage } from '@platform/types';
 import { notificationAccessRead } from '../device/deviceSlice';
 import { reporting } from '../failures/failureThunks';
 import { settingsChanged } from '../settings/settingsSlice';
@@ -19,10 +20,12 @@ export const setNotifications =
   };
 
 export const openNotificationSettings =
-  (): Thunk =>
+  (page: SettingsPage): Thunk =>
   async (dispatch, _getState, { platform: { notifier } }) => {
     if (notifier.openSettings)
-      await dispatch(reporting('open settings', notifier.openSettings(), null));
+      await dispatch(
+        reporting('open settings', notifier.openSettings(page), null)
+      );
   };
 
 /** Gives the function that stops listening. */

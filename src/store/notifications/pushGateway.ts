@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { v4 as uuid } from 'uuid';
-import { findNews, withStormTold, type Storm } from '@domain/warnings/news';
-import { stormText } from '@domain/wording/notification';
+import { noticeOf, saysTheSame } from '@domain/tray';
+import { findNews, toldBy } from '@domain/warnings/news';
 import type { Platform } from '@platform/types';
-import { dateOf } from '@utils/clock';
+import { unique } from '@utils/lists';
 import { notificationAccessRead } from '../device/deviceSlice';
 import { reporting } from '../failures/failureThunks';
 import { selectUserPlaces } from '../places/selectors';
@@ -12,29 +12,24 @@ import { selectFormatter } from '../settings/selectors';
 import type { AppStore } from '../state';
 import { selectWarnings } from '../warnings/selectors';
 import { stormsSeen } from './seenStormsSlice';
+import { idFor, readShown, withTray, type Memo } from './trayMemo';
 
-type WarningHandler = (storm: Storm & { id: string }) => Promise<void>;
+interface Post {
+  id: string;
+  memo: Memo;
+  isNews: boolean;
+}
+type WarningHandler = (post: Post) => Promise<void>;
 
 export interface PushGateway {
   /** Asks for permission. The token is null where the system refuses. */
   register(): Promise<string | null>;
-  /** Called once for each new storm; if it rejects, again at the next check. */
+  /** Called for news and for a change; if it rejects, again at the next check. */
   onWarning(handler: WarningHandler): void;
   showLocal: WarningHandler;
   /** There is no push vendor, so this is how it learns of warnings. */
-  poll(): Promise<void>;
+  poll(evenOffline?: boolean): Promise<void>;
 }
-
-/**
- * Where the record cannot be saved, `sent` stands still, so a later run gives
- * the same storm the same id and replaces its notification in silence. The
- * start is left out, since each reissue moves it.
- */
-const idOf = ({ worst, warnings }: Storm, sent: number) => {
-  const end = Math.max(...warnings.map(({ endsAt }) => endsAt));
-  const lastDay = warnings.some(({ noEnd }) => noEnd) ? 'open' : dateOf(end);
-  return [worst.phenomenon, worst.level, lastDay, sent].join('|');
-};
 
 export const createLocalPushGateway = (
   { dispatch, getState }: AppStore,
@@ -53,38 +48,61 @@ export const createLocalPushGateway = (
     return allowed;
   };
 
-  const announceNews = async () => {
-    const allowed = await mayNotify();
-    const state = getState();
-    const { value, fetchedAt } = selectWarnings(state);
-    const { places, sent } = state.seenStorms;
-    if (!value || !fetchedAt || !(allowed || places.length > 0)) return;
+  const post = (warning: Post) => {
+    const posting = Promise.all(handlers.map((handle) => handle(warning)));
+    return dispatch(reporting('notify', posting, null));
+  };
 
-    const news = findNews(
-      value.alerts,
-      selectUserPlaces(state),
+  const updateTray = async () => {
+    const allowed = await mayNotify();
+    if (!allowed && !getState().seenStorms.postedAt) return;
+    const listing = dispatch(reporting('read the tray', notifier.shown(), []));
+    const tray = (await listing).map(readShown);
+
+    const state = getState();
+    const { value: bulletin, fetchedAt } = selectWarnings(state);
+    if (!bulletin || !fetchedAt) return;
+    const [places, now] = [selectUserPlaces(state), Date.now()];
+    const situation = { bulletin, places, now, format: selectFormatter(state) };
+    const seen = withTray(state.seenStorms, tray);
+    const { news, told } = findNews(
+      bulletin.alerts,
       places,
+      seen.told,
       fetchedAt
     );
-    const current = news.storms.filter(({ warnings }) =>
-      warnings.some(({ endsAt }) => endsAt > Date.now())
+    // The last check may be hours old, and its storms over.
+    const due = news.filter(
+      ({ endsAt, noEnd }) => allowed && (noEnd || endsAt > now)
     );
-    const seen = { places: news.told, sent };
-    const ids: string[] = [];
-    for (const storm of allowed ? current : []) {
-      const kind = idOf(storm, sent);
-      const id = `${kind}|${ids.filter((each) => each === kind).length}`;
-      ids.push(kind);
-      const showing = Promise.all(
-        handlers.map((handle) => handle({ ...storm, id }))
+    let { postedAt } = seen;
+
+    for (const name of unique(
+      [...due, ...tray].map((each) => each.phenomenon)
+    )) {
+      const isOwn = ({ phenomenon }: { phenomenon: string }) =>
+        phenomenon === name;
+      const own = tray.filter(isOwn);
+      const { id = idFor(name), memo: shown } = own[0] ?? {};
+      const notice = noticeOf(name, shown, situation);
+      for (const spare of own.slice(notice ? 1 : 0))
+        await dispatch(reporting('notify', notifier.remove(spare.id), null));
+      const isNews = due.some(isOwn);
+      if (!notice || (!isNews && shown && saysTheSame(shown, notice))) continue;
+
+      const rows = isNews ? bulletin.alerts.filter(isOwn) : [];
+      const added = toldBy(rows, places, fetchedAt);
+      const said = [...told, ...added].filter(
+        (each) => isOwn(each) && each.municipality in notice.ends
       );
+      const memo = { ...notice, told: said, postedAt: Math.max(now, postedAt) };
       // One that fails is left untold, so the next check tries again.
-      if (await dispatch(reporting('notify', showing, null))) {
-        seen.places = withStormTold(seen.places, storm);
-        seen.sent = sent + 1;
-      }
+      if (!(await post({ id, memo, isNews }))) continue;
+      told.push(...added);
+      postedAt = memo.postedAt;
     }
-    dispatch(stormsSeen(seen));
+    const settled = findNews(bulletin.alerts, places, told, fetchedAt).told;
+    dispatch(stormsSeen({ told: settled, postedAt }));
   };
 
   return {
@@ -99,19 +117,22 @@ export const createLocalPushGateway = (
     onWarning: (handler) => {
       handlers.push(handler);
     },
-    showLocal: async (storm) => {
+    showLocal: async ({ id, memo, isNews }) => {
       const format = selectFormatter(getState());
-      const { title, body } = stormText(storm, format, Date.now());
+      const { title, body, expiresAt } = memo;
       await notifier.show({
-        id: storm.id,
+        id,
         title: build.demo ? `${format.t('common.demo')} · ${title}` : title,
         body,
+        sound: isNews,
+        expiresAt,
+        memo: JSON.stringify(memo),
         channelName: format.t('tabs.warnings'),
       });
     },
-    poll: async () => {
-      await dispatch(refreshResource('warnings', null));
-      await lock.runExclusive(announceNews);
+    poll: async (evenOffline) => {
+      await dispatch(refreshResource('warnings', null, false, evenOffline));
+      await lock.runExclusive(updateTray);
     },
   };
 };

@@ -1,15 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { ToldPlace } from '@domain/warnings/news';
+import { Stretch } from '@domain/warnings/told';
 
 export const SeenStorms = v.object({
-  places: v.array(ToldPlace),
-  /** Checks that have notified, which keeps notifications' ids apart. */
-  sent: v.number(),
+  told: v.array(Stretch),
+  /** When a notification was last posted or rewritten. */
+  postedAt: v.number(),
 });
-type SeenStorms = v.InferOutput<typeof SeenStorms>;
+export type SeenStorms = v.InferOutput<typeof SeenStorms>;
 
-const initialState: SeenStorms = { places: [], sent: 0 };
+const initialState: SeenStorms = { told: [], postedAt: 0 };
 
 export const seenStormsSlice = createSlice({
   name: 'seenStorms',

@@ -49,10 +49,33 @@ export const createRecordKeeper = (
   );
   const keyOf = ({ name }: Ledger) => `${namespace}:user:${name}`;
   const insist = createRecordWriter(storage, freeSpace);
-  const write = (ledger: Ledger, text: string, suffix = '') =>
-    isUsers(ledger)
-      ? insist(keyOf(ledger) + suffix, text)
-      : storage.setItem(keyOf(ledger) + suffix, text);
+  const write = async (
+    store: AppStore,
+    ledger: Ledger,
+    text: string,
+    key = keyOf(ledger)
+  ) => {
+    const writing = isUsers(ledger)
+      ? insist(key, text)
+      : storage.setItem(key, text);
+    if (
+      await within(
+        writing.then(() => true),
+        RECORD_PATIENCE,
+        false
+      )
+    )
+      return;
+    const { onDisk } = ledger;
+    const repeatLaterWrite = () => {
+      if (ledger.onDisk === onDisk) return;
+      ledger.onDisk = null;
+      return sync(store);
+    };
+    // Should it end after all, it may have undone a later write.
+    void writing.then(repeatLaterWrite, repeatLaterWrite);
+    throw new Error('The write did not end');
+  };
 
   const read = async (store: AppStore, ledger: Ledger) => {
     const { name } = ledger;
@@ -71,7 +94,8 @@ export const createRecordKeeper = (
     const isReplaced =
       isDamaged &&
       (ledger.unreplayed.length > 0 || ledger.damage === 'accepted');
-    if (isReplaced) await write(ledger, text ?? '', ':damaged');
+    if (isReplaced)
+      await write(store, ledger, text ?? '', `${keyOf(ledger)}:damaged`);
 
     const stored = { ...blank, [name]: { ...blank[name], ...fields } };
     const replayed = ledger.unreplayed.reduce<RootState>(rootReducer, stored);
@@ -86,7 +110,7 @@ export const createRecordKeeper = (
   const save = async (store: AppStore, ledger: Ledger) => {
     const state = store.getState()[ledger.name];
     if (ledger.onDisk === state) return;
-    await write(ledger, encodeRecord(state, RECORDS[ledger.name]));
+    await write(store, ledger, encodeRecord(state, RECORDS[ledger.name]));
     Object.assign(ledger, { onDisk: state, problem: undefined });
   };
 
@@ -107,7 +131,7 @@ export const createRecordKeeper = (
   const isDamaged = (name: RecordName) =>
     ledgers.some((ledger) => ledger.name === name && ledger.damage === 'found');
 
-  const sync = (store: AppStore) =>
+  const sync = (store: AppStore): Promise<void> =>
     lock.runExclusive(async () => {
       await Promise.all(ledgers.map((ledger) => reconcile(store, ledger)));
       const troubled = ledgers.find((each) => each.problem && isUsers(each));

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import { CACHE_PATIENCE } from '@config/limits';
 import type { ReportFailure } from '@domain/failure';
 import type { KeyValueStorage } from '@platform/types';
+import { within } from '@utils/async';
 import { parseJson } from '@utils/json';
 import { sortBy } from '@utils/lists';
 
@@ -23,7 +25,16 @@ export const createDiskCache = (
   report: ReportFailure
 ) => {
   const prefix = `${namespace}:cache:`;
-  const writes = new Set<Promise<void>>();
+  const underWay = new Set<Promise<unknown>>();
+  /** Keys that were asked for, and whose read has failed or not yet ended. */
+  const unread = new Set<string>();
+  const track = <T>(task: string, work: Promise<T>) => {
+    const tracked: Promise<T | void> = work
+      .catch((error: unknown) => report(task, error))
+      .finally(() => underWay.delete(tracked));
+    underWay.add(tracked);
+    return tracked;
+  };
   const keysUnder = async (start: string) =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(start));
 
@@ -42,45 +53,52 @@ export const createDiskCache = (
   };
 
   return {
-    /** Null for an entry that is missing, unreadable or of another shape. */
-    read: async <T>(
+    /**
+     * Null for an entry that is missing, of another shape or slow. However late
+     * it comes, `onRead` gets it: from the first read to end, if there are several.
+     */
+    read: <T>(
       key: string,
-      schema: v.GenericSchema<unknown, T>
-    ): Promise<Fetched<T> | null> => {
-      const text = await storage
-        .getItem(prefix + key)
-        .catch((error: unknown) => {
-          report('read the cache', error);
-          return null;
-        });
-      const Entry = v.object({ ...Stamped.entries, value: schema });
-      const entry = v.safeParse(Entry, parseJson(text));
-      // The store walks all of a value that is not frozen yet.
-      return entry.success ? Object.freeze(entry.output) : null;
+      schema: v.GenericSchema<unknown, T>,
+      onRead?: (entry: Fetched<T> | null) => void
+    ) => {
+      unread.add(key);
+      const reading = storage.getItem(prefix + key).then((text) => {
+        if (!unread.delete(key)) return null;
+        const Entry = v.object({ ...Stamped.entries, value: schema });
+        const { success, output } = v.safeParse(Entry, parseJson(text));
+        // The store walks all of a value that is not frozen yet.
+        const entry = success ? Object.freeze(output) : null;
+        onRead?.(entry);
+        return entry;
+      });
+      return within(track('read the cache', reading), CACHE_PATIENCE, null);
     },
 
-    /** Nobody waits for it: the value is in memory whatever the disk does. */
+    isUnread: (key: string) => unread.has(key),
+
+    /** Nobody waits for it. An unread entry may know more, and is left as it is. */
     write: (
       key: string,
       entry: Fetched<unknown>,
       kind: string,
       limit: number
     ) => {
+      if (unread.has(key)) return;
       const save = () => storage.setItem(prefix + key, JSON.stringify(entry));
-      const writing: Promise<void> = save()
-        .catch(save)
-        .then(() => evictOldest(kind, limit))
-        .catch((error: unknown) => report('write the cache', error))
-        .finally(() => writes.delete(writing));
-      writes.add(writing);
+      const evict = () => evictOldest(kind, limit);
+      void track('write the cache', save().catch(save).then(evict));
     },
 
-    written: () => Promise.all(writes),
+    settled: async () => {
+      // A late read is followed by a write.
+      while (underWay.size > 0) await Promise.all(underWay);
+    },
 
-    clear: async (spared?: string) =>
-      storage.removeMany(
-        (await keysUnder(prefix)).filter((key) => key !== `${prefix}${spared}`)
-      ),
+    clear: async (spared: string) => {
+      const keys = await keysUnder(prefix);
+      await storage.removeMany(keys.filter((key) => key !== prefix + spared));
+    },
   };
 };
 

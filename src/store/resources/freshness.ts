@@ -6,7 +6,7 @@ import type { Resource } from './resource';
 import { SOURCES, type Kind, type ValueOf } from './sources';
 
 /** Missing, too old, or followed by a failed attempt. */
-export const isStale = <K extends Kind>(
+const isStale = <K extends Kind>(
   kind: K,
   { value, fetchedAt, failedSince }: Resource<ValueOf<K>>,
   now: number
@@ -21,13 +21,14 @@ export const isStale = <K extends Kind>(
 export const isDue = <K extends Kind>(
   kind: K,
   resource: Resource<ValueOf<K>>,
-  { online, wokeAt }: RootState['device']
+  { online, wokeAt }: RootState['device'],
+  evenOffline: boolean
 ) => {
   const { fetching, lastFailure, triedAt = 0 } = resource;
   // Asking again joins the fetch under way.
   if (fetching) return true;
   if (!lastFailure) return isStale(kind, resource, Date.now());
-  if (lastFailure.kind === 'offline') return online;
+  if (lastFailure.kind === 'offline') return online || evenOffline;
   // Whoever has just come back, or waited out LHMT's pause, is not kept longer.
   const isEager = triedAt < wokeAt || !wasAttempted(lastFailure);
   const pause = growingPause(

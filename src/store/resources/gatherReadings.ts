@@ -34,7 +34,7 @@ const latestOf = (all: StationReadings[]) =>
   ) ?? 0;
 
 /** An older reply never replaces a newer one, but old hours never hide fresh ones. */
-const withEarlier = (
+export const withEarlier = (
   answers: StationReadings[],
   previous: StationReadings[]
 ) => {
@@ -109,7 +109,5 @@ export const gatherReadings = async (
     latestOf(answers) > latestOf(previous);
   if (failures.length > 0 && !isGain) throw failures[0];
   for (const error of failures) report('readings', error);
-  const isInRange = ({ station }: StationReadings) =>
-    inRange.some((nearby) => nearby.station.code === station.code);
-  return withEarlier(answers, previous.filter(isInRange));
+  return answers;
 };

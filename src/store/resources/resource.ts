@@ -1,5 +1,6 @@
 // The one place that says what state a card's data is in.
 import type { SerializedError } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
 import type { Failure } from '@domain/failure';
 import type { Fetched } from './diskCache';
 
@@ -26,16 +27,17 @@ export interface Resource<T> extends CardState, Partial<Fetched<T>> {
 interface QueryResult {
   data?: Fetched<unknown>;
   error?: RepeatedFailure | SerializedError;
-  isLoading: boolean;
+  status?: QueryStatus;
   startedTimeStamp?: number;
 }
 
 export const toResource = ({
   data,
   error,
-  isLoading,
+  status,
   startedTimeStamp,
 }: QueryResult): Resource<unknown> => {
+  const isLoading = status === QueryStatus.pending;
   const lastFailure = error && 'kind' in error ? error : undefined;
   // Being offline is over once a request is under way.
   const isExcused = lastFailure?.kind === 'offline' && (data || isLoading);

@@ -1,23 +1,21 @@
 // The cache in memory. It shares a fetch under way and keeps data on failure.
-import { createSelector } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query';
-import {
-  asError,
-  failureOf,
-  RequestFailure,
-  wasAttempted,
-} from '@network/failure';
+import type { Failure } from '@domain/failure';
+import { asError, failureOf, wasAttempted } from '@network/failure';
+import { memoizeWeakly } from '@utils/lists';
 import { reportFailure } from '../failures/failureThunks';
 import type { AppDispatch, RootState, Thunk } from '../state';
 import type { Fetched } from './diskCache';
-import { isStale } from './freshness';
 import { toResource, type RepeatedFailure, type Resource } from './resource';
 import { keyOf, SOURCES, type ArgOf, type Kind, type ValueOf } from './sources';
 
 interface Request {
   kind: Kind;
   arg: ArgOf<Kind>;
+  evenOffline?: boolean;
 }
+
+const OFFLINE: Failure = { kind: 'offline', cause: 'No connection' };
 
 type Outcome = { data: Fetched<unknown> } | { error: RepeatedFailure };
 
@@ -29,27 +27,46 @@ export const resourceApi = createApi({
   endpoints: (build) => ({
     resource: build.query<Fetched<unknown>, Request>({
       serializeQueryArgs: ({ queryArgs: { kind, arg } }) => keyOf(kind, arg),
-      queryFn: ({ kind, arg }, api): Promise<Outcome> => {
+      queryFn: ({ kind, arg, evenOffline = false }, api): Promise<Outcome> => {
         const dispatch: AppDispatch = api.dispatch;
-        return dispatch(fetchResource(kind, arg));
+        return dispatch(fetchResource(kind, arg, evenOffline));
       },
     }),
   }),
 });
 
+const NOT_ASKED = {};
+const resourceOf = memoizeWeakly(toResource);
+
 /** Its result stays the same object until the resource changes. */
-export const resourceSelector = <K extends Kind>(kind: K, arg: ArgOf<K>) =>
-  createSelector(
-    resourceApi.endpoints.resource.select({ kind, arg }),
-    toResource
-    // One endpoint holds every kind, and the key says which this is.
-  ) as (state: RootState) => Resource<ValueOf<K>>;
+export const resourceSelector = <K extends Kind>(kind: K, arg: ArgOf<K>) => {
+  const key = keyOf(kind, arg);
+  // One endpoint holds every kind, and the key says which this is.
+  return ({ resources }: RootState) =>
+    resourceOf(resources.queries[key] ?? NOT_ASKED) as Resource<ValueOf<K>>;
+};
 
 export const selectResource = <K extends Kind>(
   state: RootState,
   kind: K,
   arg: ArgOf<K>
 ) => resourceSelector(kind, arg)(state);
+
+/** Joins a reply to what is known, and saves that. It throws if the reply is refused. */
+export const keepReply =
+  <K extends Kind>(
+    kind: K,
+    arg: ArgOf<K>,
+    { value, fetchedAt }: Fetched<ValueOf<K>>,
+    known: ValueOf<K> | undefined
+  ): Thunk<Fetched<unknown>> =>
+  (_dispatch, _getState, { diskCache }) => {
+    const { merge, limit } = SOURCES[kind];
+    const merged = merge && known !== undefined ? merge(value, known) : value;
+    const entry = { value: merged, fetchedAt };
+    diskCache.write(keyOf(kind, arg), entry, kind, limit);
+    return entry;
+  };
 
 const stationsIn = (state: RootState) => {
   const { value, lastFailure } = selectResource(state, 'stations', null);
@@ -58,33 +75,36 @@ const stationsIn = (state: RootState) => {
 };
 
 const fetchResource =
-  <K extends Kind>(kind: K, arg: ArgOf<K>): Thunk<Promise<Outcome>> =>
+  <K extends Kind>(
+    kind: K,
+    arg: ArgOf<K>,
+    evenOffline: boolean
+  ): Thunk<Promise<Outcome>> =>
   async (dispatch, getState, { client, summary, diskCache }) => {
     const source = SOURCES[kind];
-    const before = selectResource(getState(), kind, arg);
+    // Asked anew each time, since a slow disk may answer during the request.
+    const known = () => selectResource(getState(), kind, arg);
     const report = (task: string, error: unknown) =>
       dispatch(reportFailure(task, error));
-    const save = (entry: Fetched<unknown>) =>
-      diskCache.write(keyOf(kind, arg), entry, kind, source.limit);
     try {
-      if (!getState().device.online)
-        throw new RequestFailure('offline', 'No connection');
+      if (!evenOffline && !getState().device.online) throw asError(OFFLINE);
       const value = await source.fetch(arg, {
         client,
         summary,
         report,
-        previous: before.value,
+        previous: known().value,
         stations: () => stationsIn(getState()),
       });
-      const data = { value, fetchedAt: Date.now() };
-      save(data);
-      return { data };
+      const reply = { value, fetchedAt: Date.now() };
+      return { data: dispatch(keepReply(kind, arg, reply, known().value)) };
     } catch (error) {
-      report(kind, error);
-      const failure = failureOf(error);
-      const { value, fetchedAt, lastFailure } = before;
-      if (fetchedAt && !lastFailure && !isStale(kind, before, Date.now()))
-        save({ value, fetchedAt, failedSince: true });
+      const failure = getState().device.online ? failureOf(error) : OFFLINE;
+      report(kind, asError(failure));
+      const { value, fetchedAt, failedSince, lastFailure } = known();
+      if (fetchedAt && !failedSince && !lastFailure) {
+        const entry = { value, fetchedAt, failedSince: true };
+        diskCache.write(keyOf(kind, arg), entry, kind, source.limit);
+      }
       const count = (lastFailure?.count ?? 0) + Number(wasAttempted(failure));
       return { error: { ...failure, count } };
     }

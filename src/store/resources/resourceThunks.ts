@@ -1,60 +1,91 @@
 import {
   addListener,
+  createAction,
   removeListener,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { CACHE_PATIENCE } from '@config/limits';
-import { within } from '@utils/async';
+import type { QueryCacheKey } from '@reduxjs/toolkit/query';
 import { reporting } from '../failures/failureThunks';
 import type { RootState, Thunk } from '../state';
+import type { Fetched } from './diskCache';
 import { isDue } from './freshness';
-import { resourceApi, resourceSelector, selectResource } from './resourceApi';
-import { keyOf, SOURCES, type ArgOf, type Kind, type ValueOf } from './sources';
+import { keepReply, resourceApi, selectResource } from './resourceApi';
+import {
+  keyOf,
+  SOURCES,
+  WARNINGS_KEY,
+  type ArgOf,
+  type Kind,
+  type ValueOf,
+} from './sources';
+
+export const cacheCleared = createAction('resources/cleared');
+
+export const forgetResource = (key: string) =>
+  resourceApi.internalActions.removeQueryResult({
+    queryCacheKey: key as QueryCacheKey,
+  });
 
 /** Brings the copy on disk into memory. It makes no request. */
 export const restoreResource =
   <K extends Kind>(kind: K, arg: ArgOf<K>): Thunk =>
   async (dispatch, getState, { diskCache }) => {
-    const select = resourceSelector(kind, arg);
-    const isEmpty = () => {
-      const { value, fetching } = select(getState());
-      return value === undefined && !fetching;
+    const key = keyOf(kind, arg);
+    const held = () => selectResource(getState(), kind, arg);
+    const { patchQueryData, upsertQueryEntries } = resourceApi.util;
+    // An upsert would end a fetch under way, and forget a failure.
+    const put = (value: Fetched<unknown>) =>
+      held().triedAt
+        ? dispatch(
+            patchQueryData('resource', { kind, arg }, [
+              { op: 'replace', path: [], value },
+            ])
+          )
+        : dispatch(
+            upsertQueryEntries([
+              { endpointName: 'resource', arg: { kind, arg }, value },
+            ])
+          );
+    const onRead = (stored: Fetched<ValueOf<K>> | null) => {
+      const { value, fetchedAt } = held();
+      if (value === undefined || !fetchedAt) return stored && put(stored);
+      // LHMT answered before the disk did, and its reply may yet be refused.
+      if (stored) put({ ...stored, failedSince: true });
+      put(dispatch(keepReply(kind, arg, { value, fetchedAt }, stored?.value)));
     };
-    if (!isEmpty() || select(getState()).lastFailure) return;
-    const restore = async () => {
-      const value = await diskCache.read(
-        keyOf(kind, arg),
-        SOURCES[kind].schema
-      );
-      if (!value || !isEmpty()) return;
-      dispatch(
-        resourceApi.util.upsertQueryEntries([
-          { endpointName: 'resource', arg: { kind, arg }, value },
-        ])
-      );
-    };
-    // A read that hangs holds up neither the screen nor the request.
-    await within(restore(), CACHE_PATIENCE, undefined);
+    const isEmpty = held().value === undefined;
+    if (!diskCache.isUnread(key) && (!isEmpty || held().triedAt)) return;
+    const reading = diskCache.read(key, SOURCES[kind].schema, onRead);
+    if (isEmpty) await reading;
   };
 
-/** Restores a resource, then fetches it if it is due or `force` is set. */
+/**
+ * Restores a resource, then fetches it if it is due or `force` is set. The
+ * system's "offline" may be out of date, so some callers try `evenOffline`.
+ */
 export const refreshResource =
-  <K extends Kind>(kind: K, arg: ArgOf<K>, force = false): Thunk =>
+  <K extends Kind>(
+    kind: K,
+    arg: ArgOf<K>,
+    force = false,
+    evenOffline = force
+  ): Thunk =>
   async (dispatch, getState) => {
     await dispatch(restoreResource(kind, arg));
-    const isWanted = () =>
-      force ||
-      isDue(kind, selectResource(getState(), kind, arg), getState().device);
+    const isWanted = () => {
+      const resource = selectResource(getState(), kind, arg);
+      return force || isDue(kind, resource, getState().device, evenOffline);
+    };
     if (!isWanted()) return;
     if (SOURCES[kind].needsStations?.(arg)) {
-      await dispatch(loadResource('stations', null));
+      await dispatch(loadResource('stations', null, evenOffline));
       // Meanwhile another caller may have fetched it, or the cache been cleared.
       if (!isWanted() || selectResource(getState(), 'stations', null).loading)
         return;
     }
     await dispatch(
       resourceApi.endpoints.resource.initiate(
-        { kind, arg },
+        { kind, arg, evenOffline },
         { subscribe: false, forceRefetch: true }
       )
     );
@@ -64,12 +95,15 @@ export const refreshResource =
 export const loadResource =
   <K extends Kind>(
     kind: K,
-    arg: ArgOf<K>
+    arg: ArgOf<K>,
+    evenOffline = false
   ): Thunk<Promise<ValueOf<K> | undefined>> =>
   async (dispatch, getState) => {
     await dispatch(restoreResource(kind, arg));
     const missing = selectResource(getState(), kind, arg).value === undefined;
-    const refreshed = dispatch(refreshResource(kind, arg, missing));
+    const refreshed = dispatch(
+      refreshResource(kind, arg, missing, evenOffline)
+    );
     if (missing) await refreshed;
     return selectResource(getState(), kind, arg).value;
   };
@@ -88,22 +122,24 @@ export const keepFresh =
     refreshAll();
     const listener = {
       predicate: (action: UnknownAction, state: RootState, before: RootState) =>
-        state.device !== before.device ||
-        resourceApi.util.resetApiState.match(action),
+        state.device !== before.device || cacheCleared.match(action),
       effect: refreshAll,
     };
     dispatch(addListener.withTypes<RootState>()(listener));
     return () => dispatch(removeListener.withTypes<RootState>()(listener));
   };
 
-/** False where the disk refused. Places, settings and what was notified stay. */
+/** False where the disk refused. Records and known warnings stay. */
 export const clearCache =
   (): Thunk<Promise<boolean>> =>
-  async (dispatch, _getState, { diskCache }) => {
-    const clearing = diskCache.clear().then(() => true);
+  async (dispatch, getState, { diskCache }) => {
+    const clearing = diskCache.clear(WARNINGS_KEY).then(() => true);
     const cleared = await dispatch(
       reporting('clear the cache', clearing, false)
     );
-    if (cleared) dispatch(resourceApi.util.resetApiState());
-    return cleared;
+    if (!cleared) return false;
+    for (const key of Object.keys(getState().resources.queries))
+      if (key !== WARNINGS_KEY) dispatch(forgetResource(key));
+    dispatch(cacheCleared());
+    return true;
   };

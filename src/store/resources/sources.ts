@@ -5,16 +5,12 @@ import { DAY, HOUR, MINUTE } from '@config/durations';
 import type { ReportFailure } from '@domain/failure';
 import * as model from '@domain/model';
 import type { SummaryRequest } from '@domain/summary';
-import {
-  firstEnd,
-  updateBulletin,
-  type Bulletin,
-} from '@domain/warnings/bulletin';
+import { Bulletin, firstEnd, updateBulletin } from '@domain/warnings/bulletin';
 import { isAhead } from '@domain/weather/age';
 import { RequestFailure } from '@network/failure';
+import { refuseOlder } from '@network/lhmt/warningFeed';
 import type { Providers } from '@network/providers';
-import { gatherReadings } from './gatherReadings';
-import { StoredWarnings } from './storedWarnings';
+import { gatherReadings, withEarlier } from './gatherReadings';
 
 interface Context<Value> extends Providers {
   previous: Value | undefined;
@@ -35,6 +31,8 @@ export interface Source<Arg, Value> {
   limit: number;
   needsStations?(arg: Arg): boolean;
   fetch(arg: Arg, context: Context<Value>): Promise<Value>;
+  /** What a reply makes of the known value. It throws to refuse the reply. */
+  merge?(reply: Value, known: Value): Value;
 }
 
 const single = <Value>(
@@ -55,16 +53,12 @@ const perCode = <Value>(
 const keyed = <Arg, Value>(source: Source<Arg, Value>) => source;
 
 /** An older reply never replaces a newer one, and nor does one from the future. */
-const newer = <Value>(
-  reply: Value,
-  previous: Value | undefined,
-  timeOf: (value: NonNullable<Value>) => number
-) => {
-  const rank = (time: number) => (isAhead(time, Date.now()) ? 0 : time);
-  return reply && previous && rank(timeOf(previous)) > rank(timeOf(reply))
-    ? previous
-    : reply;
-};
+const newerBy =
+  <Field extends string>(field: Field) =>
+  <Value extends Record<Field, number> | null>(reply: Value, known: Value) => {
+    const rank = (time = 0) => (isAhead(time, Date.now()) ? 0 : time);
+    return rank(known?.[field]) > rank(reply?.[field]) ? known : reply;
+  };
 
 const directory = <Row>(
   row: v.GenericSchema<unknown, Row>,
@@ -73,8 +67,8 @@ const directory = <Row>(
   single<Row[]>({
     schema: v.array(row),
     maxAge: 30 * DAY,
-    fetch: async (_, { client, previous = [] }) => {
-      const rows = await load(client);
+    fetch: (_, { client }) => load(client),
+    merge: (rows, previous) => {
       // Half the towns or stations do not vanish: such a list is a broken one.
       if (rows.length < previous.length / 2)
         throw new RequestFailure(
@@ -97,8 +91,8 @@ const definitions = {
     schema: model.ForecastSnapshot,
     maxAge: 30 * MINUTE,
     limit: 60,
-    fetch: async (code, { client, previous }) =>
-      newer(await client.forecast(code), previous, ({ issuedAt }) => issuedAt),
+    fetch: (code, { client }) => client.forecast(code),
+    merge: newerBy('issuedAt'),
   }),
   readings: keyed<model.Place, model.StationReadings[]>({
     id: (place) => place.code,
@@ -110,19 +104,23 @@ const definitions = {
       model.isLithuanian(place)
         ? gatherReadings(place, stations(), context)
         : [],
+    merge: withEarlier,
   }),
   warnings: single<Bulletin>({
-    schema: StoredWarnings,
+    schema: Bulletin,
     maxAge: 10 * MINUTE,
     // What was read while a warning ran says nothing of the time after it.
     maxAgeOf: (bulletin, fetchedAt) =>
       firstEnd(bulletin, fetchedAt) - fetchedAt,
-    fetch: async (_, { client, previous, report }) => {
-      const read = await client.warnings(previous?.file);
-      const updated = updateBulletin(previous, read, Date.now());
-      if (updated.doubts.length > 0)
-        report('warnings', updated.doubts.join('; '));
-      return updated;
+    fetch: async (_, { client, report }) => {
+      const read = await client.warnings();
+      if (read.doubts.length > 0)
+        report('warnings', read.doubts.map(({ cause }) => cause).join('; '));
+      return read;
+    },
+    merge: (read, known) => {
+      refuseOlder(read, known);
+      return updateBulletin(read, known, Date.now());
     },
   }),
   climateDay: keyed<{ station: string; date: string }, model.ClimateDay | null>(
@@ -144,16 +142,16 @@ const definitions = {
     schema: v.nullable(model.WaterReading),
     maxAge: 30 * MINUTE,
     limit: 150,
-    fetch: async (code, { client, previous }) =>
-      newer(await client.waterReading(code), previous, ({ time }) => time),
+    fetch: (code, { client }) => client.waterReading(code),
+    merge: newerBy('time'),
   }),
   roadStations: directory(model.Station, (client) => client.roadStations()),
   roadReading: perCode({
     schema: v.nullable(model.RoadReading),
     maxAge: 10 * MINUTE,
     limit: 80,
-    fetch: async (code, { client, previous }) =>
-      newer(await client.roadReading(code), previous, ({ time }) => time),
+    fetch: (code, { client }) => client.roadReading(code),
+    merge: newerBy('time'),
   }),
   airQuality: perCode({
     schema: v.nullable(model.AirQuality),
@@ -197,3 +195,6 @@ export const SOURCES: { [K in Kind]: Source<ArgOf<K>, ValueOf<K>> } =
 
 export const keyOf = <K extends Kind>(kind: K, arg: ArgOf<K>) =>
   `${kind}:${SOURCES[kind].id(arg)}`;
+
+/** No clearing takes it: offline, a known warning could not be had again. */
+export const WARNINGS_KEY = keyOf('warnings', null);

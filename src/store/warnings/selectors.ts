@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { ALL_CLEAR_SPAN } from '@config/limits';
 import { isAtSeaBy } from '@domain/warnings/areas';
 import type { Alert } from '@domain/warnings/bulletin';
 import { timelineOf, warningsOf } from '@domain/warnings/timeline';
 import type { Check } from '@domain/warnings/verdict';
+import { isOlderThan } from '@utils/clock';
 import { selectShownPlace } from '../places/selectors';
-import { isStale } from '../resources/freshness';
 import { resourceSelector } from '../resources/resourceApi';
 import type { RootState } from '../state';
 
@@ -25,14 +26,21 @@ export const selectLastTurn = createSelector(
       .reduce((last, time) => (time <= now ? Math.max(last, time) : last), 0)
 );
 
+const isOutdated = (state: RootState) => {
+  const { fetchedAt = 0, failedSince } = selectWarnings(state);
+  return (
+    failedSince ?? isOlderThan(fetchedAt, ALL_CLEAR_SPAN + 1, state.device.now)
+  );
+};
+
 export const selectCheck = createSelector(
   selectWarnings,
-  (state: RootState) =>
-    isStale('warnings', selectWarnings(state), state.device.now),
+  isOutdated,
   (state: RootState) => state.device.online,
-  ({ value, fetching, lastFailure }, stale, online): Check => ({
+  ({ value, fetchedAt, lastFailure }, stale, online): Check => ({
+    readAt: fetchedAt,
     bulletin: value,
-    pending: stale || fetching || lastFailure !== undefined,
+    pending: stale || lastFailure !== undefined,
     failed: online
       ? lastFailure !== undefined && lastFailure.kind !== 'offline'
       : stale || lastFailure !== undefined,

@@ -28,6 +28,8 @@ const createClock = (start) => {
   return {
     now: () => now,
     pass,
+    /** Only before anything has started. */
+    set: (time) => (now = time),
     /** Gives a function that cancels. A held task runs late, once released. */
     after: (ms, run, isHeld) => {
       const task = { at: now + ms, run, isHeld };

@@ -5,7 +5,7 @@ const vm = require('node:vm');
 const { createFakeLhmt } = require('../../../../__tests__/support/fakeLhmt');
 const { createClock } = require('./clock');
 const { runBackgroundJob } = require('./native/backgroundFetch');
-const { tapNotification } = require('./native/notifications');
+const { tapNotification, trayOf } = require('./native/notifications');
 const { startProcess } = require('./process');
 
 const START = Date.parse('2027-01-06T10:05:00Z');
@@ -33,6 +33,10 @@ const createPhone = (os, bundle) => {
     settings: {},
     /** NetInfo's type: 'wifi', 'none' or 'unknown'. */
     network: 'wifi',
+    /** What NetInfo last heard, where it has missed a change. */
+    staleNetwork: null,
+    /** iOS's Background App Refresh. */
+    backgroundRefresh: true,
     location: {
       /** What the user answers: 'precise' or 'approximate'. */
       answer: 'precise',
@@ -74,6 +78,7 @@ const createPhone = (os, bundle) => {
       clock.cancelAll();
       phone.app = null;
     },
+    tray: () => trayOf(phone),
     runBackgroundJob: () => runBackgroundJob(phone),
     tapNotification: (id) => tapNotification(phone, id),
   };

@@ -51,7 +51,7 @@ module.exports = {
     assert.equal(channels.has('warnings'), false);
   },
 
-  'a notification shown again is quiet, and the next storm is not': async (
+  'a rewrite is quiet, also with the record lost, and news is not': async (
     phone
   ) => {
     await closedWithStorm(phone);
@@ -59,9 +59,10 @@ module.exports = {
     await coldRun(phone);
     // As if the disk had been full, and had kept nothing of that run.
     phone.disk = before;
+    phone.lhmt.alerts[0].text = 'Gusts of 26 m/s.';
     await coldRun(phone);
     assert.equal(phone.notifications.shown.size, 1);
-    issueStorm(phone, 'rain');
+    phone.lhmt.alerts[0].severity = 'Extreme';
     await coldRun(phone);
     assert.deepEqual(alertsOf(phone), [LOUD, QUIET, LOUD]);
   },
@@ -101,6 +102,40 @@ module.exports = {
     phone.network = 'unknown';
     await coldRun(phone);
     assert.equal(phone.notifications.posts.length, 1, 'nothing was notified');
+  },
+
+  'a run and Refresh both ask while NetInfo is stuck at offline': async (
+    phone
+  ) => {
+    await closedWithStorm(phone);
+    phone.staleNetwork = 'none';
+    await coldRun(phone);
+    assert.equal(phone.notifications.posts.length, 1, 'nothing was notified');
+
+    phone.lhmt.observed = () => 17;
+    const app = phone.open();
+    await app.shows('offline-bar');
+    await app.tap('refresh');
+    await settle(phone);
+    assert.match(app.views.textOf(app.views.find('current-temperature')), /17/);
+    assert.equal(app.views.find('offline-bar'), undefined);
+  },
+
+  'Background App Refresh is asked for, and used once allowed': async (
+    phone
+  ) => {
+    if (phone.os === 'ios') {
+      phone.backgroundRefresh = false;
+      await (await firstRunWithNotifications(phone)).shows('notify-background');
+      assert.equal(phone.jobScheduled, false);
+      phone.backgroundRefresh = true;
+    } else await firstRunWithNotifications(phone);
+    phone.leave();
+    const app = phone.open();
+    await app.tap('tab-warnings');
+    await settle(phone);
+    assert.equal(app.views.find('notify-background'), undefined);
+    assert.equal(await phone.runBackgroundJob(), 'finished');
   },
 
   'runs go on after opening the process that a cold run started': async (

@@ -4,7 +4,7 @@ const { EMITTER } = require('./stubs');
 
 const TASK = { taskId: 'react-native-background-fetch', timeout: false };
 const TIME_ALLOWED = 30_000;
-const AVAILABLE = 2;
+const [DENIED, AVAILABLE] = [1, 2];
 
 const end = (job, outcome) => {
   if (job) job.outcome ??= outcome;
@@ -14,12 +14,15 @@ const backgroundFetchModules = (phone, app) => ({
   RNBackgroundFetch: {
     ...EMITTER,
     configure: async () => {
-      phone.jobScheduled = true;
       app.listensForFetch = true;
+      // TSBackgroundFetch.m schedules nothing then.
+      if (!phone.backgroundRefresh) throw new Error(String(DENIED));
+      phone.jobScheduled = true;
       // BGTask.reschedule finishes the job under way.
       if (phone.os === 'android') end(phone.job, 'cancelled');
       return AVAILABLE;
     },
+    status: async () => (phone.backgroundRefresh ? AVAILABLE : DENIED),
     finish: () => end(phone.job, 'finished'),
   },
 });

@@ -43,11 +43,11 @@ const networkModules = (phone, app) => {
     RNCNetInfo: {
       ...EMITTER,
       configure: () => {},
-      // ConnectivityReceiver.java and RNCConnectionState.m.
-      getCurrentState: async () => ({
-        type: phone.network,
-        isConnected: !['none', 'unknown'].includes(phone.network),
-      }),
+      // ConnectivityReceiver.java and RNCConnectionStateWatcher.m give what they last heard.
+      getCurrentState: async () => {
+        const type = phone.staleNetwork ?? phone.network;
+        return { type, isConnected: !['none', 'unknown'].includes(type) };
+      },
     },
   };
 };
