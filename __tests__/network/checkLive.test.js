@@ -14,6 +14,10 @@ beforeEach(() => {
 });
 afterEach(() => fs.rmSync(out, { recursive: true }));
 
+const warningFile = (group) => ({
+  pavojingi: { body: { phenomenon_groups: [{ area_groups: [group] }] } },
+});
+
 const checkLive = () =>
   new Promise((resolve) =>
     execFile(
@@ -27,7 +31,33 @@ const checkLive = () =>
     )
   );
 
+test.each([
+  ['an empty index', { list_JSON: { body: [] } }, /The index is empty/],
+  [
+    'quiet rows with unknown areas',
+    warningFile({
+      areas: [{ name: 'Pamarys' }],
+      single_alerts: [{ phenomenon: 'none', rank: 0 }],
+    }),
+    /unknown key "rank"; unknown area "Pamarys"/,
+  ],
+  [
+    'a red under a renamed key',
+    warningFile({ alerts: [{ phenomenon: 'wind', severity: 'Extreme' }] }),
+    /No single_alerts.*unknown key "alerts"/,
+  ],
+])('takes %s for no proof', async (_, faults, finding) => {
+  Object.assign(server.lhmt.faults, faults);
+  const { code, stdout } = await checkLive();
+  expect(stdout).toMatch(/^warning index and file: not proven/m);
+  expect(stdout).toMatch(finding);
+  expect(code).toBe(1);
+});
+
 test('finds every source fine in under 20 requests, and saves each reply', async () => {
+  server.lhmt.alerts = [
+    { areas: ['Kauno apskritis'], from: Date.now(), to: Date.now() + HOUR },
+  ];
   const { code, stdout } = await checkLive();
   expect(stdout.match(/: fine$/gm)).toHaveLength(9);
   expect(code).toBe(0);
@@ -76,7 +106,7 @@ test('names all that it does not understand, and fails', async () => {
     /^stations: new station "naujoji-ams"$/m,
     /^observations: .*latest · HTTP 200 · Not JSON: <html>$/m,
     /^water stations: .*HTTP 500/m,
-    /^warning index and file: Unknown area in: Pajūris; unknown phenomenon "ash"; unknown severity "Grave"$/m,
+    /^warning index and file: Unknown area in: Pajūris; unknown area "Pajūris"; unknown phenomenon "ash"; unknown severity "Grave"$/m,
     /^radar frame: .*HTTP 404/m,
   ])
     expect(stdout).toMatch(line);

@@ -2,9 +2,11 @@
 import traitTable from '@assets/data/stationTraits.json';
 import { isLithuanian } from '@domain/model';
 import { municipalityOf } from '@domain/places/municipalities';
+import { isPlaced } from '@domain/warnings/areas';
 import { knownPhenomenon } from '@domain/warnings/phenomena';
 import { conditionOf } from '@domain/weather/conditions';
-import { LEVEL_OF_SEVERITY } from '@network/lhmt/warningMapper';
+import { mapArea } from '@network/lhmt/warningMapper';
+import { LEVEL_OF_SEVERITY } from '@network/lhmt/warningRow';
 import { parseInstant } from '@utils/clock';
 import { isPresent, unique } from '@utils/lists';
 
@@ -95,9 +97,26 @@ export const waterFindings = (rows, reading) => {
   return reading ? [] : listing('unread waterTemperature', given);
 };
 
+// prettier-ignore
+const WARNING_KEYS = [
+  'phenomenon_groups', 'phenomenon_category', 'area_groups', 'areas', 'id', 'name',
+  'single_alerts', 'phenomenon', 'severity', 't_from', 't_to', 'headline',
+  'description', 'instruction', 'lt', 'en', 'response_type', 'none',
+];
+
+const keysIn = (value) =>
+  value && typeof value === 'object'
+    ? [
+        ...(Array.isArray(value) ? [] : Object.keys(value)),
+        ...Object.values(value).flatMap(keysIn),
+      ]
+    : [];
+
 export const warningFindings = (file, { alerts, doubts }) => {
-  const severities = (file?.phenomenon_groups ?? [])
-    .flatMap((group) => group?.area_groups ?? [])
+  const groups = (file?.phenomenon_groups ?? []).flatMap(
+    (group) => group?.area_groups ?? []
+  );
+  const severities = groups
     .flatMap((group) => group?.single_alerts ?? [])
     .filter(
       (row) =>
@@ -105,7 +124,20 @@ export const warningFindings = (file, { alerts, doubts }) => {
     )
     .map(({ severity }) => severity ?? null);
   return [
-    ...unique(doubts),
+    ...(alerts.length === 0 ? ['not proven, as no real warning was read'] : []),
+    ...unique(doubts.map(({ cause }) => cause)),
+    ...listing(
+      'unknown key',
+      keysIn(file).filter((key) => !WARNING_KEYS.includes(key))
+    ),
+    ...listing(
+      'unknown area',
+      groups
+        .flatMap((group) => group?.areas ?? [])
+        .map(mapArea)
+        .filter((area) => !isPlaced({ areas: [area] }))
+        .map(({ name }) => name)
+    ),
     ...listing(
       'unknown phenomenon',
       alerts
