@@ -11,9 +11,9 @@ import { noticeOf } from '@domain/tray';
 import { findNews, toldBy } from '@domain/warnings/news';
 import { forecastDays } from '@domain/weather/days';
 import { tableHours } from '@domain/weather/dayTable';
-import { outlookOf } from '@domain/weather/outlook';
+import { outlookOf } from '@domain/outlook/outlook';
 import { createFormatter } from '@domain/wording/formatter';
-import { outlookText } from '@domain/wording/outlook';
+import { outlookLines } from '@domain/wording/outlook';
 import { placeDetail } from '@domain/wording/places';
 import * as lists from '@network/lhmt/listMappers';
 import { newestWarningFile } from '@network/lhmt/warningFeed';
@@ -97,7 +97,7 @@ const CASES = {
     range(40).map((hour) => {
       const { points } = weather.mapForecast(reply(FORECAST), 'kaunas');
       const now = WINTER + 2 * hour * HOUR;
-      return outlookText(
+      return outlookLines(
         outlookOf(points, now),
         createFormatter('lt', 'ms'),
         now

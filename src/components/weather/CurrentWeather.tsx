@@ -3,7 +3,10 @@ import { SPACE } from '@assets/theme';
 import { isLithuanian, type Place } from '@domain/model';
 import { isDaylight } from '@domain/sky';
 import { conditionOf } from '@domain/weather/conditions';
-import type { CurrentWeather as Current } from '@domain/weather/current';
+import {
+  feelsLikeOf,
+  type CurrentWeather as Current,
+} from '@domain/weather/current';
 import { currentStep } from '@domain/weather/steps';
 import { stationLabel } from '@domain/wording/places';
 import { useClock, useHour } from '@hooks/clock';
@@ -40,6 +43,7 @@ const Observed = ({ place, current }: { place: Place; current: Current }) => {
       <Headline
         testID="current-temperature"
         temperature={point.airTemp}
+        feelsLike={feelsLikeOf(current)}
         condition={conditionOf(current.condition?.point.conditionCode ?? null)}
         daylight={daylight}
         caption={`${when} · ${stationLabel(current.temperature, format)}`}
@@ -72,6 +76,7 @@ const Forecast = ({ place, weather: { forecast } }: Props) => {
       <Headline
         testID="forecast-temperature"
         temperature={step.airTemp}
+        feelsLike={step.feelsLike}
         condition={conditionOf(step.conditionCode)}
         daylight={isDaylight(step.time, place)}
         caption={t('home.forecastFor', { time: clockTime(step.time) })}
@@ -85,13 +90,19 @@ const Centre = styled(Stack)({ minHeight: 160, paddingTop: SPACE.xs });
 
 export const CurrentWeather = (props: Props) => {
   const { t } = useFormat();
-  const { forecast, readings } = props.weather;
+  const { forecast, readings, current } = props.weather;
+  const sky = current?.old ? null : current?.condition?.point.conditionCode;
   const atHome = isLithuanian(props.place);
   return (
     <Frame>
       <Centre $centred>
         {atHome ? <Observation {...props} /> : <Forecast {...props} />}
-        {forecast.value && <Outlook points={forecast.value.points} />}
+        {forecast.value && (
+          <Outlook
+            points={forecast.value.points}
+            observed={conditionOf(sky ?? null)}
+          />
+        )}
       </Centre>
       {atHome ? (
         <CardStatus

@@ -1,14 +1,15 @@
 import { styled } from 'styled-components/native';
 import type { Condition } from '@domain/weather/conditions';
-import { sentence } from '@domain/wording/spoken';
+import { sentence, spokenFeelsLike } from '@domain/wording/spoken';
 import { useFormat } from '@hooks/store';
-import { Row } from '../common/layout';
+import { Row, Stack } from '../common/layout';
 import { Spoken } from '../common/Spoken';
-import { Caption, Display, Lead } from '../common/text';
+import { Caption, Display, Footnote, Lead } from '../common/text';
 import { WeatherSymbol } from './WeatherSymbol';
 
 interface Props {
   temperature: number | null;
+  feelsLike?: number | null;
   condition: Condition | null;
   daylight: boolean;
   caption: string;
@@ -16,10 +17,12 @@ interface Props {
 }
 
 const Centred = styled(Spoken)({ alignItems: 'center' });
+const Figures = styled(Row)({ rowGap: 0 });
 
 /** The hero's large temperature, with its sky and where it is from. */
 export const Headline = ({
   temperature,
+  feelsLike,
   condition,
   daylight,
   caption,
@@ -29,20 +32,31 @@ export const Headline = ({
   const words = condition && format.condition(condition);
   return (
     <Centred
-      says={sentence([format.spokenTemperature(temperature), words, caption])}>
+      says={sentence([
+        format.spokenTemperature(temperature),
+        spokenFeelsLike(feelsLike, format),
+        words,
+        caption,
+      ])}>
       {words && (
         <Lead $weight="medium" $align="center">
           {words}
         </Lead>
       )}
-      <Row $gap="m">
+      <Figures $wrap $centred>
         {condition && (
-          <WeatherSymbol condition={condition} daylight={daylight} size={80} />
+          <WeatherSymbol condition={condition} daylight={daylight} size={72} />
         )}
         <Display testID={testID} maxFontSizeMultiplier={1.2}>
           {format.temperature(temperature)}
         </Display>
-      </Row>
+        {feelsLike !== undefined && (
+          <Stack testID="fact-feelsLike" $gap="none" $centred>
+            <Footnote>{format.t('measures.feelsLike')}</Footnote>
+            <Lead $weight="medium">{format.temperature(feelsLike)}</Lead>
+          </Stack>
+        )}
+      </Figures>
       {caption !== '' && <Caption $align="center">{caption}</Caption>}
     </Centred>
   );

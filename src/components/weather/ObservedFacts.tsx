@@ -1,11 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
-import {
-  borrowedValues,
-  feelsLikeSource,
-  type CurrentWeather,
-} from '@domain/weather/current';
+import { borrowedValues, type CurrentWeather } from '@domain/weather/current';
 import { stationLabel } from '@domain/wording/places';
 import { sentence, spokenWind } from '@domain/wording/spoken';
 import { useHour } from '@hooks/clock';
@@ -17,7 +13,7 @@ import { Caption, Footnote } from '../common/text';
 import { WindArrow } from './wind';
 
 interface Fact {
-  name: 'feelsLike' | 'wind' | 'gusts' | 'humidity' | 'pressure';
+  name: 'wind' | 'gusts' | 'humidity' | 'pressure';
   text: string;
   spoken?: string;
   before?: ReactNode;
@@ -64,13 +60,7 @@ export const ObservedFacts = memo(
     const direction = format.windDirection(wind);
     const letters =
       direction === null ? '' : `${format.windFrom(direction, 'short')} `;
-    const feelsLike = feelsLikeSource(current)?.point.feelsLike;
     const facts: Fact[] = [
-      {
-        name: 'feelsLike',
-        text: format.temperature(feelsLike),
-        spoken: format.spokenTemperature(feelsLike),
-      },
       {
         name: 'wind',
         text: letters + format.wind(wind?.windSpeed),

@@ -71,9 +71,18 @@ export const currentWeather = (
 };
 
 /** Feels-like needs wind, so it may come from the station that gives the wind. */
-export const feelsLikeSource = ({ temperature, wind }: CurrentWeather) =>
+const feelsLikeSource = ({ temperature, wind }: CurrentWeather) =>
   [temperature, wind].find((source) => isPresent(source?.point.feelsLike)) ??
   null;
+
+/** Another station lends only the chill of its wind, since its air may be far warmer. */
+export const feelsLikeOf = (weather: CurrentWeather) => {
+  const shown = weather.temperature.point.airTemp;
+  const { feelsLike, airTemp } = feelsLikeSource(weather)?.point ?? {};
+  return isPresent(shown) && isPresent(feelsLike) && isPresent(airTemp)
+    ? feelsLike + (shown - airTemp)
+    : null;
+};
 
 export type Borrowed = Exclude<Measure, 'temperature'> | 'feelsLike';
 

@@ -22,7 +22,7 @@ const DAYTIME = { from: 8, to: 19 };
 const WAKING = { from: 6, to: 23 };
 const WET_WAKING_MM = 1;
 const WET_DAY_MM = 5;
-const LIGHT_BELOW_MM = 3;
+export const LIGHT_BELOW_MM = 3;
 
 /** The heavy amounts are those from which LHMT calls a fall dangerous. */
 const STRENGTHS: Record<

@@ -26,6 +26,8 @@ export interface Day {
   hourlyPrecip: (number | null)[];
   maxWind: number | null;
   maxGust: number | null;
+  /** Freezing rain is still to come. */
+  icy: boolean;
   condition: Condition | null;
   /** False where the symbol stands for an evening or night alone. */
   daytime: boolean;
@@ -82,6 +84,7 @@ const summarise = (
     hourlyPrecip,
     maxWind: highest(toCome.map((step) => step.windSpeed)),
     maxGust: highest(toCome.map((step) => step.windGust)),
+    icy: toCome.some((step) => step.conditionCode === 'freezing-rain'),
     ...daySymbol(
       toCome,
       hours

@@ -5,7 +5,7 @@ import { addDays, clockTime, dateOf, dateParts } from '@utils/clock';
 import { capitalise } from '@utils/text';
 import type { Language, Period } from '../model';
 
-export const END_OF_DAY = '24:00';
+const END_OF_DAY = '24:00';
 // With yesterday, they make a week in which no weekday comes twice.
 const NEAR_DAYS = 5;
 
@@ -35,6 +35,8 @@ export const createDateWording = (t: Translate, language: Language) => {
     date >= addDays(dateOf(now), -1) && date <= addDays(dateOf(now), NEAR_DAYS)
       ? weekday(date, `weekdays${form}`)
       : dayMonth(date, 'monthsShort');
+  const nearDay = (date: string, now: number, form: DayForm) =>
+    relativeDay(date, now, form) ?? lastingDay(date, now, form);
   // Midnight ends the day before it.
   const endOf = (time: number) =>
     [dateOf(time - 1), clockTime(time).replace('00:00', END_OF_DAY)] as const;
@@ -42,7 +44,7 @@ export const createDateWording = (t: Translate, language: Language) => {
   /** Times with their day, which is left out where it is today unless `lasting`. */
   const times = (lasting: boolean) => {
     const named = (date: string, clock: string, now: number, form: DayForm) =>
-      `${(!lasting && relativeDay(date, now, form)) || lastingDay(date, now, form)} ${clock}`;
+      `${(lasting ? lastingDay : nearDay)(date, now, form)} ${clock}`;
     const brief: typeof named = (date, clock, now, form) =>
       !lasting && date === dateOf(now) ? clock : named(date, clock, now, form);
     return {
@@ -67,6 +69,7 @@ export const createDateWording = (t: Translate, language: Language) => {
   return {
     dayMonth,
     weekday,
+    nearDay,
     ...times(false),
     /** The same times, worded to hold on whichever day they are read. */
     lasting: times(true),

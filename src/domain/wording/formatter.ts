@@ -16,6 +16,10 @@ const ifPresent =
   (value: Value, digits = 0) =>
     value === null || value === undefined ? MISSING : word(value, digits);
 
+/** What stands between a range's ends: "−6° … +2°" where it crosses zero. */
+export const rangeJoint = (min: Value, max: Value) =>
+  round(min ?? 0) < 0 && round(max ?? 0) > 0 ? ' … +' : ' … ';
+
 export const createFormatter = (language: Language, windUnit: WindUnit) => {
   const t = translatorFor(language);
   const number = ifPresent((value, digits) =>
@@ -45,7 +49,7 @@ export const createFormatter = (language: Language, windUnit: WindUnit) => {
     number,
     temperature,
     range: ({ min, max }: { min: Value; max: Value }) =>
-      `${temperature(min)} … ${temperature(max)}`,
+      `${temperature(min)}${rangeJoint(min, max)}${temperature(max)}`,
     spokenTemperature: (value: Value, digits = 0) => {
       if (value === null || value === undefined) return t('common.noData');
       const count = Math.abs(round(value, digits));
@@ -60,10 +64,11 @@ export const createFormatter = (language: Language, windUnit: WindUnit) => {
     wind: ifPresent(
       (ms, digits) => `${windValue(ms, digits)} ${windUnitLabel}`
     ),
-    spokenWind: (ms: Value) =>
+    /** Lithuanian has another case after "up to". */
+    spokenWind: (ms: Value, form: 'Spoken' | 'UpTo' = 'Spoken') =>
       ms === null || ms === undefined
         ? t('common.noData')
-        : t(`units.${windUnit}Spoken`, { count: round(inWindUnit(ms)) }),
+        : t(`units.${windUnit}${form}`, { count: round(inWindUnit(ms)) }),
     /** A wind that reads as 0 has no direction. */
     windDirection: (point?: { windSpeed: Value; windDir: number | null }) =>
       round(inWindUnit(point?.windSpeed ?? 0)) > 0

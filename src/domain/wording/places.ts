@@ -44,7 +44,10 @@ export const placeDetail = (
 export const stationName = (
   { name }: Pick<Station, 'name'>,
   { t }: Formatter
-) => name.replace(/ [AV]MS$/, ` ${t('common.station')}`);
+) =>
+  name
+    .replace(/AMS$/, t('common.weatherStation'))
+    .replace(/VMS$/, t('common.waterStation'));
 
 /** Abroad, "My location" is only the nearest place in Lithuania. */
 export const myLocationLabel = ({ fromAbroad }: UserPlace, { t }: Formatter) =>

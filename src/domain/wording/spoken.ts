@@ -40,11 +40,19 @@ const spokenClock = (time: number, { t }: Formatter) => {
 const spokenGusts = (ms: number | null, format: Formatter) =>
   ms !== null && format.t('spoken.gusts', { speed: format.spokenWind(ms) });
 
+export const spokenFeelsLike = (
+  value: number | null | undefined,
+  format: Formatter
+) =>
+  isPresent(value) &&
+  format.t('spoken.feelsLike', { value: format.spokenTemperature(value) });
+
 export const spokenHour = (point: WeatherPoint, format: Formatter) => [
   spokenClock(point.time, format),
   point.conditionCode !== null &&
     format.condition(conditionOf(point.conditionCode)),
   format.spokenTemperature(point.airTemp),
+  spokenFeelsLike(point.feelsLike, format),
   point.windSpeed !== null &&
     format.t('spoken.wind', { speed: spokenWind(point, format) }),
   spokenGusts(point.windGust, format),
@@ -56,13 +64,18 @@ export const spokenDay = (day: Day, format: Formatter, warning?: string) =>
     warning,
     day.coverage !== 'whole' && format.t(`forecast.${day.coverage}`),
     day.condition && format.condition(day.condition),
+    day.icy &&
+      day.condition !== 'freezing-rain' &&
+      format.condition('freezing-rain'),
     format.t('spoken.range', {
       min: format.spokenTemperature(day.min),
       max: format.spokenTemperature(day.max),
     }),
     spokenPrecip(day.precip, format, day.precipAtLeast),
     day.maxWind !== null &&
-      format.t('spoken.windUpTo', { speed: format.spokenWind(day.maxWind) }),
+      format.t('spoken.windUpTo', {
+        speed: format.spokenWind(day.maxWind, 'UpTo'),
+      }),
     spokenGusts(day.maxGust, format),
   ]);
 
