@@ -10,9 +10,9 @@ import { symbols } from './symbols.mjs';
 // Android finds a font by file name and iOS by PostScript name, so they match.
 const NAME = 'GiedraGlyphs';
 const EM = 1024;
-const FIRST_PRIVATE_CHARACTER = 0xe000;
-const ICON_BOX = { x: 0, y: 0, size: 24 };
-const SYMBOL_BOX = { x: 4, y: 6, size: 56 };
+// Each set has its own private characters, so a new icon renumbers no symbol.
+const ICON_SET = { x: 0, y: 0, size: 24, nextCharacter: 0xe000 };
+const SYMBOL_SET = { x: 4, y: 6, size: 56, nextCharacter: 0xe800 };
 
 const { Matrix, Path, PathBuilder, PathOp, StrokeCap, StrokeJoin } =
   await loadCanvasKit();
@@ -45,12 +45,10 @@ const wound = (d) => new paper.CompoundPath(d).reorient(false, false).pathData;
 const glyphs = [];
 
 /** Gives the new glyph's character. */
-const add = (shapes, box) => {
-  const character = String.fromCharCode(
-    FIRST_PRIVATE_CHARACTER + glyphs.length
-  );
+const add = (shapes, set) => {
+  const character = String.fromCharCode(set.nextCharacter++);
   const d = shapes
-    .map((shape) => outline(shape, box))
+    .map((shape) => outline(shape, set))
     .reduce((a, b) => Path.MakeFromOp(a, b, PathOp.Union), new Path())
     .toSVGString();
   glyphs.push(
@@ -65,7 +63,7 @@ const layersOf = (shapes) =>
     role,
     add(
       shapes.filter((shape) => shape.role === role),
-      SYMBOL_BOX
+      SYMBOL_SET
     ),
   ]);
 
@@ -73,7 +71,7 @@ const byName = (entries, draw) =>
   Object.fromEntries(entries.map(([name, shapes]) => [name, draw(shapes)]));
 
 writeJson('src/assets/data/glyphs.json', {
-  icons: byName(icons, (shapes) => add(shapes, ICON_BOX)),
+  icons: byName(icons, (shapes) => add(shapes, ICON_SET)),
   symbols: byName(symbols, layersOf),
 });
 

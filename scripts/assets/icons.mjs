@@ -49,7 +49,7 @@ const sources = {
   wind: 'wind',
 };
 
-const roundedRect = ({ x, y, width, height, rx: r }) => {
+const roundedRect = ({ x = 0, y = 0, width, height, ry = 0, rx: r = ry }) => {
   const corner = (dx, dy) => `a${r} ${r} 0 0 1 ${dx} ${dy}`;
   return (
     `M${Number(x) + Number(r)} ${y}h${width - 2 * r}${corner(r, r)}` +
@@ -61,7 +61,9 @@ const roundedRect = ({ x, y, width, height, rx: r }) => {
 const PATH_OF = {
   path: ({ d }) => d,
   circle,
+  ellipse: circle,
   rect: roundedRect,
+  polyline: ({ points }) => `M${points}`,
   line: ({ x1, y1, x2, y2 }) => `M${x1} ${y1}L${x2} ${y2}`,
 };
 

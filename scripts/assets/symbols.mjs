@@ -1,5 +1,6 @@
 // Turns Meteocons' animated line icons into still paths with colour roles.
 import { parseSync } from 'svgson';
+import { FALLS } from './falls.mjs';
 import { readPackage, writeJson } from './files.mjs';
 
 const roles = {
@@ -12,8 +13,7 @@ const roles = {
   '#72b8d4': 'water',
 };
 
-// `heavy` repeats the drops or flakes in a second row. `light` leaves out the
-// middle drop: Meteocons' own drizzle is dots, which read as snow.
+// An icon's name, or an icon with what falls from it.
 const sources = {
   clearDay: 'clear-day',
   clearNight: 'clear-night',
@@ -23,24 +23,23 @@ const sources = {
   manyCloudsNight: 'overcast-night',
   overcast: 'cloudy',
   fog: 'fog',
-  drizzle: { icon: 'rain', light: true },
-  rain: 'rain',
-  heavyRain: { icon: 'rain', heavy: true },
-  showersDay: 'partly-cloudy-day-rain',
-  showersNight: 'partly-cloudy-night-rain',
+  ...Object.fromEntries(
+    Object.entries(FALLS).map(([name, fall]) => [
+      name,
+      { icon: 'cloudy', fall },
+    ])
+  ),
+  showersDay: { icon: 'partly-cloudy-day', fall: FALLS.rain },
+  showersNight: { icon: 'partly-cloudy-night', fall: FALLS.rain },
+  snowShowersDay: { icon: 'partly-cloudy-day', fall: FALLS.snow },
+  snowShowersNight: { icon: 'partly-cloudy-night', fall: FALLS.snow },
   thunder: 'thunderstorms',
   thunderRain: 'thunderstorms-rain',
-  sleet: 'sleet',
-  hail: 'hail',
-  snow: 'snow',
-  heavySnow: { icon: 'snow', heavy: true },
-  snowShowersDay: 'partly-cloudy-day-snow',
-  snowShowersNight: 'partly-cloudy-night-snow',
   wind: 'wind',
 };
 
-export const circle = ({ cx, cy, r }) =>
-  `M${cx - r} ${cy}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+export const circle = ({ cx, cy, r, rx = r, ry = r }) =>
+  `M${cx - rx} ${cy}a${rx} ${ry} 0 1 0 ${2 * rx} 0a${rx} ${ry} 0 1 0 ${-2 * rx} 0`;
 
 const descendants = (node) => [node, ...node.children.flatMap(descendants)];
 
@@ -67,7 +66,7 @@ const shapesOf = (node, clips, inheritedClip) => {
 };
 
 const read = (source) => {
-  const { icon = source, heavy, light } = source;
+  const { icon = source, fall } = source;
   const svg = parseSync(
     readPackage(`@bybas/weather-icons/production/line/all/${icon}.svg`)
   );
@@ -80,13 +79,11 @@ const read = (source) => {
       ])
   );
   const shapes = shapesOf(svg, clips);
-  const drops = shapes.filter(({ role }) => role === 'water');
-  if (light) return shapes.filter((shape) => shape !== drops[1]);
-  const secondRow = (heavy ? drops : []).map((shape) => ({
-    ...shape,
-    transform: 'translate(-2 8)',
-  }));
-  return [...shapes, ...secondRow];
+  if (!fall) return shapes;
+  return [
+    ...shapes.map((shape) => ({ ...shape, transform: 'translate(0 -6)' })),
+    ...fall,
+  ];
 };
 
 export const symbols = Object.entries(sources).map(([name, source]) => [

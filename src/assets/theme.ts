@@ -2,7 +2,7 @@ export type Sky = 'clear' | 'broken' | 'overcast' | 'rain' | 'snow' | 'storm';
 
 const inBothThemes = {
   yellow: '#F8F800',
-  orange: '#FFB700',
+  orange: '#FF8A00',
   red: '#D0021B',
   allClear: '#76C81D',
   /** On yellow, orange and the other bright fills. */
@@ -10,8 +10,7 @@ const inBothThemes = {
   onRed: '#FFFFFF',
   switchOn: '#3A66E3',
   thumb: '#FAFAFA',
-  gust: '#FFCB5F',
-  recordHigh: '#FFCB5F',
+  recordHigh: '#F9CFE8',
   recordLow: '#ACF2FA',
   moonLit: '#F4E9B8',
   moonDark: '#434752',
@@ -102,6 +101,7 @@ const inked = (ink: string) => ({
 export const GROUNDS = {
   sky: {
     ...inked('#FFFFFF'),
+    onTitle: '#101113',
     tinted: 'rgba(0, 0, 0, 0.3)',
     card: 'rgba(0, 0, 0, 0.3)',
     hairline: 'rgba(255, 255, 255, 0.35)',
@@ -120,7 +120,7 @@ export const GROUNDS = {
 
 export const LEVEL_BANDS = {
   yellow: ['#FFFDA8', '#FFFB7B'],
-  orange: ['#FFD884', '#FFCB5F'],
+  orange: ['#FFA333', '#FF8A00'],
   red: ['#FF8585', '#FF5A5A'],
 };
 

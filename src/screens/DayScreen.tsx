@@ -6,7 +6,7 @@ import { SPACE } from '@assets/theme';
 import { CardStatus } from '@components/common/CardStatus';
 import { DayStepper } from '@components/common/DayStepper';
 import { Guard } from '@components/common/Guard';
-import { COLUMN, Fill, Stack } from '@components/common/layout';
+import { COLUMN, Column, Fill, Stack } from '@components/common/layout';
 import { Screen, ScrollBody } from '@components/common/Screen';
 import { Caption } from '@components/common/text';
 import { DayChart } from '@components/day/DayChart';
@@ -47,16 +47,18 @@ export const DayScreen = withShownPlace(({ userPlace: { place } }) => {
     <Screen title={placeName(place, format)} updatedAt={issuedAt}>
       {day && issuedAt ? (
         <Fill testID="day-detail" {...swipe}>
+          <Column>
+            <DayStepper
+              label={format.longDate(day.date)}
+              onPrevious={stepBy(-1)}
+              onNext={stepBy(1)}
+            />
+          </Column>
           <ScrollView
             tabIndex={0}
             contentContainerStyle={COLUMN}
             stickyHeaderIndices={TABLE_HEAD}>
             <Part>
-              <DayStepper
-                label={format.longDate(day.date)}
-                onPrevious={stepBy(-1)}
-                onNext={stepBy(1)}
-              />
               <DayWarnings date={day.date} />
               <CardStatus of={forecast} />
               <DayTotals day={day} />

@@ -7,7 +7,7 @@ import { Footnote } from './text';
 import { TextUpTo } from './TextUpTo';
 
 // The narrowest window, in units of text size, that five columns fit.
-const TABLE_WIDTH = 320;
+export const TABLE_WIDTH = 320;
 
 /** Its text grows with the user's text size only as far as the columns allow. */
 export const Table = ({ children }: { children: ReactNode }) => {
@@ -15,8 +15,11 @@ export const Table = ({ children }: { children: ReactNode }) => {
   return <TextUpTo scale={fits}>{children}</TextUpTo>;
 };
 
-export const Cell = styled.View<{ $grow?: number }>(({ $grow = 1 }) => ({
-  flex: $grow,
+/** Its share of a line: by weight, or in percent for a row that wraps. */
+type Share = number | `${number}%`;
+
+export const Cell = styled.View<{ $grow?: Share }>(({ $grow = 1 }) => ({
+  ...(typeof $grow === 'number' ? { flex: $grow } : { width: $grow }),
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: 'center',
@@ -26,6 +29,8 @@ export const Cell = styled.View<{ $grow?: number }>(({ $grow = 1 }) => ({
 const LINE = {
   flexDirection: 'row',
   alignItems: 'center',
+  flexWrap: 'wrap',
+  alignContent: 'center',
   minHeight: 48,
 } as const;
 
@@ -40,7 +45,7 @@ export const HeadCell = ({
   grow,
   children,
 }: {
-  grow?: number;
+  grow?: Share;
   children: string;
 }) => (
   <Cell $grow={grow}>

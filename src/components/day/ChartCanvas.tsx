@@ -25,13 +25,13 @@ const ChartCanvas = ({
     .join('');
   return (
     <Canvas style={{ width, height: CHART_HEIGHT }}>
-      {grid.map(({ y }) => (
+      {grid.map(({ y, temperature }) => (
         <Line
           key={y}
           p1={{ x: CHART_MARGIN.left, y }}
           p2={{ x: width - CHART_MARGIN.right, y }}
-          color={colours.grid}
-          strokeWidth={1}
+          color={temperature === 0 ? colours.secondary : colours.grid}
+          strokeWidth={temperature === 0 ? 1.5 : 1}
         />
       ))}
       {bars.map((bar) => (

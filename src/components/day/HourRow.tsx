@@ -13,14 +13,7 @@ import { BodyText, Caption, Footnote } from '../common/text';
 import { Degrees } from '../weather/Degrees';
 import { WeatherSymbol } from '../weather/WeatherSymbol';
 import { StrongGust, WindArrow } from '../weather/wind';
-
-export const GROW = {
-  time: 1.2,
-  symbol: 0.8,
-  temperature: 1.7,
-  wind: 1.6,
-  precip: 1.1,
-};
+import { useColumns } from './useColumns';
 
 const StepCells = ({
   step,
@@ -33,11 +26,12 @@ const StepCells = ({
 }) => {
   const format = useFormat();
   const { time, feelsLike, windGust } = step;
+  const columns = useColumns();
   const season = repeatedHour(time);
   const Gust = isStrongGust(windGust) ? StrongGust : Footnote;
   return (
     <>
-      <Cell $grow={GROW.time}>
+      <Cell $grow={columns.time}>
         <Stack $gap="none" $centred>
           <Caption
             $tone={isNow ? 'accent' : 'secondary'}
@@ -49,14 +43,14 @@ const StepCells = ({
           {isNow && <Footnote $tone="accent">{format.t('dates.now')}</Footnote>}
         </Stack>
       </Cell>
-      <Cell $grow={GROW.symbol}>
+      <Cell $grow={columns.symbol}>
         <WeatherSymbol
           condition={conditionOf(step.conditionCode)}
           daylight={isDaylight(time, place)}
           size={34}
         />
       </Cell>
-      <Cell $grow={GROW.temperature}>
+      <Cell $grow={columns.temperature}>
         <BodyText $weight="bold">
           <Degrees value={step.airTemp} />
         </BodyText>
@@ -64,7 +58,7 @@ const StepCells = ({
           <Footnote>{`(${format.temperature(feelsLike)})`}</Footnote>
         )}
       </Cell>
-      <Cell $grow={GROW.wind}>
+      <Cell $grow={columns.wind}>
         <WindArrow of={step} />
         <BodyText>{format.windValue(step.windSpeed)}</BodyText>
         {windGust !== null && <Gust>{`(${format.windValue(windGust)})`}</Gust>}
@@ -83,6 +77,7 @@ interface Props {
 export const HourRow = memo(({ row, place, striped, isNow }: Props) => {
   const format = useFormat();
   const { t } = format;
+  const columns = useColumns();
   const { step, precip, precipAtLeast } = row;
   return (
     <TableRow
@@ -98,13 +93,13 @@ export const HourRow = memo(({ row, place, striped, isNow }: Props) => {
       {step ? (
         <StepCells step={step} place={place} isNow={isNow} />
       ) : (
-        <Cell $grow={GROW.time + GROW.symbol + GROW.temperature + GROW.wind}>
+        <Cell $grow={columns.closing}>
           <Caption $flex="fill" $align="right">
             {t('forecast.untilMidnight')}
           </Caption>
         </Cell>
       )}
-      <Cell $grow={GROW.precip}>
+      <Cell $grow={columns.precip}>
         {precip !== undefined && (
           <BodyText
             $tone={precip ? 'water' : 'secondary'}

@@ -6,28 +6,31 @@ import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
 import { useInViewFirst } from '@hooks/firstFrame';
 import { TextButton } from '../common/buttons';
-import { HeadCell, Table, TableHead } from '../common/Table';
-import { GROW, HourRow } from './HourRow';
+import { HeadCell, TableHead } from '../common/Table';
+import { TextUpTo } from '../common/TextUpTo';
+import { HourRow } from './HourRow';
+import { useColumns } from './useColumns';
 
 const FIRST_ROWS = 6;
 
 export const HourTableHead = () => {
   const { t, windUnitLabel } = useFormat();
+  const columns = useColumns();
   return (
-    <Table>
+    <TextUpTo scale={1.15}>
       <TableHead testID="hour-head">
-        <HeadCell grow={GROW.time}>{t('measures.time')}</HeadCell>
-        <HeadCell grow={GROW.symbol}>{''}</HeadCell>
-        <HeadCell grow={GROW.temperature}>
+        <HeadCell grow={columns.time}>{t('measures.time')}</HeadCell>
+        <HeadCell grow={columns.symbol}>{''}</HeadCell>
+        <HeadCell grow={columns.temperature}>
           {`${t('measures.temperatureShort')}, °C\n${t('forecast.feelsLikeHead')}`}
         </HeadCell>
-        <HeadCell grow={GROW.wind}>
+        <HeadCell grow={columns.wind}>
           {`${t('measures.wind')}, ${windUnitLabel}\n${t('forecast.gustsHead')}`}
         </HeadCell>
         <HeadCell
-          grow={GROW.precip}>{`${t('measures.precipShort')}\nmm`}</HeadCell>
+          grow={columns.precip}>{`${t('measures.precipShort')}\nmm`}</HeadCell>
       </TableHead>
-    </Table>
+    </TextUpTo>
   );
 };
 
@@ -50,17 +53,15 @@ export const HourTable = ({ day, place }: { day: Day; place: Place }) => {
           onPress={() => setUnfolded(!unfolded)}
         />
       )}
-      <Table>
-        {rows.slice(first, first + rowCount).map((row, index) => (
-          <HourRow
-            key={row.time}
-            row={row}
-            place={place}
-            striped={(first + index) % 2 === 0}
-            isNow={first + index === current}
-          />
-        ))}
-      </Table>
+      {rows.slice(first, first + rowCount).map((row, index) => (
+        <HourRow
+          key={row.time}
+          row={row}
+          place={place}
+          striped={(first + index) % 2 === 0}
+          isNow={first + index === current}
+        />
+      ))}
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { styled } from 'styled-components/native';
+import { useWindowDimensions, View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import type { Warning } from '@domain/warnings/timeline';
 import { isStrongGust } from '@domain/weather/conditions';
@@ -10,10 +10,11 @@ import { spokenDay } from '@domain/wording/spoken';
 import { warningLabel } from '@domain/wording/warnings';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
-import { Row, Stack } from '../common/layout';
+import { Row } from '../common/layout';
 import { SpokenButton } from '../common/Spoken';
 import { BodyText, Caption, Footnote } from '../common/text';
 import { WarningBadge } from '../warnings/WarningBadge';
+import { Chip } from './Chip';
 import { DegreeRange } from './Degrees';
 import { PrecipBar } from './PrecipBar';
 import { WeatherSymbol } from './WeatherSymbol';
@@ -34,17 +35,20 @@ const Line = styled(SpokenButton)(({ theme }) => ({
   borderBottomColor: theme.colours.hairline,
 }));
 
-/** A column that keeps its width from row to row, and grows with the text. */
-const Slot = styled.View<{ $centred?: boolean }>(({ theme, $centred }) => ({
-  minWidth: 80 * theme.fontScale,
-  flexGrow: $centred ? 1 : 0,
-  alignItems: $centred ? 'center' : 'flex-start',
+// Each holds its widest text, such as "−22° … −12°", so that every row breaks alike.
+const WIDTHS = { name: 76, range: 96, precip: 54, wind: 46 };
+const ONE_LINE_WIDTH = 360;
+
+const Slot = styled.View<{ $of: keyof typeof WIDTHS }>(({ theme, $of }) => ({
+  minWidth: WIDTHS[$of] * theme.fontScale,
+  ...($of !== 'name' && { alignItems: 'flex-end' }),
+  ...($of === 'range' && { flexGrow: 1, flexBasis: 0, alignItems: 'center' }),
 }));
-const Figures = styled(Stack)(({ theme }) => ({
-  minWidth: 56 * theme.fontScale,
-  alignItems: 'flex-end',
+const Figures = styled(Row)<{ $stacked: boolean }>(({ $stacked }) => ({
+  marginLeft: 'auto',
+  ...($stacked && { flexDirection: 'column', alignItems: 'flex-end' }),
 }));
-const AtEnd = styled(Row)({ marginLeft: 'auto' });
+const Chips = styled(Row)({ width: '100%', justifyContent: 'flex-end' });
 const Corner = styled.View({
   position: 'absolute',
   top: -SPACE.s,
@@ -57,12 +61,15 @@ export const DayRow = memo(
     const { t } = format;
     const navigation = useNavigation<StackNavigation<'Weather'>>();
     const now = useHour();
+    const isNarrow =
+      useWindowDimensions().width / useTheme().fontScale < ONE_LINE_WIDTH;
+    const isGusty = isStrongGust(day.maxGust);
     return (
       <Line
         testID={`day-${day.date}`}
         says={spokenDay(day, format, warning && warningLabel(warning, format))}
         onPress={() => navigation.navigate('Day', { date: day.date })}>
-        <Slot>
+        <Slot $of="name">
           <BodyText $weight="bold" $tone="title">
             {format.dayName(day.date, now)}
           </BodyText>
@@ -84,7 +91,7 @@ export const DayRow = memo(
             </Corner>
           )}
         </View>
-        <Slot $centred>
+        <Slot $of="range">
           <BodyText $weight="bold">
             <DegreeRange min={day.min} max={day.max} />
           </BodyText>
@@ -92,22 +99,27 @@ export const DayRow = memo(
             <Footnote>{t(`forecast.${day.coverage}`)}</Footnote>
           )}
         </Slot>
-        <AtEnd $gap="xs">
-          <Figures $gap="xs">
+        <Figures $gap="xs" $stacked={isNarrow}>
+          <Slot $of="precip">
             <Caption $tone={day.precip ? 'text' : 'secondary'}>
               {format.precip(day.precip, day.precipAtLeast)}
             </Caption>
             <PrecipBar hours={day.hourlyPrecip} />
-          </Figures>
-          <Figures $gap="none">
+          </Slot>
+          <Slot $of="wind">
             <Caption>{format.wind(day.maxWind)}</Caption>
-            {isStrongGust(day.maxGust) && (
+          </Slot>
+        </Figures>
+        {(day.icy || isGusty) && (
+          <Chips $wrap $gap="xs">
+            {day.icy && <Chip testID="ice">{t('forecast.ice')}</Chip>}
+            {isGusty && (
               <StrongGust>
-                {t('forecast.gusts', { value: format.windValue(day.maxGust) })}
+                {t('forecast.gusts', { value: format.wind(day.maxGust) })}
               </StrongGust>
             )}
-          </Figures>
-        </AtEnd>
+          </Chips>
+        )}
       </Line>
     );
   }

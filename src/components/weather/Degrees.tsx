@@ -1,3 +1,4 @@
+import { rangeJoint } from '@domain/wording/formatter';
 import { useFormat } from '@hooks/store';
 import { round } from '@utils/numbers';
 import { Span } from '../common/text';
@@ -17,7 +18,7 @@ export const DegreeRange = ({
 }) => (
   <>
     <Degrees value={min} />
-    {' … '}
+    {rangeJoint(min, max)}
     <Degrees value={max} />
   </>
 );

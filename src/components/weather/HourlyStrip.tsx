@@ -3,17 +3,18 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import type { Place, WeatherPoint } from '@domain/model';
+import { isStrongGust } from '@domain/weather/conditions';
 import { upcomingSteps } from '@domain/weather/steps';
 import { useHour } from '@hooks/clock';
-import { useFormat } from '@hooks/store';
+import { useAppSelector, useFormat } from '@hooks/store';
 import { useInViewFirst } from '@hooks/firstFrame';
 import { useScrollReset } from '@hooks/useScrollReset';
-import { dateOf } from '@utils/clock';
+import { dateOf, startOfHour } from '@utils/clock';
 import { Row, Stack } from '../common/layout';
 import { Footnote } from '../common/text';
 import { stripHeight, StripHour } from './StripHour';
 
-const COLUMN_WIDTH = 62;
+const COLUMN_WIDTH = { calm: 62, gusty: 74 };
 
 const Frame = styled(Stack)({ paddingVertical: SPACE.s });
 const Key = styled(Row)({ paddingHorizontal: SPACE.m });
@@ -25,13 +26,17 @@ export const HourlyStrip = memo(
     const now = useHour();
     const steps = useMemo(() => upcomingSteps(points, now), [points, now]);
     const { fontScale } = useTheme();
-    const width = COLUMN_WIDTH * fontScale;
+    const isGusty = steps.some(({ windGust }) => isStrongGust(windGust));
+    const width = COLUMN_WIDTH[isGusty ? 'gusty' : 'calm'] * fontScale;
     const inView = Math.ceil(useWindowDimensions().width / width);
     const drawn = useInViewFirst(inView, place.code);
     const dateAt = (index: number) => dateOf(steps[index]?.time ?? now);
     // The column at the left edge, whose day stays named above the strip.
     const [first, setFirst] = useState(0);
-    const scroller = useScrollReset(place.code);
+    const wokeIn = useAppSelector((state) =>
+      startOfHour(state.device.wokeAt || now)
+    );
+    const scroller = useScrollReset(`${place.code} ${wokeIn}`);
 
     if (steps.length === 0) return null;
 

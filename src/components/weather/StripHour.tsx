@@ -10,7 +10,7 @@ import { useFormat } from '@hooks/store';
 import { clockTime, dateOf, repeatedHour } from '@utils/clock';
 import { Row } from '../common/layout';
 import { Spoken } from '../common/Spoken';
-import { BodyText, Caption, Footnote } from '../common/text';
+import { BodyText, Footnote } from '../common/text';
 import { Degrees } from './Degrees';
 import { WeatherSymbol } from './WeatherSymbol';
 import { StrongGust, WindArrow } from './wind';
@@ -30,14 +30,13 @@ const SYMBOL_SIZE = 36;
 
 /** The tallest column's, so that the strip does not grow as later ones are drawn. */
 export const stripHeight = (steps: Step[], fontScale: number) => {
-  const { caption, body, footnote } = TEXT;
+  const { body, footnote } = TEXT;
   const footnotes = Math.max(
     ...steps.map(
-      ({ precip, hours }) => 1 + Number(precip !== 0) + Number(hours > 1)
+      ({ precip, hours }) => 2 + Number(precip !== 0) + Number(hours > 1)
     )
   );
-  const text =
-    caption.lineHeight + body.lineHeight + footnotes * footnote.lineHeight;
+  const text = body.lineHeight + footnotes * footnote.lineHeight;
   return SYMBOL_SIZE + text * fontScale;
 };
 
@@ -68,10 +67,11 @@ export const StripHour = memo(({ step, place, startsDay, width }: Props) => {
         spokenPrecip(precip, format),
         hours > 1 && t('spoken.step', { hours }),
       ])}>
-      <Caption $weight={startsDay ? 'bold' : 'regular'}>
-        {startsDay && `${format.weekday(dateOf(time), 'weekdaysShort')} `}
-        {startsDay ? clockTime(time).slice(0, 2) : clockTime(time)}
-      </Caption>
+      <Footnote $weight={startsDay ? 'bold' : 'regular'}>
+        {startsDay
+          ? `${format.weekday(dateOf(time), 'weekdaysShort')}\u00a0${clockTime(time)}`
+          : clockTime(time)}
+      </Footnote>
       <WeatherSymbol
         condition={conditionOf(step.conditionCode)}
         daylight={isDaylight(time, place)}

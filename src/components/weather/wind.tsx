@@ -1,9 +1,8 @@
 import { styled } from 'styled-components/native';
-import { RADIUS, SPACE } from '@assets/theme';
 import type { WeatherPoint } from '@domain/model';
 import { useFormat } from '@hooks/store';
 import { Icon } from '../common/Icon';
-import { Footnote } from '../common/text';
+import { Chip } from './Chip';
 
 /** Points the way the wind blows; LHMT gives where it comes from. */
 export const WindArrow = ({ of }: { of: WeatherPoint | undefined }) => {
@@ -20,13 +19,4 @@ export const WindArrow = ({ of }: { of: WeatherPoint | undefined }) => {
   );
 };
 
-export const StrongGust = styled(Footnote).attrs({
-  testID: 'strong-gust',
-  $tone: 'onBright',
-  $weight: 'bold',
-} as const)(({ theme }) => ({
-  overflow: 'hidden',
-  paddingHorizontal: SPACE.hair,
-  borderRadius: RADIUS.field,
-  backgroundColor: theme.colours.gust,
-}));
+export const StrongGust = styled(Chip).attrs({ testID: 'strong-gust' })``;

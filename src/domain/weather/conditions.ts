@@ -46,7 +46,7 @@ const LOOKS = {
   'sleet-at-times': look('snow', 1, 'sleet'),
   'sleet-showers': look('snow', 1, 'sleet'),
   sleet: look('snow', 2, 'sleet'),
-  'freezing-rain': look('rain', 4, 'sleet'),
+  'freezing-rain': look('rain', 4, 'freezingRain'),
   hail: look('storm', 4, 'hail'),
   'light-snow': look('snow', 1, 'snow'),
   'light-snow-at-times': look('snow', 1, 'snow'),

@@ -1,3 +1,4 @@
+import { SECOND } from '@config/durations';
 import type { ReportFailure } from '@domain/failure';
 import type { Place, Station, StationReadings } from '@domain/model';
 import { isAhead } from '@domain/weather/age';
@@ -11,10 +12,12 @@ import {
 } from '@domain/weather/stations';
 import { failureOf, RequestFailure } from '@network/failure';
 import type { WeatherClient } from '@network/weatherClient';
+import { within } from '@utils/async';
 import { isPresent } from '@utils/lists';
 import { highest } from '@utils/numbers';
 
 const MAX_STATIONS = 4;
+const STATION_PATIENCE = 3 * SECOND;
 
 interface Context {
   client: WeatherClient;
@@ -54,7 +57,7 @@ export const withEarlier = (
 
 /**
  * Reads the nearest station and one that supplies what it lacks. Further ones
- * are tried only where those turn out to have nothing recent.
+ * are tried only where those are slow, or turn out to have nothing recent.
  */
 export const gatherReadings = async (
   place: Place,
@@ -94,16 +97,17 @@ export const gatherReadings = async (
     return [nearest, bestSupplier(untried, missing)].filter(isPresent);
   };
 
-  // Other stations would only time out or be refused as well.
-  const isHopeless = () =>
-    failures.some((error) =>
-      ['timeout', 'busy'].includes(failureOf(error).kind)
-    );
-
+  // One station may hang by itself. After two slow rounds, or a refusal, it is the host.
+  const reads: Promise<void>[] = [];
+  let slowRounds = 0;
   for (let round = nextRound(); round.length > 0; round = nextRound()) {
-    await Promise.all(round.map(read));
-    if (tried.length >= MAX_STATIONS || isHopeless()) break;
+    reads.push(...round.map(read));
+    const answered = Promise.all(reads.slice(-round.length));
+    if (!(await within(answered, STATION_PATIENCE, null))) slowRounds++;
+    const isRefused = failures.some((each) => failureOf(each).kind === 'busy');
+    if (tried.length >= MAX_STATIONS || slowRounds > 1 || isRefused) break;
   }
+  await Promise.all(reads);
   const isGain =
     hasRecent(answers, 'temperature', Date.now()) ||
     latestOf(answers) > latestOf(previous);
