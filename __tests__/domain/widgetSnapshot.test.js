@@ -32,13 +32,13 @@ test('a snapshot has the observation and the whole day’s range', () => {
     placeName: 'Kaunas',
     temperature: '0°',
     symbol: 'clearNight',
-    range: '−3° … 6°',
+    range: '−3° … +6°',
     time: '22:00',
   });
 });
 
 test.each([
-  [23.9, { old: false, range: '−3° … 6°', time: '22:00' }],
+  [23.9, { old: false, range: '−3° … +6°', time: '22:00' }],
   [24, { old: false, range: null, time: '6 Jan 22:00' }],
   [25.1, { old: true, range: null, time: '6 Jan 22:00' }],
 ])('drawn at hour %d it shows %j', (hour, face) => {

@@ -15,7 +15,7 @@ test('tomorrow’s gale is in the outlook, the strip and its row, seen and spoke
     step: (time) =>
       [2, 20].includes((time - NOON) / HOUR) && { windSpeed: 11, windGust: 18 },
   });
-  expect(id('outlook')).toHaveTextContent(/^Gusts to 18 m\/s this afternoon/);
+  expect(id('outlook')).toHaveTextContent(/Gusts from 14:00, up to 18 m/);
   const [calm, , windy] = screen.getAllByTestId('hour');
   expect(within(calm).queryByTestId('strong-gust')).toBeNull();
   expect(windy).toHaveTextContent('14:006°11(18)');
@@ -51,7 +51,7 @@ test('just after midnight, yesterday’s reading is worded as one', async () => 
   device.online = false;
   await restart(HOUR / 6);
   expect(
-    screen.getByText(/^Observed yesterday 23:00 · Kauno station/)
+    screen.getByText(/^Observed yesterday 23:00 · Kauno weather station/)
   ).toBeTruthy();
 });
 

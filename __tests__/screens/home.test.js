@@ -24,11 +24,11 @@ const retryIn = (testId) => tap(within(id(testId)).getByText('Try again'));
 test('names the second station that supplies what the nearest lacks', async () => {
   await launchAt('alytus');
   expect(
-    screen.getByText(/Observed at 12:00 · Alytaus station, 2.km/)
+    screen.getByText(/Observed at 12:00 · Alytaus weather station, 2.km/)
   ).toBeTruthy();
   expect(id('fact-wind')).toHaveTextContent('WindSW 5 m/s');
   expect(id('borrowed')).toHaveTextContent(
-    'Wind etc.: Varėnos station, 37 km, 12:00'
+    'Wind etc.: Varėnos weather station, 37 km, 12:00'
   );
 });
 

@@ -15,6 +15,7 @@ export const STRIP_SPAN = 48 * HOUR;
 export const STRONG_GUST = 15;
 export const MAX_FORECAST_DAYS = 10;
 export const BANNER_LOOKAHEAD = DAY;
+export const URGENT_LOOKAHEAD = 12 * HOUR;
 // A warning with no end stands this long after it was last read.
 export const OPEN_WARNING_SPAN = 48 * HOUR;
 // Warnings are checked again sooner than this, so an open app does not flicker.

@@ -3,7 +3,6 @@ import type { ForecastSnapshot } from '@domain/model';
 import { summaryWarnings } from '@domain/summary';
 import type { UserPlace } from '@domain/places/userPlace';
 import { isOldForecast } from '@domain/weather/age';
-import { selectShownTimeline } from '@store/warnings/selectors';
 import { useClock } from './clock';
 import { useAppSelector, useBuild, useFormat, useOnline } from './store';
 import { useResource } from './useResource';
@@ -16,14 +15,13 @@ export const useSummary = (
   const scenario = useBuild().demoScenario;
   const { language } = useFormat();
   const windUnit = useAppSelector((state) => state.settings.windUnit);
-  const timeline = useAppSelector(selectShownTimeline);
   const now = useWarningClock();
   const online = useOnline();
   // Its "today" and "tomorrow" would no longer be ours.
   const isOld = useClock((minute) => isOldForecast(snapshot.issuedAt, minute));
 
   // While warnings are being checked, the last answer stands and nothing is asked.
-  const { state, otherwise } = useWarnings([userPlace]);
+  const { state, otherwise, timeline } = useWarnings(userPlace);
   const isSettled = otherwise !== 'checking';
   const isChecked = otherwise === 'clear' && state !== 'uncovered';
   const [warningsChecked, setChecked] = useState(isChecked || !isSettled);

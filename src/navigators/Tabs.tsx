@@ -21,7 +21,11 @@ export const Tabs = () => {
     () =>
       dispatch(
         onNotificationTap(() =>
-          navigation.navigate('Tabs', { screen: 'Warnings' }, { pop: true })
+          navigation.navigate(
+            'Tabs',
+            { screen: 'Warnings', params: {} },
+            { pop: true }
+          )
         )
       ),
     [dispatch, navigation]

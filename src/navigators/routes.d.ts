@@ -22,7 +22,8 @@ declare global {
     };
     Tabs: {
       Weather: NavigatorScreenParams<Routes['Weather']>;
-      Warnings: undefined;
+      /** `first` is the id of the warning that was tapped. */
+      Warnings: { first?: string } | undefined;
       Maps: undefined;
       More: NavigatorScreenParams<Routes['More']>;
     };

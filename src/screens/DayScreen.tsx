@@ -24,7 +24,8 @@ import { withShownPlace } from './withShownPlace';
 const Part = styled(Stack)({ paddingVertical: SPACE.s });
 const TABLE_HEAD = [1];
 
-export const DayScreen = withShownPlace(({ userPlace: { place } }) => {
+export const DayScreen = withShownPlace(({ userPlace }) => {
+  const { place } = userPlace;
   const format = useFormat();
   const { t } = format;
   const { params } = useRoute<RouteProp<Routes['Weather'], 'Day'>>();
@@ -59,7 +60,7 @@ export const DayScreen = withShownPlace(({ userPlace: { place } }) => {
             contentContainerStyle={COLUMN}
             stickyHeaderIndices={TABLE_HEAD}>
             <Part>
-              <DayWarnings date={day.date} />
+              <DayWarnings at={userPlace} date={day.date} />
               <CardStatus of={forecast} />
               <DayTotals day={day} />
               <Guard>

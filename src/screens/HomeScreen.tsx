@@ -10,21 +10,22 @@ import { LocationNotice } from '@components/location/LocationNotice';
 import { OutsideNotice } from '@components/location/OutsideNotice';
 import { RevokedNotice } from '@components/location/RevokedNotice';
 import { useMoveAnnouncement } from '@components/location/useMoveAnnouncement';
-import { HomeWarningStatus } from '@components/warnings/HomeWarningStatus';
-import { isUrgent, WarningBanner } from '@components/warnings/WarningBanner';
+import {
+  HomeBanner,
+  HomeWarningStatus,
+} from '@components/warnings/HomeWarnings';
 import { DailyForecast } from '@components/weather/DailyForecast';
 import { Hero } from '@components/weather/Hero';
 import { HomeCards } from '@components/weather/HomeCards';
 import { HomeHeader } from '@components/weather/HomeHeader';
 import { useHeroSky } from '@components/weather/useHeroSky';
-import { useClock } from '@hooks/clock';
-import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
+import { useAppDispatch, useFormat } from '@hooks/store';
 import { usePlaceWeather } from '@hooks/usePlaceWeather';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
 import { useScrollReset } from '@hooks/useScrollReset';
+import { useWarnings } from '@hooks/useWarnings';
 import { relocate } from '@store/location/locationThunks';
 import { refreshResource } from '@store/resources/resourceThunks';
-import { selectShownTimeline } from '@store/warnings/selectors';
 import { withShownPlace } from './withShownPlace';
 
 // The sky that a pull uncovers, and that lies behind what comes before the hero.
@@ -47,10 +48,8 @@ export const HomeScreen = withShownPlace(({ userPlace }) => {
   const weather = usePlaceWeather(place);
   const { forecast, readings } = weather;
   const sky = useHeroSky(weather, place);
-  const timeline = useAppSelector(selectShownTimeline);
-  const urgent = useClock((now) =>
-    timeline.some((each) => isUrgent(each, now))
-  );
+  const warnings = useWarnings(userPlace);
+  const urgent = warnings.storms[0]?.urgent;
   useMoveAnnouncement(userPlace);
 
   const scroller = useScrollReset(place.code);
@@ -65,11 +64,7 @@ export const HomeScreen = withShownPlace(({ userPlace }) => {
       dispatch(refreshResource('warnings', null, true)),
     ]);
   });
-  const banner = (
-    <Guard>
-      <WarningBanner timeline={timeline} />
-    </Guard>
-  );
+  const banner = <HomeBanner storms={warnings.storms} />;
 
   return (
     <Page>
@@ -95,7 +90,7 @@ export const HomeScreen = withShownPlace(({ userPlace }) => {
             <Cards>
               {!urgent && banner}
               <Guard>
-                <HomeWarningStatus userPlace={userPlace} />
+                <HomeWarningStatus verdict={warnings} />
               </Guard>
               <RevokedNotice />
               <LocationNotice following={isMyLocation} />
@@ -103,7 +98,7 @@ export const HomeScreen = withShownPlace(({ userPlace }) => {
                 <DailyForecast
                   placeCode={place.code}
                   weather={weather}
-                  timeline={timeline}
+                  timeline={warnings.timeline}
                   onRefresh={pull.onRefresh}
                 />
               </Guard>

@@ -10,6 +10,7 @@ import { TWO_LINE_ROW } from '@components/common/ListRow';
 import { Screen } from '@components/common/Screen';
 import { Caption } from '@components/common/text';
 import { UseMyLocationRow } from '@components/location/UseMyLocationRow';
+import { PlacesStatus } from '@components/places/PlacesStatus';
 import { SavedPlaces } from '@components/places/SavedPlaces';
 import type { Scroller } from '@components/places/useRowGestures';
 import { useAppSelector, useFormat } from '@hooks/store';
@@ -71,6 +72,7 @@ export const PlacesScreen = () => {
           setReach(Math.max(reach, reachAt(contentOffset.y)));
         }}
         contentContainerStyle={COLUMN}>
+        <PlacesStatus reach={reach} />
         <UseMyLocationRow
           testID="places-use-my-location"
           withWeather

@@ -5,7 +5,7 @@ import { Screen, ScrollBody } from '@components/common/Screen';
 import { SectionHead } from '@components/common/SectionHead';
 import { showToast } from '@components/common/Toasts';
 import { WidgetPlacePicker } from '@components/settings/WidgetPlacePicker';
-import { NotifyToggle } from '@components/warnings/NotifyToggle';
+import { NotifyNote, NotifyToggle } from '@components/warnings/NotifyToggle';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { historyCleared } from '@store/places/historySlice';
 import { clearCache } from '@store/resources/resourceThunks';
@@ -48,6 +48,7 @@ export const SettingsScreen = () => {
         />
         <SectionHead title={t('settings.notifications')} />
         <NotifyToggle testID="settings-notify-toggle" />
+        <NotifyNote />
         <View>
           <SectionHead title={t('settings.widgetPlace')} />
           <WidgetPlacePicker />

@@ -1,86 +1,99 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { RefreshControl } from 'react-native';
 import { Guard } from '@components/common/Guard';
 import { Stack } from '@components/common/layout';
 import { Notice } from '@components/common/Notice';
 import { Screen, ScrollBody } from '@components/common/Screen';
 import { SectionHead } from '@components/common/SectionHead';
+import { TextUpTo } from '@components/common/TextUpTo';
 import { FiveDays } from '@components/warnings/FiveDays';
 import { LevelKey } from '@components/warnings/LevelKey';
-import { NotifyToggle } from '@components/warnings/NotifyToggle';
+import { NotifyNote, NotifyToggle } from '@components/warnings/NotifyToggle';
 import { WarningCard } from '@components/warnings/WarningCard';
 import { WarningStatus } from '@components/warnings/WarningStatus';
-import { SECTIONS, warningSections } from '@domain/warnings/sections';
+import { warningSections } from '@domain/warnings/sections';
 import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { useAppSelector, useFormat } from '@hooks/store';
 import { usePullToRefresh } from '@hooks/usePullToRefresh';
-import { useWarningClock, useWarnings } from '@hooks/useWarnings';
+import { useResource } from '@hooks/useResource';
+import { useScrollReset } from '@hooks/useScrollReset';
+import { useVerdict, useWarningClock } from '@hooks/useWarnings';
 import { selectUserPlaces } from '@store/places/selectors';
 import { selectAlerts } from '@store/warnings/selectors';
+import { sortBy } from '@utils/lists';
 import { withShownPlace } from './withShownPlace';
 
-const FIRST_CARDS = 2;
+const NEAR = ['unplaced', 'mine', 'sea'] as const;
 const TEST_IDS = {
   clear: 'no-warnings',
   checking: 'warnings-checking',
   unchecked: 'warnings-failure',
 };
 
-/** First while it is off, and until the screen is left: it must not jump from under a thumb. */
-const useToggleFirst = () => {
-  const on = useAppSelector((state) => state.settings.notifyWarnings);
-  const focused = useIsFocused();
-  const [first, setFirst] = useState(!on);
-  if (!focused && first === on) setFirst(!on);
-  return first;
-};
-
 export const WarningsScreen = withShownPlace(({ userPlace }) => {
   const { t } = useFormat();
   const now = useWarningClock();
-  const userPlaces = useAppSelector(selectUserPlaces);
+  const { params } = useRoute<RouteProp<Routes['Tabs'], 'Warnings'>>();
+  const scroller = useScrollReset(params);
+  const places = useAppSelector(selectUserPlaces);
   const alerts = useAppSelector(selectAlerts);
-  const warnings = useWarnings(userPlaces);
-  const pull = usePullToRefresh(warnings.feed.refresh);
-  const toggleFirst = useToggleFirst();
-  const sections = useMemo(
-    () => warningSections(alerts, userPlaces, now),
-    [alerts, userPlaces, now]
-  );
-  const filled = SECTIONS.filter((name) => sections[name].length > 0);
+  const verdict = useVerdict(places);
+  const feed = useResource('warnings', null);
+  const pull = usePullToRefresh(feed.refresh);
   const isDrawn = useAfterFirstFrame();
-  const drawn = filled
-    .flatMap((name) => sections[name])
-    .slice(0, isDrawn ? Infinity : FIRST_CARDS);
-  const toggle = <NotifyToggle testID="notify-toggle" />;
+  const sections = useMemo(
+    () => warningSections(alerts, places, now),
+    [alerts, places, now]
+  );
+
+  const isTapped = ({ id }: { id: string }) => id === params?.first;
+  const section = (name: keyof typeof sections, index?: number) => (
+    <Stack key={name} testID={`warnings-${name}`} $gap="m">
+      {(name !== 'mine' || index !== 0) && (
+        <SectionHead title={t(`warnings.${name}`)} />
+      )}
+      {sortBy(sections[name], (each) => -Number(isTapped(each))).map(
+        (warning) => (
+          <Guard key={warning.id}>
+            <WarningCard warning={warning} now={now} />
+          </Guard>
+        )
+      )}
+    </Stack>
+  );
+  // A tapped warning leads, for a screen reader as well as for the eye.
+  const near = sortBy(
+    NEAR.filter((name) => sections[name].length > 0),
+    (name) => -Number(sections[name].some(isTapped))
+  );
+  const hasFar = sections.elsewhere.length > 0;
   return (
-    <Screen root title={t('tabs.warnings')} updatedAt={warnings.feed.fetchedAt}>
+    <Screen root title={t('tabs.warnings')} updatedAt={feed.fetchedAt}>
       <ScrollBody
+        ref={scroller}
         testID="warnings"
         refreshControl={<RefreshControl {...pull} />}>
-        {toggleFirst && toggle}
+        <Stack>
+          <TextUpTo scale={1.3}>
+            <NotifyToggle testID="notify-toggle" />
+            <WarningStatus
+              of={verdict}
+              testIDs={TEST_IDS}
+              besideOthers={hasFar || near.length > 0}
+            />
+          </TextUpTo>
+          {verdict.state === 'uncovered' && <Notice text={t('home.abroad')} />}
+          {near.map(section)}
+        </Stack>
         <FiveDays userPlace={userPlace} />
-        <WarningStatus
-          of={warnings}
-          testIDs={TEST_IDS}
-          besideOthers={filled.length > 0}
-        />
-        {warnings.state === 'uncovered' && <Notice text={t('home.abroad')} />}
-        {filled.map((name) => (
-          <Stack key={name} testID={`warnings-${name}`} $gap="m">
-            <SectionHead title={t(`warnings.${name}`)} />
-            {sections[name]
-              .filter((each) => drawn.includes(each))
-              .map((warning) => (
-                <Guard key={warning.id}>
-                  <WarningCard warning={warning} now={now} />
-                </Guard>
-              ))}
-          </Stack>
-        ))}
-        {(isDrawn || drawn.length < FIRST_CARDS) && <LevelKey />}
-        {!toggleFirst && toggle}
+        {isDrawn && (
+          <>
+            {hasFar && section('elsewhere')}
+            <LevelKey />
+            <NotifyNote />
+          </>
+        )}
       </ScrollBody>
     </Screen>
   );

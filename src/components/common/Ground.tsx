@@ -20,7 +20,7 @@ const on =
 const THEMES = {
   sky: on('sky', MAX_SKY_FONT_SCALE),
   oldSky: on('oldSky'),
-  level: on('level'),
+  level: on('level', MAX_SKY_FONT_SCALE),
 };
 
 interface Props {

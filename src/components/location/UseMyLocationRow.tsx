@@ -21,7 +21,7 @@ interface KnownProps {
 const KnownLocation = ({ userPlace, withWeather, onPress }: KnownProps) => {
   const format = useFormat();
   const current = useAppSelector(selectShownPlace) === userPlace;
-  const glance = useGlance(userPlace, withWeather);
+  const glance = useGlance(userPlace);
   const title = myLocationLabel(userPlace, format);
   return (
     <ListRow
@@ -39,7 +39,7 @@ const KnownLocation = ({ userPlace, withWeather, onPress }: KnownProps) => {
       title={title}
       detail={userPlace.place.name}
       onPress={onPress}>
-      {withWeather && <PlaceGlance {...glance.shown} />}
+      {withWeather && <PlaceGlance {...glance} />}
     </ListRow>
   );
 };

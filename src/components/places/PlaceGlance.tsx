@@ -1,56 +1,55 @@
-import { memo, useEffect } from 'react';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
-import { isDaylight } from '@domain/sky';
 import type { UserPlace } from '@domain/places/userPlace';
-import { timelineOf } from '@domain/warnings/timeline';
+import { isDaylight } from '@domain/sky';
+import { isOldForecast } from '@domain/weather/age';
 import { conditionOf } from '@domain/weather/conditions';
 import { currentStep } from '@domain/weather/steps';
 import { sentence } from '@domain/wording/spoken';
-import { warningLabel } from '@domain/wording/warnings';
-import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
-import { useResource } from '@hooks/useResource';
-import { useWarningClock } from '@hooks/useWarnings';
-import { restoreResource } from '@store/resources/resourceThunks';
-import { selectAlerts } from '@store/warnings/selectors';
-import { clockTime } from '@utils/clock';
+import { hoursAhead, warningLabel } from '@domain/wording/warnings';
+import { useAppSelector, useFormat } from '@hooks/store';
+import { useWarningClock, useWarnings } from '@hooks/useWarnings';
+import { selectResource } from '@store/resources/resourceApi';
+import { dateOf } from '@utils/clock';
 import { Spoken } from '../common/Spoken';
 import { BodyText, Footnote } from '../common/text';
 import { WarningBadge } from '../warnings/WarningBadge';
 import { Degrees } from '../weather/Degrees';
 import { WeatherSymbol } from '../weather/WeatherSymbol';
 
-/** A place's worst warning and this hour's forecast, which is fetched only in view. */
-export const useGlance = (userPlace: UserPlace, inView: boolean) => {
+/** The warning that a place's Home leads with, and this hour's forecast. */
+export const useGlance = (userPlace: UserPlace) => {
   const format = useFormat();
   const now = useWarningClock();
-  const [warning] = timelineOf(useAppSelector(selectAlerts), userPlace, now);
-  const step = currentStep(
-    useResource('forecast', userPlace.place.code, inView).value?.points ?? [],
-    now
+  const { storms } = useWarnings(userPlace);
+  const { value, loading } = useAppSelector((state) =>
+    selectResource(state, 'forecast', userPlace.place.code)
   );
-  const dispatch = useAppDispatch();
-  // Home then opens this place whole, in one drawing.
-  useEffect(() => {
-    if (inView) void dispatch(restoreResource('readings', userPlace.place));
-  }, [dispatch, inView, userPlace.place]);
+  const step = currentStep(value?.points ?? [], now);
   const condition = conditionOf(step?.conditionCode ?? null);
-  const spoken = [
-    warning && warningLabel(warning, format),
-    step && format.t('home.forecastFor', { time: clockTime(step.time) }),
-    step && format.spokenTemperature(step.airTemp),
-    condition && format.condition(condition),
-  ];
+  const warning = storms[0]?.worst;
+  const day = warning && dateOf(warning.startsAt);
+  const age =
+    value &&
+    isOldForecast(value.issuedAt, now) &&
+    format.age(value.issuedAt, now);
   return {
-    spoken,
-    shown: {
-      says: sentence(spoken),
-      level: warning?.level,
-      phenomenon: warning?.phenomenon,
-      airTemp: step?.airTemp,
-      condition,
-      daylight: step !== null && isDaylight(step.time, userPlace.place),
-    },
+    spoken: [
+      ...storms.flatMap(({ worst }) => [
+        warningLabel(worst, format),
+        hoursAhead(worst, format, now),
+      ]),
+      !loading && format.spokenTemperature(step?.airTemp),
+      condition && format.condition(condition),
+      age && format.t('common.updated', { time: age }),
+    ],
+    warning,
+    laterDay: day && day > dateOf(now) && format.weekday(day, 'weekdaysShort'),
+    loading,
+    airTemp: step?.airTemp ?? null,
+    condition,
+    daylight: step !== null && isDaylight(step.time, userPlace.place),
+    age,
   };
 };
 
@@ -58,48 +57,41 @@ const Line = styled(Spoken)({
   flexDirection: 'row',
   alignItems: 'center',
   gap: SPACE.xs,
+  marginLeft: 'auto',
 });
-const Figure = styled.View({ alignItems: 'center' });
+const Figure = styled.View({ alignItems: 'center', minWidth: 36 });
 
-export const PlaceGlance = memo(
-  ({
-    says,
-    level,
-    phenomenon,
-    airTemp,
-    condition,
-    daylight,
-  }: ReturnType<typeof useGlance>['shown']) => {
-    const { t } = useFormat();
-    if (!level && airTemp === undefined) return null;
-    return (
-      <Line accessible={false} says={says}>
-        {level && (
+export const PlaceGlance = (glance: ReturnType<typeof useGlance>) => {
+  const { warning, laterDay, loading, condition, daylight, age } = glance;
+  if (!warning && loading) return null;
+  return (
+    <Line accessible={false} says={sentence(glance.spoken)}>
+      {warning && (
+        <Figure>
           <WarningBadge
-            testID={`badge-${level}`}
-            level={level}
-            phenomenon={phenomenon}
-            size={26}
+            testID={`badge-${warning.level}`}
+            level={warning.level}
+            phenomenon={warning.phenomenon}
+            size={laterDay ? 22 : 28}
           />
-        )}
-        {airTemp !== undefined && (
-          <>
-            <WeatherSymbol
-              condition={condition}
-              daylight={daylight}
-              size={36}
-            />
-            <Figure>
-              <BodyText $weight="bold" maxFontSizeMultiplier={1.5}>
-                <Degrees value={airTemp} />
-              </BodyText>
-              <Footnote maxFontSizeMultiplier={1.15}>
-                {t('forecast.title')}
-              </Footnote>
-            </Figure>
-          </>
-        )}
-      </Line>
-    );
-  }
-);
+          {laterDay && <Footnote>{laterDay}</Footnote>}
+        </Figure>
+      )}
+      {condition && (
+        <WeatherSymbol condition={condition} daylight={daylight} size={36} />
+      )}
+      {!loading && (
+        <Figure>
+          <BodyText $weight="bold" maxFontSizeMultiplier={1.5}>
+            <Degrees value={glance.airTemp} />
+          </BodyText>
+          {age && (
+            <Footnote $tone="alert" maxFontSizeMultiplier={1.5}>
+              {age}
+            </Footnote>
+          )}
+        </Figure>
+      )}
+    </Line>
+  );
+};

@@ -18,7 +18,6 @@ interface Props {
   userPlace: UserPlace;
   detail: string;
   editing: boolean;
-  inView: boolean;
   first: boolean;
   last: boolean;
   onAction(action: PlaceAction, code: string): void;
@@ -46,7 +45,7 @@ const BesideButtons = styled(ListRow)({
 const UNDER_CHECK = { paddingLeft: ICON_SIZE + SPACE.m };
 
 export const SavedPlaceRow = memo(
-  ({ userPlace, detail, editing, inView, first, last, onAction }: Props) => {
+  ({ userPlace, detail, editing, first, last, onAction }: Props) => {
     const format = useFormat();
     const { t } = format;
     const { code } = userPlace.place;
@@ -54,7 +53,7 @@ export const SavedPlaceRow = memo(
     const current = useAppSelector(
       (state) => selectShownPlace(state) === userPlace
     );
-    const glance = useGlance(userPlace, inView);
+    const glance = useGlance(userPlace);
     const isBarred = { moveUp: first, moveDown: last, delete: false };
     const edits = EDITS.filter(({ name }) => !isBarred[name]);
     const Line = editing ? BesideButtons : ListRow;
@@ -86,7 +85,7 @@ export const SavedPlaceRow = memo(
         detail={detail}
         icon={current && !editing ? 'check' : undefined}
         onPress={() => onAction('open', code)}>
-        {!editing && <PlaceGlance {...glance.shown} />}
+        {!editing && <PlaceGlance {...glance} />}
       </Line>
     );
     if (!editing) return line;

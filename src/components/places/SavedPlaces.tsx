@@ -86,7 +86,6 @@ export const SavedPlaces = ({
                 userPlace={userPlace}
                 detail={placeDetail(userPlace.place, places, format)}
                 editing={editing}
-                inView={isDrawn && index < reach}
                 first={index === 0}
                 last={index === userPlaces.length - 1}
                 onAction={onAction}

@@ -1,30 +1,25 @@
+import type { UserPlace } from '@domain/places/userPlace';
+import { stormsOf } from '@domain/warnings/storms';
 import { warningsOn } from '@domain/warnings/timeline';
-import { warningGist, warningHours } from '@domain/wording/warnings';
-import { useAppSelector, useFormat } from '@hooks/store';
-import { useWarningClock } from '@hooks/useWarnings';
-import { selectShownTimeline } from '@store/warnings/selectors';
+import { useWarningClock, useWarnings } from '@hooks/useWarnings';
 import { startOfDay } from '@utils/clock';
-import { LevelBand } from './LevelBand';
-import { Banner, useOpenWarnings } from './WarningBanner';
+import { WarningBanner } from './WarningBanner';
+import { WarningStatus } from './WarningStatus';
 
-export const DayWarnings = ({ date }: { date: string }) => {
-  const format = useFormat();
+const TEST_IDS = { checking: 'day-checking', unchecked: 'day-unchecked' };
+
+export const DayWarnings = ({ at, date }: { at: UserPlace; date: string }) => {
+  const warnings = useWarnings(at);
   const now = useWarningClock();
-  const open = useOpenWarnings();
-  const warnings = warningsOn(useAppSelector(selectShownTimeline), date);
   return (
-    warnings.length > 0 && (
-      <Banner testID="day-warnings" onPress={open}>
-        {warnings.map((warning) => (
-          <LevelBand
-            key={warning.id}
-            leadsOn
-            warning={warning}
-            when={warningHours(warning, format, now)}
-            gist={warningGist(warning, format, Math.max(now, startOfDay(date)))}
-          />
-        ))}
-      </Banner>
-    )
+    <>
+      <WarningBanner
+        testID="day-warnings"
+        storms={stormsOf(warningsOn(warnings.timeline, date), now)}
+        isLoud={() => true}
+        textAt={startOfDay(date)}
+      />
+      <WarningStatus of={warnings} testIDs={TEST_IDS} />
+    </>
   );
 };

@@ -6,9 +6,8 @@ import { severityOf, warningsOn } from '@domain/warnings/timeline';
 import { userPlaceName } from '@domain/wording/places';
 import { sentence } from '@domain/wording/spoken';
 import { useToday } from '@hooks/clock';
-import { useAppSelector, useFormat } from '@hooks/store';
+import { useFormat } from '@hooks/store';
 import { useWarnings } from '@hooks/useWarnings';
-import { selectShownTimeline } from '@store/warnings/selectors';
 import { addDays, dateParts } from '@utils/clock';
 import { range } from '@utils/lists';
 import { Icon } from '../common/Icon';
@@ -16,10 +15,12 @@ import { Row, Stack } from '../common/layout';
 import { SectionHead } from '../common/SectionHead';
 import { Spoken } from '../common/Spoken';
 import { Table } from '../common/Table';
-import { BodyText, Caption } from '../common/text';
+import { BodyText, Caption, Footnote } from '../common/text';
 import { inkOn, LevelDisc } from './WarningBadge';
 
 const DAYS = 5;
+// LHMT warns a day or two ahead, so its silence clears only today and tomorrow.
+const DAYS_CLEARED = 2;
 const MARK_SIZE = 24;
 
 const DayCell = styled(Spoken)(({ theme }) => ({
@@ -50,23 +51,24 @@ export const FiveDays = ({ userPlace }: { userPlace: UserPlace }) => {
   const format = useFormat();
   const { t } = format;
   const today = useToday();
-  const timeline = useAppSelector(selectShownTimeline);
-  const { state, otherwise } = useWarnings([userPlace]);
+  const { state, otherwise, timeline } = useWarnings(userPlace);
   if (state === 'uncovered') return null;
 
-  const isClear = otherwise === 'clear';
-  const cell = (date: string) => {
+  const cell = (day: number) => {
+    const date = addDays(today, day);
+    const ifNear = otherwise === 'clear' ? 'dayClear' : 'dayUnknown';
+    const quiet = day < DAYS_CLEARED ? ifNear : 'dayTooFar';
+    const isClear = quiet === 'dayClear';
     const warnings = warningsOn(timeline, date);
     const level = warnings[0]?.level;
     const filled = level ? severityOf(level) + 2 : Number(isClear);
-    const quiet = t(isClear ? 'warnings.dayClear' : 'warnings.dayUnknown');
     return (
       <DayCell
         key={date}
         testID={`level-${date}`}
         says={sentence([
           format.longDate(date),
-          level ? t(`levels.${level}`) : quiet,
+          t(level ? `levels.${level}` : `warnings.${quiet}`),
         ])}>
         <BodyText $weight="bold" $tone="title" $align="center">
           {`${format.weekday(date, 'weekdaysShort')}\n`}
@@ -80,12 +82,10 @@ export const FiveDays = ({ userPlace }: { userPlace: UserPlace }) => {
               </Caption>
             </LevelDisc>
           )}
-          {!level &&
-            (isClear ? (
-              <Icon name="check" size={16} tone="secondary" />
-            ) : (
-              <Caption>?</Caption>
-            ))}
+          {!level && isClear && (
+            <Icon name="check" size={16} tone="secondary" />
+          )}
+          {!level && quiet === 'dayUnknown' && <Caption>?</Caption>}
         </Mark>
         <Scale $gap="hair">
           {range(LEVELS.length + 1).map((index) => (
@@ -102,10 +102,9 @@ export const FiveDays = ({ userPlace }: { userPlace: UserPlace }) => {
     <Stack testID="five-days">
       <SectionHead title={userPlaceName(userPlace, format)} />
       <Table>
-        <Row $gap="xs">
-          {range(DAYS).map((day) => cell(addDays(today, day)))}
-        </Row>
+        <Row $gap="xs">{range(DAYS).map(cell)}</Row>
       </Table>
+      <Footnote>{t('warnings.reach')}</Footnote>
     </Stack>
   );
 };

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { LEVEL_BANDS, SPACE } from '@assets/theme';
 import type { Warning } from '@domain/warnings/timeline';
@@ -13,8 +14,9 @@ import { WarningBadge } from './WarningBadge';
 interface Props {
   warning: Warning;
   when: string;
-  gist?: string;
+  /** It is a button's face, and not a card's heading. */
   leadsOn?: boolean;
+  children?: ReactNode;
 }
 
 const Band = styled(Gradient)({
@@ -26,7 +28,7 @@ const Band = styled(Gradient)({
 });
 
 /** A warning's name and level, in words and on its colour. */
-export const LevelBand = ({ warning, when, gist, leadsOn }: Props) => {
+export const LevelBand = ({ warning, when, leadsOn, children }: Props) => {
   const format = useFormat();
   const { level, phenomenon } = warning;
   return (
@@ -34,9 +36,11 @@ export const LevelBand = ({ warning, when, gist, leadsOn }: Props) => {
       <Band colors={LEVEL_BANDS[level]}>
         <WarningBadge level={level} phenomenon={phenomenon} />
         <Fill>
-          <BodyText $weight="bold">{warningTitle(warning, format)}</BodyText>
+          <BodyText $weight="bold" role={leadsOn ? undefined : 'heading'}>
+            {warningTitle(warning, format)}
+          </BodyText>
           <Caption $weight="medium">{`${format.t(`levels.${level}`)} · ${when}`}</Caption>
-          {gist ? <Caption numberOfLines={3}>{gist}</Caption> : null}
+          {children}
         </Fill>
         {leadsOn && <Icon name="next" size={20} />}
       </Band>

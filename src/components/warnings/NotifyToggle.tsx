@@ -21,8 +21,7 @@ const PAGE_FOR = {
 } as const;
 
 export const NotifyToggle = ({ testID }: { testID: string }) => {
-  const { t, moment } = useFormat();
-  const now = useHour();
+  const { t } = useFormat();
   const dispatch = useAppDispatch();
   const { opensSettings } = useBuild();
   const on = useAppSelector((state) => state.settings.notifyWarnings);
@@ -31,7 +30,6 @@ export const NotifyToggle = ({ testID }: { testID: string }) => {
       ? 'blocked'
       : device.backgroundBlocked && 'background'
   );
-  const checkedAt = useAppSelector((state) => selectWarnings(state).fetchedAt);
   return (
     <Stack $gap="xs">
       <Toggle
@@ -53,11 +51,19 @@ export const NotifyToggle = ({ testID }: { testID: string }) => {
           }
         />
       )}
-      <Caption>
-        {t('notify.text')}
-        {checkedAt !== undefined &&
-          ` ${t('warnings.lastChecked', { time: moment(checkedAt, now) })}`}
-      </Caption>
     </Stack>
+  );
+};
+
+export const NotifyNote = () => {
+  const { t, moment } = useFormat();
+  const now = useHour();
+  const checkedAt = useAppSelector((state) => selectWarnings(state).fetchedAt);
+  return (
+    <Caption>
+      {t('notify.text')}
+      {checkedAt !== undefined &&
+        ` ${t('warnings.lastChecked', { time: moment(checkedAt, now) })}`}
+    </Caption>
   );
 };

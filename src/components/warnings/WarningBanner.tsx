@@ -1,66 +1,83 @@
 import { useNavigation } from '@react-navigation/native';
 import { styled } from 'styled-components/native';
 import { RADIUS } from '@assets/theme';
-import { isActive, isImminent, type Warning } from '@domain/warnings/timeline';
-import { nextTurn, warningGist } from '@domain/wording/warnings';
-import { useAppSelector, useFormat } from '@hooks/store';
+import type { Storm } from '@domain/warnings/storms';
+import { hoursAhead, stepsText, warningGist } from '@domain/wording/warnings';
+import { useFormat } from '@hooks/store';
 import { useWarningClock } from '@hooks/useWarnings';
-import { selectShownSeaWarning } from '@store/warnings/selectors';
-import { sortBy } from '@utils/lists';
+import { Caption } from '../common/text';
 import { Touchable } from '../common/Touchable';
 import { LevelBand } from './LevelBand';
 import { WarningLine } from './WarningLine';
 
-export const Banner = styled(Touchable)(({ theme }) => ({
+// A tap between the rows counts as one on the first.
+const Banner = styled(Touchable).attrs({
+  role: 'group',
+  accessible: false,
+  tabIndex: -1,
+} as const)(({ theme }) => ({
   gap: 1,
   overflow: 'hidden',
   borderRadius: RADIUS.card,
   backgroundColor: theme.colours.card,
 }));
 
-export const useOpenWarnings = () => {
-  const navigation = useNavigation();
-  return () => navigation.navigate('Tabs', { screen: 'Warnings' });
-};
+interface Props {
+  storms: Storm[];
+  /** The others are one quiet line each. */
+  isLoud(storm: Storm): boolean;
+  /** LHMT's text is that of this time, where it is still to come. */
+  textAt?: number;
+  /** Named where the warnings are not the place's own. */
+  where?: string;
+  testID: string;
+}
 
-export const isUrgent = (warning: Warning, now: number) =>
-  warning.level !== 'yellow' && isActive(warning, now);
-
-/** Every warning of the place. Those more than a day off are quieter. */
-export const WarningBanner = ({ timeline }: { timeline: Warning[] }) => {
+/** A row a phenomenon, which opens its worst warning. */
+export const WarningBanner = ({
+  storms,
+  isLoud,
+  textAt = 0,
+  where,
+  testID,
+}: Props) => {
   const format = useFormat();
   const now = useWarningClock();
-  const open = useOpenWarnings();
-  if (timeline.length === 0) return null;
-  const rank = (warning: Warning) =>
-    -Number(isUrgent(warning, now)) - Number(isImminent(warning, now));
+  const navigation = useNavigation();
+  const open = (storm?: Storm) => () =>
+    navigation.navigate('Tabs', {
+      screen: 'Warnings',
+      params: { first: storm?.worst.id },
+    });
+  const row = (storm: Storm) => {
+    const { worst, steps } = storm;
+    const when = hoursAhead(worst, format, now);
+    const course = steps.length > 1 && (
+      <Caption>{stepsText(steps, format, now)}</Caption>
+    );
+    const gist = warningGist(worst, format, Math.max(now, textAt));
+    return isLoud(storm) ? (
+      <LevelBand leadsOn warning={worst} when={when}>
+        {course}
+        {gist ? <Caption numberOfLines={2}>{gist}</Caption> : null}
+      </LevelBand>
+    ) : (
+      <WarningLine warning={worst} when={when} where={where}>
+        {course}
+      </WarningLine>
+    );
+  };
   return (
-    <Banner testID="warning-banner" onPress={open}>
-      {sortBy(timeline, rank).map((warning) =>
-        isImminent(warning, now) ? (
-          <LevelBand
-            key={warning.id}
-            leadsOn
-            warning={warning}
-            when={nextTurn(warning, format, now)}
-            gist={warningGist(warning, format, now)}
-          />
-        ) : (
-          <WarningLine key={warning.id} warning={warning} />
-        )
-      )}
-    </Banner>
-  );
-};
-
-export const SeaWarning = () => {
-  const { t } = useFormat();
-  const warning = useAppSelector(selectShownSeaWarning);
-  const open = useOpenWarnings();
-  return (
-    warning && (
-      <Banner testID="sea-warning" onPress={open}>
-        <WarningLine warning={warning} where={t('warnings.sea')} />
+    storms.length > 0 && (
+      <Banner testID={testID} onPress={open(storms[0])}>
+        {storms.map((storm) => (
+          <Touchable
+            key={storm.worst.phenomenon}
+            testID="banner-row"
+            onPress={open(storm)}>
+            {row(storm)}
+          </Touchable>
+        ))}
       </Banner>
     )
   );

@@ -4,7 +4,11 @@ import { RADIUS, SPACE } from '@assets/theme';
 import type { ListedWarning } from '@domain/warnings/sections';
 import { isActive } from '@domain/warnings/timeline';
 import { userPlaceName } from '@domain/wording/places';
-import { warningDetails, warningHours } from '@domain/wording/warnings';
+import {
+  warningDetails,
+  warningHours,
+  warningLabel,
+} from '@domain/wording/warnings';
 import { useFormat } from '@hooks/store';
 import { capitalise } from '@utils/text';
 import { Stack } from '../common/layout';
@@ -27,32 +31,32 @@ export const WarningCard = memo(
       userPlaceName(userPlace, format)
     );
     const { areas, parts, instructions } = warningDetails(warning, format, now);
+    const status = [
+      t(isActive(warning, now) ? 'warnings.active' : 'warnings.upcoming'),
+      places[0] && t('warnings.yourPlaces', { places: places.join(', ') }),
+    ];
     return (
-      <Frame testID="warning">
+      <Frame
+        testID="warning"
+        role="group"
+        aria-label={warningLabel(warning, format)}>
         <LevelBand
           warning={warning}
-          when={t(
-            isActive(warning, now) ? 'warnings.active' : 'warnings.upcoming'
-          )}
+          when={warningHours(warning, format, now)}
         />
-        <Content $gap="m">
-          <Stack $gap="hair">
-            <BodyText $weight="bold">
-              {capitalise(warningHours(warning, format, now))}
-            </BodyText>
-            {areas && <Caption>{areas}</Caption>}
-            {places.length > 0 && (
-              <Caption $tone="title" $weight="medium">
-                {t('warnings.yourPlaces', { places: places.join(', ') })}
-              </Caption>
-            )}
-          </Stack>
+        <Content>
           {parts.map(({ label, text }) => (
             <Stack key={label + text} $gap="none">
               {label !== '' && <Caption $weight="medium">{label}</Caption>}
               {text !== '' && <BodyText>{text}</BodyText>}
             </Stack>
           ))}
+          <Stack $gap="hair">
+            <Caption $tone="title" $weight="medium">
+              {status.filter(Boolean).join(' · ')}
+            </Caption>
+            {areas && <Caption>{areas}</Caption>}
+          </Stack>
           {instructions.length > 0 && (
             <Stack $gap="none">
               <BodyText $weight="bold">{t('warnings.whatToDo')}</BodyText>

@@ -36,8 +36,10 @@ const Line = styled(SpokenButton)(({ theme }) => ({
 }));
 
 // Each holds its widest text, such as "−22° … −12°", so that every row breaks alike.
-const WIDTHS = { name: 76, range: 96, precip: 54, wind: 46 };
-const ONE_LINE_WIDTH = 360;
+const WIDTHS = { name: 74, range: 94, precip: 58, wind: 52 };
+
+/** Wind goes under precipitation where that keeps a row from wrapping. */
+const isStacked = (width: number) => width >= 300 && width < 375;
 
 const Slot = styled.View<{ $of: keyof typeof WIDTHS }>(({ theme, $of }) => ({
   minWidth: WIDTHS[$of] * theme.fontScale,
@@ -61,8 +63,7 @@ export const DayRow = memo(
     const { t } = format;
     const navigation = useNavigation<StackNavigation<'Weather'>>();
     const now = useHour();
-    const isNarrow =
-      useWindowDimensions().width / useTheme().fontScale < ONE_LINE_WIDTH;
+    const width = useWindowDimensions().width / useTheme().fontScale;
     const isGusty = isStrongGust(day.maxGust);
     return (
       <Line
@@ -99,7 +100,7 @@ export const DayRow = memo(
             <Footnote>{t(`forecast.${day.coverage}`)}</Footnote>
           )}
         </Slot>
-        <Figures $gap="xs" $stacked={isNarrow}>
+        <Figures $gap="xs" $stacked={isStacked(width)}>
           <Slot $of="precip">
             <Caption $tone={day.precip ? 'text' : 'secondary'}>
               {format.precip(day.precip, day.precipAtLeast)}

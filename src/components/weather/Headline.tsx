@@ -45,7 +45,7 @@ export const Headline = ({
       )}
       <Figures $wrap $centred>
         {condition && (
-          <WeatherSymbol condition={condition} daylight={daylight} size={72} />
+          <WeatherSymbol condition={condition} daylight={daylight} size={64} />
         )}
         <Display testID={testID} maxFontSizeMultiplier={1.2}>
           {format.temperature(temperature)}

@@ -11,7 +11,7 @@ export interface ListedWarning extends Warning {
 }
 
 /** Places whose warnings would read the same share one. */
-export const sharedByPlaces = (
+const sharedByPlaces = (
   each: { warning: Warning; userPlace: UserPlace }[]
 ): ListedWarning[] =>
   worstFirst(
@@ -30,19 +30,17 @@ export const sharedByPlaces = (
     }))
   );
 
-const areasOf = ({ areas }: Alert) =>
+export const areasOf = ({ areas }: Alert) =>
   areas
     .map(({ code }) => code)
     .sort()
     .join();
 
-export const SECTIONS = ['unplaced', 'mine', 'sea', 'elsewhere'] as const;
-
 export const warningSections = (
   alerts: Alert[],
   userPlaces: UserPlace[],
   now: number
-): Record<(typeof SECTIONS)[number], ListedWarning[]> => {
+): Record<'unplaced' | 'mine' | 'sea' | 'elsewhere', ListedWarning[]> => {
   const sections = groupBy(alerts, (alert) => {
     if (userPlaces.some((userPlace) => covers(alert, userPlace))) return 'mine';
     if (!isPlaced(alert)) return 'unplaced';

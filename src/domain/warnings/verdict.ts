@@ -7,7 +7,7 @@ import type { Bulletin } from './bulletin';
 /** The last check of the feed. */
 export interface Check {
   bulletin: Bulletin | undefined;
-  readAt?: number;
+  readAt: number;
   /** It is too old to stand for the present, until another has ended. */
   pending: boolean;
   failed: boolean;
@@ -34,7 +34,7 @@ export const verdictOn = (
   const isDoubted = bulletin?.doubts.some(
     ({ areas }) => !areas || covered.some((each) => covers({ areas }, each))
   );
-  const [isWarned, wasWarned] = [now, readAt ?? now].map((time) =>
+  const [isWarned, wasWarned] = [now, readAt].map((time) =>
     alerts.some(
       (row) => row.endsAt > time && covered.some((each) => covers(row, each))
     )

@@ -49,7 +49,7 @@ const until = ({ endsAt, noEnd }: Hours, { t, end }: Formatter, now: number) =>
   noEnd ? t('warnings.noEnd') : t('warnings.until', { time: end(endsAt, now) });
 
 /** The next thing to happen: its start, or else its end. */
-export const nextTurn = (hours: Hours, format: Formatter, now: number) =>
+const nextTurn = (hours: Hours, format: Formatter, now: number) =>
   isActive(hours, now)
     ? until(hours, format, now)
     : format.t('warnings.from', { time: format.start(hours.startsAt, now) });
@@ -62,6 +62,22 @@ export const warningHours = (hours: Hours, format: Formatter, now: number) => {
   });
   return `${from}, ${until(hours, format, now)}`;
 };
+
+/** The hours that are left of it. */
+export const hoursAhead = (hours: Hours, format: Formatter, now: number) =>
+  (isActive(hours, now) ? until : warningHours)(hours, format, now);
+
+/** A storm's levels in a line. A step's end goes unsaid where the next begins then. */
+export const stepsText = (steps: Warning[], format: Formatter, now: number) =>
+  capitalise(
+    steps
+      .map((step, index) => {
+        const when =
+          step.endsAt === steps[index + 1]?.startsAt ? nextTurn : hoursAhead;
+        return `${format.t(`levels.short.${step.level}`)} ${when(step, format, now)}`;
+      })
+      .join(', ')
+  );
 
 /** Each part's text, labelled with the hours and areas in which parts differ. */
 export const warningDetails = (

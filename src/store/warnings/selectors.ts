@@ -1,7 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { ALL_CLEAR_SPAN } from '@config/limits';
+import {
+  ALL_CLEAR_SPAN,
+  BANNER_LOOKAHEAD,
+  URGENT_LOOKAHEAD,
+} from '@config/limits';
 import { isAtSeaBy } from '@domain/warnings/areas';
 import type { Alert } from '@domain/warnings/bulletin';
+import { areasOf } from '@domain/warnings/sections';
 import { timelineOf, warningsOf } from '@domain/warnings/timeline';
 import type { Check } from '@domain/warnings/verdict';
 import { isOlderThan } from '@utils/clock';
@@ -16,13 +21,18 @@ export const selectWarnings = resourceSelector('warnings', null);
 export const selectAlerts = (state: RootState) =>
   selectWarnings(state).value?.alerts ?? NONE;
 
-/** The latest start or end that has passed: all that warnings need of the clock. */
+/** When a row last drew near, began or ended: all that warnings need of the clock. */
 export const selectLastTurn = createSelector(
   selectAlerts,
   (state: RootState) => state.device.now,
   (alerts, now) =>
     alerts
-      .flatMap(({ startsAt, endsAt }) => [startsAt, endsAt])
+      .flatMap(({ startsAt, endsAt }) => [
+        startsAt - BANNER_LOOKAHEAD,
+        startsAt - URGENT_LOOKAHEAD,
+        startsAt,
+        endsAt,
+      ])
       .reduce((last, time) => (time <= now ? Math.max(last, time) : last), 0)
 );
 
@@ -37,7 +47,7 @@ export const selectCheck = createSelector(
   selectWarnings,
   isOutdated,
   (state: RootState) => state.device.online,
-  ({ value, fetchedAt, lastFailure }, stale, online): Check => ({
+  ({ value, fetchedAt = 0, lastFailure }, stale, online): Check => ({
     readAt: fetchedAt,
     bulletin: value,
     pending: stale || lastFailure !== undefined,
@@ -62,6 +72,7 @@ export const selectShownSeaWarning = createSelector(
   (alerts, userPlace, now) =>
     warningsOf(
       alerts.filter((alert) => userPlace && isAtSeaBy(alert, userPlace)),
-      now
+      now,
+      areasOf
     )[0]
 );
