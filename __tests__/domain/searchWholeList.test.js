@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import foreignNames from '@assets/data/foreignNames.json';
 import { isLithuanian } from '@domain/model';
 import { municipalityOf, SEATS } from '@domain/places/municipalities';
 import { searchPlaces } from '@domain/search/searchPlaces';
@@ -237,6 +238,44 @@ describeShared("searching LHMT's list", () => {
   test('the list is whole, and the seats are those of the cases', () => {
     expect(places.filter(isLithuanian)).toHaveLength(2324);
     expect(SEATS.map(({ code }) => code)).toEqual(centres);
+  });
+
+  test('every seat has a foreign name, and each leads to its place or a namesake', () => {
+    const named = Object.values(foreignNames).flatMap(Object.entries);
+    expect(named.map(([code]) => code)).toEqual(
+      expect.arrayContaining(centres)
+    );
+    for (const [code, names] of named)
+      for (const name of names.split(', '))
+        expect([
+          name,
+          ...searchPlaces(places, name)
+            .slice(0, 2)
+            .map((place) => place.code),
+        ]).toContain(code);
+  });
+
+  test.each([
+    ['Ejszyszki', 'eisiskes'],
+    ['nowa wilejka', 'vilnius-naujoji-vilnia'],
+    ['Nowe Święciany', 'svencioneliai'],
+    ['Święciany', 'svencionys'],
+    ['jaka pogoda w Ejszyszkach', 'eisiskes'],
+    ['radz', 'radziunai'],
+    ['koks oras kaune', 'kaunas'],
+    ['koks oras vilnuje', 'vilnius'],
+    ['orai savaitgaliui palangoje', 'palanga'],
+    ['vilnius centras', 'vilnius'],
+    ['Vilniaus centras', 'vilnius'],
+    ['у Вільнюсі', 'vilnius'],
+    ['ar lis Gudeliai Jurbarko', 'gudeliai-6'],
+    ['Kriūkai', 'kriukai-2'],
+    ['Kriukai', 'kriukai'],
+    ['KŪLIAI'.normalize('NFD'), 'kuliai-3'],
+    ['kada bus lietus', undefined],
+    ['what is the weather like', undefined],
+  ])('"%s" finds %s first', (query, code) => {
+    expect(searchPlaces(places, query)[0]?.code).toBe(code);
   });
 
   test.each(cases)('$kind: $query', ({ query, first, includes = [], none }) => {

@@ -61,7 +61,7 @@ export const PlaceFinder = ({ first }: { first: boolean }) => {
     [dispatch, format, goHome, query]
   );
   const submit = () => {
-    const winner = clearWinner(results);
+    const winner = clearWinner(results, query);
     if (winner) pick(winner, 'add');
     else if (results.length > 0) Keyboard.dismiss();
   };

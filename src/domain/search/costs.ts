@@ -19,6 +19,8 @@ export const COST = {
   narrowed: 2,
   ignoredAddressWord: 3,
   guessedFiller: 14,
+  /** More than all else together, so the match that reads the most words wins. */
+  unknownWord: 1000,
 };
 
 export const NO_MATCH = Infinity;

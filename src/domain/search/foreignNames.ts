@@ -1,32 +1,12 @@
+import names from '@assets/data/foreignNames.json';
 import { foldedWords } from '@utils/text';
 import { LITHUANIAN_NAMES } from '../places/lithuanianNames';
 
-// Names in other languages that no spelling rule leads to, by place code.
-const NAMES = new Map(
-  Object.entries({
-    vilnius: 'Wilno Wilna Vilna Viļņa Вильно Вильна Вільня',
-    kaunas: 'Kowno Kovno Kauen Kauņa Ковно',
-    klaipeda: 'Memel Kłajpeda Мемель',
-    siauliai: 'Szawle Schaulen Šauļi Шавли',
-    panevezys: 'Poniewież Ponewiesch Поневеж',
-    alytus: 'Olita',
-    marijampole: 'Mariampol',
-    kedainiai: 'Kiejdany',
-    ukmerge: 'Wiłkomierz',
-    taurage: 'Tauroggen Taurogi',
-    telsiai: 'Telsze',
-    silute: 'Heydekrug',
-    palanga: 'Połąga Polangen',
-    druskininkai: 'Druskieniki Друскеники',
-    salcininkai: 'Soleczniki',
-    svencionys: 'Święciany',
-    trakai: 'Troki',
-    'neringa-nida': 'Nidden',
-    warszawa: 'Warsaw Warschau',
-  })
-);
+const TABLES = [
+  LITHUANIAN_NAMES,
+  ...Object.values(names).map((table) => new Map(Object.entries(table))),
+];
 
-export const foreignNamesOf = (code: string) => {
-  const names = [LITHUANIAN_NAMES.get(code), NAMES.get(code)].filter(Boolean);
-  return names.length > 0 ? foldedWords(names.join(' ')) : [];
-};
+/** A place's names in other languages, each as its words. */
+export const foreignNamesOf = (code: string) =>
+  TABLES.flatMap((table) => table.get(code)?.split(',') ?? []).map(foldedWords);

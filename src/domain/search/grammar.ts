@@ -21,8 +21,8 @@ const CASES: Record<string, string> = {
 };
 const ENDING = new RegExp(`(${Object.keys(CASES).join('|')})$`);
 
-// Russian and Polish add these to a final consonant: Каунасе.
-const ADDED = ['a', 'e', 'u', 'om', 'ie'];
+// Russian, Ukrainian and Polish add these to a final consonant: Каунасе.
+const ADDED = ['a', 'e', 'i', 'u', 'om', 'ie'];
 
 const MIN_STEM_LENGTH = 3;
 

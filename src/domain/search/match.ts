@@ -1,19 +1,12 @@
 import { COST, NO_MATCH } from './costs';
-import { costOfIgnoring } from './query';
-import { read } from './readings';
-import type { Entry, SearchIndex, Word } from './searchIndex';
+import type { Entry, Word } from './searchIndex';
+import type { Term } from './terms';
 
 // "Pol" is more likely a village's start than Połąga's.
 const MIN_LETTERS_OF_OTHER_NAME = 4;
 // The "r" of "Kauno r." alone names no place.
 const MIN_LETTERS_OF_NAME = 2;
 const MAX_VILLAGE_WORD_COST = COST.unfinished + COST.earlyGuess;
-
-interface Term {
-  text: string;
-  costs: Map<Word, number>;
-  costIfIgnored: number;
-}
 
 const costAs = ({ text, costs }: Term, word: Word) => {
   // Single letters are not in the index.
@@ -33,10 +26,13 @@ const cheapestHit = (entry: Entry, terms: Term[], cyrillic: boolean) => {
     if (COST[kind] >= COST.village && worst > MAX_VILLAGE_WORD_COST) return;
     // A name in full and as it is spelled is meant, however small the place.
     const isExact = left.length === 0 && worst === 0;
+    // Part of a foreign name yields to the start of any place's own.
+    const isPart = left.length > 0 || worst === COST.unfinished;
+    const rank = isOther && isPart ? 'foreign' : kind;
     const leftOut = Number(left.length > 0) + Number(left[0] === words[0]);
     const cost =
       sum +
-      (isExact ? 0 : COST[kind] + leftOut * COST.wordLeftOut) +
+      (isExact ? 0 : COST[rank] + leftOut * COST.wordLeftOut) +
       (isOther || (isExact && cyrillic) ? COST.otherName : 0);
     if (cost < hit.cost) hit = { entry, cost, isGuess: worst > COST.inflected };
   };
@@ -53,7 +49,10 @@ const cheapestHit = (entry: Entry, terms: Term[], cyrillic: boolean) => {
       const rest = left.filter((_, other) => other !== used);
       next(rest, term.text.length, costAs(term, word));
     });
-    next(left, 0, term.costIfIgnored);
+    // An unknown word makes a match inexact, but not a guess.
+    if (term.costIfIgnored === COST.unknownWord)
+      next(left, 0, COST.respelled, COST.unknownWord);
+    else next(left, 0, term.costIfIgnored);
     // A leading initial is the name's own: "N. Akmenė".
     if (terms.length === 1 || (at === 0 && term.text.length === 1)) return;
     const asRegion = Math.min(...region.map((word) => costAs(term, word)));
@@ -66,19 +65,10 @@ const cheapestHit = (entry: Entry, terms: Term[], cyrillic: boolean) => {
 
 export type Hit = ReturnType<typeof cheapestHit>;
 
-export const hitsOf = (
-  index: SearchIndex,
-  typed: string[],
-  cyrillic: boolean
-) => {
+export const hitsOf = (terms: Term[], cyrillic: boolean) => {
   const entries = new Set<Entry>();
-  const terms = typed.map((text, at): Term => {
-    const costs = read(index, text, cyrillic);
+  for (const { costs } of terms)
     costs.forEach((_, word) => word.entries.forEach((one) => entries.add(one)));
-    const costIfIgnored =
-      typed.length > 1 ? costOfIgnoring(text, at) : NO_MATCH;
-    return { text, costs, costIfIgnored };
-  });
   return [...entries]
     .map((entry) => cheapestHit(entry, terms, cyrillic))
     .filter(({ cost }) => cost < NO_MATCH);

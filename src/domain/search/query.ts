@@ -39,11 +39,23 @@ export const costOfIgnoring = (word: string, position: number) => {
   if (ADDRESS_WORDS.includes(word)) {
     return position > 0 ? COST.ignoredAddressWord : COST.guessedFiller;
   }
+  // A leading letter is an initial, or else a preposition: "у Вільнюсі".
+  if (position === 0 && /^[a-z]$/.test(word)) return COST.inflected;
   const resembles = (filler: string) =>
     (position > 0 && filler.startsWith(word)) ||
     (filler.length > 3 && isWithinSlip(word, filler));
   const mayBeFiller = /^\d+$/.test(word) || FILLERS.some(resembles);
   return mayBeFiller ? COST.guessedFiller : NO_MATCH;
+};
+
+/** A test of whether a name has the very accents that were typed. */
+export const hasAccentsOf = (query: string) => {
+  const accented = query
+    .toLowerCase()
+    .normalize()
+    .match(/[a-z]*[à-ž][a-zà-ž]*/g);
+  return ({ name }: { name: string }) =>
+    accented?.some((word) => name.toLowerCase().includes(word)) ?? false;
 };
 
 /** Whether the name, rather than only a filler, is in Cyrillic. */

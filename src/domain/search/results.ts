@@ -3,6 +3,7 @@ import { groupBy } from '@utils/lists';
 import { fold } from '@utils/text';
 import { isLithuanian, type Place } from '../model';
 import { isSeat } from '../places/municipalities';
+import { hasAccentsOf } from './query';
 
 const DISTRICTS_AT_FIRST = 3;
 
@@ -29,11 +30,12 @@ export const resultRows = (results: Place[], unfolded: string[]) => {
 };
 
 /** What the Search key opens: the first result, unless a namesake is its equal. */
-export const clearWinner = ([first, second]: Place[]) => {
+export const clearWinner = ([first, second]: Place[], query = '') => {
   const isTied =
     first &&
     second &&
     !isSeat(first) &&
+    hasAccentsOf(query)(first) === hasAccentsOf(query)(second) &&
     isLithuanian(first) === isLithuanian(second) &&
     fold(first.name) === fold(second.name);
   return isTied ? undefined : first;

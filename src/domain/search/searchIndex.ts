@@ -51,7 +51,7 @@ const regionWords = (place: Place) => {
   const seat = seatOf(place);
   return foldedWords(
     [place.municipality, seat?.name, COUNTRY_WORDS[place.countryCode]].join(' ')
-  ).concat(seat ? foreignNamesOf(seat.code) : []);
+  ).concat(seat ? foreignNamesOf(seat.code).flat() : []);
 };
 
 const keysOf = ({ text, spoken }: Word) => {
@@ -93,7 +93,8 @@ export const searchIndexOf = memoizeWeakly((places: Place[]) => {
       };
       enter(name.map(add), false);
       if (name.length > 1) enter([add(joined)], true);
-      for (const text of foreignNamesOf(place.code)) enter([add(text)], true);
+      for (const other of foreignNamesOf(place.code))
+        enter(other.map(add), true);
     }
   }
   return index;
