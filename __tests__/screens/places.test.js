@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { showToast } from '@components/common/Toasts';
 import { createFakeLhmt } from '../support/fakeLhmt';
 import { SEATS } from '@domain/places/municipalities';
 import {
@@ -134,9 +135,7 @@ describe('Place Search', () => {
     await launch();
     await tap('choose-place');
     await type('qqqqzzzz');
-    expect(id('no-results')).toHaveTextContent(
-      /Only places that LHMT forecasts for/
-    );
+    expect(id('no-results')).toHaveTextContent(/Try the Lithuanian name/);
     await type(' k ');
     expect(maybe('no-results')).toBeNull();
     await tap('clear-query');
@@ -204,8 +203,10 @@ describe('Places', () => {
   });
 
   describe('deleting', () => {
-    const press = async (target) => {
-      fireEvent.press(target, { nativeEvent: {} });
+    const press = async (target, pageY = 120) => {
+      fireEvent.press(target, {
+        nativeEvent: { pageX: 300, pageY, timestamp: performance.now() },
+      });
       await pass(150);
     };
     beforeEach(async () => {
@@ -220,12 +221,35 @@ describe('Places', () => {
       expect(codes('place')).toEqual(['kaunas', 'klaipeda']);
     });
 
+    test('by quick taps on two rows deletes both', async () => {
+      await press(id('delete-klaipeda'), 232);
+      await press(id('delete-kaunas'), 176);
+      expect(codes('place')).toEqual(['vilnius']);
+    });
+
+    test('is not undone by a double tap’s second half, and a move is made once', async () => {
+      await press(id('delete-klaipeda'));
+      await press(screen.getByText('Undo'), 130);
+      await pass(SECOND);
+      await press(id('moveDown-vilnius'));
+      await press(id('moveDown-kaunas'));
+      expect(codes('place')).toEqual(['kaunas', 'vilnius']);
+    });
+
+    test('can still be undone after other news', async () => {
+      await tap('delete-kaunas');
+      act(() => showToast('Your location is now Alytus'));
+      expect(id('toast')).toHaveTextContent(/Kaunas deleted\sYour location/);
+      await tap(screen.getByText('Undo'));
+      expect(codes('place')).toHaveLength(3);
+    });
+
     test('two in turn can be undone, by a double tap too', async () => {
       await tap('delete-kaunas');
       await tap('delete-vilnius');
       expect(id('toast')).toHaveTextContent(/Kaunas, Vilnius deleted/);
       await press(screen.getByText('Undo'));
-      await press(screen.getByText('Undo'));
+      await press(id('delete-klaipeda'));
       expect(codes('place')).toEqual(['vilnius', 'kaunas', 'klaipeda']);
       await pass(SECOND);
       expect(maybe('toast')).toBeNull();

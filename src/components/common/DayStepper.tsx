@@ -26,6 +26,7 @@ export const DayStepper = ({
     <Row $gap="none">
       <IconButton
         testID={`previous-${unit}`}
+        repeats
         icon="previous"
         label={t(LABELS[unit].previous)}
         disabled={!onPrevious}
@@ -40,6 +41,7 @@ export const DayStepper = ({
       </Heading>
       <IconButton
         testID={`next-${unit}`}
+        repeats
         icon="next"
         label={t(LABELS[unit].next)}
         disabled={!onNext}

@@ -3,7 +3,7 @@ import { styled } from 'styled-components/native';
 import type { IconName } from '@assets/glyphs';
 import { SPACE } from '@assets/theme';
 import { Icon } from './Icon';
-import { Fill, Row } from './layout';
+import { Row } from './layout';
 import { BodyText, Caption } from './text';
 import { TouchableRow, type TouchableProps } from './Touchable';
 
@@ -20,11 +20,20 @@ interface Props extends Omit<TouchableProps, 'children'> {
 export const TWO_LINE_ROW = 56;
 
 const Ruled = styled(TouchableRow)(({ theme }) => ({
-  gap: SPACE.m,
+  flexWrap: 'wrap',
+  alignContent: 'center',
+  gap: 0,
+  columnGap: SPACE.m,
   minHeight: 52,
   paddingVertical: SPACE.s,
   borderBottomWidth: 1,
   borderBottomColor: theme.colours.hairline,
+}));
+
+// With large text, what is at the row's end goes below, rather than break a word.
+const Words = styled.View(({ theme }) => ({
+  flex: 1,
+  minWidth: 100 * theme.fontScale,
 }));
 
 export const ListRow = ({
@@ -37,10 +46,10 @@ export const ListRow = ({
 }: Props) => (
   <Ruled {...props}>
     {icon && <Icon name={icon} />}
-    <Fill>
+    <Words>
       <BodyText>{title}</BodyText>
       {detail ? <Caption>{detail}</Caption> : null}
-    </Fill>
+    </Words>
     {children}
     {trailingIcon && <Icon name={trailingIcon} size={20} />}
   </Ruled>

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -8,7 +7,6 @@ import Toast, {
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import { SECOND } from '@config/durations';
-import { DOUBLE_TAP } from '@config/limits';
 import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { Row } from './layout';
 import { BodyText } from './text';
@@ -21,20 +19,29 @@ interface Action {
   onExpire(): void;
 }
 
-let offered: Action | undefined;
+let offer: { text: string; action: Action } | undefined;
 
+/** While an action is on offer, a plain text joins its toast and does not end it. */
 export const showToast = (text: string, action?: Action) => {
-  // A plain toast takes the place of the last one, and of its action.
-  if (!action) offered?.onExpire();
-  offered = action;
+  if (action) offer = { text, action };
   AccessibilityInfo.announceForAccessibility(text);
   Toast.show({
     type: 'plain',
-    text1: text,
-    props: { action },
-    onHide: action?.onExpire,
-    visibilityTime: (action ? 8 : 4) * SECOND,
+    text1: offer && !action ? `${offer.text}\n${text}` : text,
+    props: { action: offer?.action },
+    visibilityTime: (offer ? 8 : 4) * SECOND,
+    onHide: () => {
+      offer?.action.onExpire();
+      offer = undefined;
+    },
   });
+};
+
+const take = (action: Action) => {
+  offer = undefined;
+  Toast.hide();
+  action.onPress();
+  action.onExpire();
 };
 
 const Bubble = styled(Row)(({ theme }) => ({
@@ -47,40 +54,23 @@ const Bubble = styled(Row)(({ theme }) => ({
 
 const Message = styled(BodyText)({ flex: 1, paddingVertical: SPACE.m });
 
-const ActionButton = ({ action, hide }: { action: Action; hide(): void }) => {
-  const [done, setDone] = useState<Action>();
-  // It lingers, or a double tap's second half would land on what lies under it.
-  useEffect(() => {
-    if (done !== action) return;
-    const timer = setTimeout(hide, DOUBLE_TAP);
-    return () => clearTimeout(timer);
-  }, [done, action, hide]);
-  const onPress = () => {
-    if (done === action) return;
-    setDone(action);
-    action.onPress();
-  };
-  return (
-    <Touchable onPress={onPress}>
-      <BodyText $tone="onTitle" $weight="medium">
-        {action.label}
-      </BodyText>
-    </Touchable>
-  );
-};
-
 const PlainToast = ({
   text1,
   props: { action },
   isVisible,
-  hide,
 }: ToastConfigParams<{ action?: Action }>) =>
   isVisible && (
     <Bubble $gap="l" testID="toast" role="alert">
       <Message $tone="onTitle" numberOfLines={4}>
         {text1}
       </Message>
-      {action && <ActionButton action={action} hide={hide} />}
+      {action && (
+        <Touchable onPress={() => take(action)}>
+          <BodyText $tone="onTitle" $weight="medium">
+            {action.label}
+          </BodyText>
+        </Touchable>
+      )}
     </Bubble>
   );
 

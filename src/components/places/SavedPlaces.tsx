@@ -1,4 +1,11 @@
-import { useCallback, useEffect, useMemo, useRef, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type RefObject,
+} from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { placeDetail } from '@domain/wording/places';
@@ -6,7 +13,9 @@ import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { placeMoved } from '@store/places/placesSlice';
 import { selectSavedPlaces } from '@store/places/selectors';
+import { memoizeWeakly } from '@utils/lists';
 import { MovableRow } from './MovableRow';
+import { atRest } from './rowMotions';
 import { SavedPlaceRow, type PlaceAction } from './SavedPlaceRow';
 import { usePlaceActions } from './usePlaceActions';
 import { useRowGestures, type Scroller } from './useRowGestures';
@@ -41,15 +50,14 @@ export const SavedPlaces = ({
   const isDrawn = useAfterFirstFrame();
   const act = usePlaceActions(codes, onChosen);
 
-  const heights = useRef(new Map<string | undefined, number>()).current;
-  const heightOf = (index: number) => heights.get(codes[index]) ?? 0;
-  const { gesture, grip, offset, touch } = useRowGestures({
+  const [motionOf] = useState(() => memoizeWeakly(atRest));
+  useLayoutEffect(() => {
+    for (const place of userPlaces)
+      motionOf(place).offset.setValue({ x: 0, y: 0 });
+  }, [userPlaces, motionOf]);
+  const { gesture, grip, touch } = useRowGestures({
     scroller,
-    rowAt: (y) => {
-      let bottom = 0;
-      const index = codes.findIndex((_, row) => y < (bottom += heightOf(row)));
-      return index < 0 ? codes.length - 1 : index;
-    },
+    rows: userPlaces.map(motionOf),
     onSwiped: (index) => act('delete', codes[index] ?? ''),
     onDropped: (from, to) =>
       dispatch(placeMoved({ code: codes[from] ?? '', to })),
@@ -63,12 +71,6 @@ export const SavedPlaces = ({
     },
     [act, touch]
   );
-  const shiftOf = (index: number) =>
-    grip
-      ? heightOf(grip.from) *
-        (Number(index >= grip.to && index < grip.from) -
-          Number(index <= grip.to && index > grip.from))
-      : 0;
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -79,9 +81,7 @@ export const SavedPlaces = ({
             <MovableRow
               key={userPlace.place.code}
               held={grip?.from === index ? grip.kind : undefined}
-              offset={offset}
-              shift={shiftOf(index)}
-              onHeight={(height) => heights.set(userPlace.place.code, height)}>
+              motion={motionOf(userPlace)}>
               <SavedPlaceRow
                 userPlace={userPlace}
                 detail={placeDetail(userPlace.place, places, format)}

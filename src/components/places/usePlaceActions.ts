@@ -1,5 +1,5 @@
-import { useCallback, useRef } from 'react';
-import { DOUBLE_TAP, MAX_SAVED_PLACES } from '@config/limits';
+import { useCallback } from 'react';
+import { MAX_SAVED_PLACES } from '@config/limits';
 import { placeName } from '@domain/wording/places';
 import { useAppDispatch, useFormat } from '@hooks/store';
 import { placeChosen, placeMoved } from '@store/places/placesSlice';
@@ -11,7 +11,6 @@ import type { PlaceAction } from './SavedPlaceRow';
 export const usePlaceActions = (codes: string[], onChosen: () => void) => {
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const lastDeletion = useRef({ index: -1, at: 0 });
 
   return useCallback(
     (action: PlaceAction, code: string) => {
@@ -27,11 +26,6 @@ export const usePlaceActions = (codes: string[], onChosen: () => void) => {
         );
         return;
       }
-      // A double tap's second half lands on the row that has moved into the gap.
-      const last = lastDeletion.current;
-      if (index <= last.index && Date.now() - last.at < DOUBLE_TAP) return;
-      lastDeletion.current = { index, at: Date.now() };
-
       const names = dispatch(removePlace(code)).map((place) =>
         placeName(place, format)
       );

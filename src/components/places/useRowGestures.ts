@@ -1,10 +1,17 @@
 // Two gestures serve the whole list, so that a row costs no more than its text.
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { Animated, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   useCompetingGestures,
   usePanGesture,
 } from 'react-native-gesture-handler';
+import {
+  distanceBetween,
+  glide,
+  makeWay,
+  rowAt,
+  type RowMotion,
+} from './rowMotions';
 
 const SWIPE_TO_DELETE = 84;
 const HOLD = 300;
@@ -17,8 +24,6 @@ const FRAME = 16;
 export interface Grip {
   kind: 'swipe' | 'drag';
   from: number;
-  /** Where a dragged row would land. */
-  to: number;
 }
 
 export interface Scroller {
@@ -27,53 +32,40 @@ export interface Scroller {
 }
 
 interface Options {
-  /** The row at a height in the list, or the nearest one. */
-  rowAt(y: number): number;
+  rows: RowMotion[];
   scroller: RefObject<Scroller>;
   onSwiped(index: number): void;
   onDropped(from: number, to: number): void;
 }
 
-export const useRowGestures = ({
-  rowAt,
-  scroller,
-  onSwiped,
-  onDropped,
-}: Options) => {
+export const useRowGestures = (options: Options) => {
+  const { rows, scroller, onSwiped, onDropped } = options;
   const { height } = useWindowDimensions();
-  const [offset] = useState(() => new Animated.Value(0));
   const [grip, setGrip] = useState<Grip | null>(null);
-  const touch = useRef({
-    y: 0,
-    windowY: 0,
-    fingerY: 0,
-    scrollY: 0,
-    endedAt: 0,
-  }).current;
+  const start = useRef({ y: 0, absoluteY: 0, scrollY: 0 }).current;
+  const touch = useRef({ fingerY: 0, from: 0, to: 0, endedAt: 0 }).current;
 
   const begin = ({ y, absoluteY }: { y: number; absoluteY: number }) => {
-    Object.assign(touch, {
-      y,
-      windowY: absoluteY,
-      fingerY: absoluteY,
-      scrollY: scroller.current.y,
-      endedAt: 0,
-    });
-  };
-  const take = (kind: Grip['kind']) => () => {
-    offset.setValue(0);
-    setGrip({ kind, from: rowAt(touch.y), to: rowAt(touch.y) });
-  };
-  const release = () => {
-    touch.endedAt = Date.now();
-    setGrip(null);
+    const from = rowAt(rows, y);
+    Object.assign(start, { y, absoluteY, scrollY: scroller.current.y });
+    Object.assign(touch, { fingerY: absoluteY, from, to: from, endedAt: 0 });
   };
   const dragged = () =>
-    touch.fingerY - touch.windowY + scroller.current.y - touch.scrollY;
+    touch.fingerY - start.absoluteY + scroller.current.y - start.scrollY;
   const follow = () => {
-    offset.setValue(dragged());
-    const to = rowAt(touch.y + dragged());
-    setGrip((held) => (held && held.to !== to ? { ...held, to } : held));
+    rows[touch.from]?.offset.y.setValue(dragged());
+    const to = rowAt(rows, start.y + dragged());
+    if (to !== touch.to) makeWay(rows, touch.from, to);
+    touch.to = to;
+  };
+  const release = (to: number) => {
+    const { from } = touch;
+    touch.endedAt = Date.now();
+    makeWay(rows, from, to);
+    glide(rows[from], distanceBetween(rows, from, to), () => {
+      setGrip(null);
+      if (to !== from) onDropped(from, to);
+    });
   };
 
   useEffect(() => {
@@ -81,7 +73,7 @@ export const useRowGestures = ({
     const timer = setInterval(() => {
       const direction =
         Number(touch.fingerY > height - EDGE) - Number(touch.fingerY < EDGE);
-      if (direction * (touch.fingerY - touch.windowY) <= SLOP) return;
+      if (direction * (touch.fingerY - start.absoluteY) <= SLOP) return;
       scroller.current.by(direction * SCROLL_STEP);
       follow();
     }, FRAME);
@@ -92,32 +84,24 @@ export const useRowGestures = ({
     activeOffsetX: -SLOP,
     failOffsetY: [-SLOP, SLOP],
     onBegin: begin,
-    onActivate: take('swipe'),
-    onUpdate: ({ translationX }) => offset.setValue(Math.min(0, translationX)),
+    onActivate: () => setGrip({ kind: 'swipe', from: touch.from }),
+    onUpdate: ({ translationX }) =>
+      rows[touch.from]?.offset.x.setValue(Math.min(0, translationX)),
     onDeactivate: ({ translationX, canceled }) => {
-      release();
-      if (!canceled && -translationX > SWIPE_TO_DELETE)
-        onSwiped(rowAt(touch.y));
+      release(touch.from);
+      if (!canceled && -translationX > SWIPE_TO_DELETE) onSwiped(touch.from);
     },
   });
   const drag = usePanGesture({
     activateAfterLongPress: HOLD,
     onBegin: begin,
-    onActivate: take('drag'),
+    onActivate: () => setGrip({ kind: 'drag', from: touch.from }),
     onUpdate: ({ absoluteY }) => {
       touch.fingerY = absoluteY;
       follow();
     },
-    onDeactivate: ({ canceled }) => {
-      release();
-      if (!canceled) onDropped(rowAt(touch.y), rowAt(touch.y + dragged()));
-    },
+    onDeactivate: ({ canceled }) => release(canceled ? touch.from : touch.to),
   });
 
-  return {
-    gesture: useCompetingGestures(swipe, drag),
-    grip,
-    offset,
-    touch,
-  };
+  return { gesture: useCompetingGestures(swipe, drag), grip, touch };
 };

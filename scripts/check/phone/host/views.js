@@ -48,6 +48,7 @@ const createViewTree = () => {
         dispatch = handler;
       },
       dispatchCommand: () => {},
+      setIsJSResponder: () => {},
       setNativeProps: () => {},
       measure: () => {},
       measureInWindow: () => {},
