@@ -1,4 +1,5 @@
 const { hasShared, readShared } = require('../__tests__/support/shared');
+const { drag } = require('./support/gestures');
 const { labelsOn, openMap, overlapsAmong } = require('./support/maps');
 const { expect, test } = require('./support/test');
 
@@ -68,4 +69,22 @@ test('Roads marks the chosen pin, and names the cities among all the stations', 
   expect(labels.map(({ text }) => text)).toEqual(
     expect.arrayContaining(['Vilnius', 'Kaunas', 'Klaipėda', 'Šiauliai'])
   );
+});
+
+test('another pin refills the sheet, and a tap outside or a pull anywhere closes it', async ({
+  open,
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  const app = await openMap(open, 'roads');
+  const sheet = app.id('station-sheet');
+  const tapPin = (name) => app.map().getByRole('button', { name }).click();
+  await tapPin('Šiaulių AMS');
+  await tapPin('Klaipėdos AMS');
+  await expect(sheet).toContainText('Klaipėdos');
+  await page.mouse.click(300, 150);
+  await expect(sheet).toHaveCount(0);
+  await tapPin('Šiaulių AMS');
+  await drag(page, sheet.getByText('4.2°'), { dy: 90 });
+  await expect(sheet).toHaveCount(0);
 });

@@ -16,7 +16,7 @@ const textOf = ({ name, values = [] }: MapMarker) => {
   return text;
 };
 
-export const createMarkers = (map: L.Map, onPin: (id: string) => void) => {
+export const createMarkers = (map: L.Map, onPin: (id?: string) => void) => {
   const layer = L.layerGroup().addTo(map);
   let drawn: Drawn[] = [];
   let chosen: string | undefined;
@@ -62,12 +62,19 @@ export const createMarkers = (map: L.Map, onPin: (id: string) => void) => {
       element.setAttribute('aria-pressed', String(marker.id === chosen));
     placeLabels(map, drawn, chosen);
   };
-  map.on('moveend', arrange);
+  map.on('moveend', arrange).on('click', () => onPin());
+  // Names drawn on a hidden tab have no size until it is shown.
+  const sizes = new ResizeObserver(() => {
+    map.invalidateSize();
+    arrange();
+  });
 
   return {
     draw: (markers: MapMarker[]) => {
       layer.clearLayers();
+      sizes.disconnect();
       drawn = markers.flatMap(add);
+      drawn.forEach(({ text }) => sizes.observe(text));
       arrange();
     },
     choose: (id: string | undefined) => {

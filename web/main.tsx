@@ -18,6 +18,15 @@ document.addEventListener(
   { passive: false }
 );
 
+// A browser scrolls under a finger, but not under a mouse.
+let heldStrip: Element | null = null;
+document.addEventListener('mousedown', ({ target }) => {
+  heldStrip = (target as Element).closest('[data-testid=hourly-strip]');
+});
+document.addEventListener('mousemove', ({ buttons, movementX }) => {
+  if (heldStrip && buttons) heldStrip.scrollLeft -= movementX;
+});
+
 const platform = createBrowserPlatform();
 document.documentElement.lang = languageFor(platform.languageTag());
 

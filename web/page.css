@@ -36,3 +36,22 @@ body,
   display: flex;
   overflow: clip;
 }
+/* A window wider than a tablet's shows the app at a phone's width. */
+@media (min-width: 900px) {
+  body {
+    background: #dce9fa;
+  }
+  #root {
+    width: 420px;
+    margin: auto;
+  }
+}
+@media (min-width: 900px) and (prefers-color-scheme: dark) {
+  body {
+    background: #191b22;
+  }
+}
+[data-testid='hourly-strip'] {
+  cursor: grab;
+  user-select: none;
+}

@@ -34,3 +34,35 @@ test('Calendar steps by month, and shows the year', async () => {
   await tap('previous-month');
   expect(screen.getByText('Vasario 28 d., sekmadienis')).toBeTruthy();
 });
+
+test('Calendar comes back to the 31st after a short month', async () => {
+  await launchAt('kaunas', { now: '2027-03-31T10:00:00Z' });
+  await tap('name-days');
+  await tap('previous-month');
+  await tap('next-month');
+  expect(screen.getByText('Wednesday, 31 March')).toBeTruthy();
+});
+
+test('Home names today’s holiday beside the name days', async () => {
+  await launchAt('kaunas', { now: '2027-02-16T10:00:00Z', language: 'lt' });
+  expect(id('name-days')).toHaveTextContent(
+    /^Lietuvos valstybės atkūrimo dienaVardadieniai: \w/
+  );
+});
+
+test('On This Day names a year that is left out for gaps', async () => {
+  const lhmt = createFakeLhmt();
+  lhmt.faults = { 'observations/2021-': { status: 404 } };
+  await launchAt('kaunas', { lhmt });
+  await tap('open-on-this-day');
+  expect(screen.getByText(/^Left out for gaps.*: 2021\.$/)).toBeTruthy();
+});
+
+test('a town abroad has its Lithuanian name, and a reason for no past years', async () => {
+  await launchAt('riga', { language: 'lt' });
+  await tap('open-on-this-day');
+  expect(screen.getByText(/tik Lietuvos stočių/)).toBeTruthy();
+  await tap('tab-more');
+  await tap('open-water');
+  expect(screen.getByText(/„Ryga“/)).toBeTruthy();
+});

@@ -86,3 +86,45 @@ test('About lists failures to share, and links to the privacy policy', async () 
     urlsOpened: [privacyUrl],
   });
 });
+
+test('an outage is one entry a kind, and nothing in the list places the user', async () => {
+  const stored = [
+    [
+      'readings',
+      'https://api.meteo.lt/v1/stations/nidos-ams/observations/latest',
+      'Not JSON: {"station":{"code":"nidos-ams"',
+    ],
+    [
+      'read the cache',
+      undefined,
+      'Error: no row live:cache:forecast:neringa-nida',
+    ],
+  ].map(([task, address, cause]) => ({ at: 0, task, address, cause }));
+  const record = JSON.stringify({
+    version: 1,
+    state: { log: stored, pauses: {} },
+  });
+  const { lhmt, device } = await launchAt('kaunas', {
+    disk: new Map([['live:user:failures', record]]),
+  });
+  lhmt.faults = { observations: { status: 503 }, 'long-term': { status: 503 } };
+  await pull();
+  await tap('open-on-this-day');
+  await tap('tab-maps');
+  await tap('map-europe');
+  await openAbout();
+  await tap('share-failures');
+  expect(screen.getAllByTestId('logged-failure')).toHaveLength(5);
+  expect(device.shared[0]).toMatch(/climateDay\n.*×10/);
+  expect(device.shared[0]).not.toMatch(/nid|kaun/i);
+  expect(id('toast')).toHaveTextContent(/copied/);
+});
+
+test('Europe gives the age of figures that could not be renewed', async () => {
+  const { lhmt, resume } = await launchAt('kaunas');
+  await tap('tab-maps');
+  await tap('map-europe');
+  lhmt.faults = { 'long-term': { status: 500 } };
+  await resume(72 * HOUR);
+  expect(id('europe-age')).toHaveTextContent('Updated 7 Jan 12:00');
+});

@@ -85,3 +85,14 @@ test('"summary-down" hides the card of a demo that has been used', async () => {
   expect(id('air-card')).toBeTruthy();
   expect(maybe('summary')).toBeNull();
 });
+
+test('a summary does not outlive its day', async () => {
+  const app = await launchWith();
+  await app.restart(11.5 * HOUR);
+  await pass();
+  expect(id('summary')).toHaveTextContent(/Mild today/);
+  app.lhmt.faults[ENDPOINT] = { status: 500 };
+  await app.resume(HOUR / 4);
+  await pass();
+  expect(maybe('summary')).toBeNull();
+});

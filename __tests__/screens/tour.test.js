@@ -24,9 +24,7 @@ test('every screen draws, in Lithuanian', async () => {
   expect(screen.getAllByTestId(/^year-/)).toHaveLength(10);
   await tap('back');
   await tap('open-places');
-  expect(id('place-kaunas')).toHaveTextContent(
-    /^KaunasKauno m. sav.−?\d+°Prognozė$/
-  );
+  expect(id('place-kaunas')).toHaveTextContent(/^KaunasKauno m. sav.−?\d+°$/);
   await tap('back');
 
   await tap('tab-warnings');

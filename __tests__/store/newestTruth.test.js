@@ -185,7 +185,8 @@ describe('the failure log', () => {
       {
         at: NOW,
         task: 'forecast',
-        address: 'https://api.meteo.lt/v1/places/kaunas/forecasts/long-term',
+        address: 'https://api.meteo.lt/v1/places/…/forecasts/long-term',
+        count: 1,
         status: 200,
         cause: expect.stringMatching(/^TypeError/),
       },

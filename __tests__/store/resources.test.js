@@ -296,3 +296,10 @@ describe('a past day', () => {
     }
   );
 });
+
+test('a water reading outlasts a 404', async () => {
+  await app.refresh('waterReading', 'kauno-vms');
+  lhmt.faults = { measured: { status: 404 } };
+  await app.refresh('waterReading', 'kauno-vms', true);
+  expect(app.resource('waterReading', 'kauno-vms').value.waterTemp).toBe(3.4);
+});

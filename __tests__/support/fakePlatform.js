@@ -93,7 +93,8 @@ const createFakePlatform = ({ disk = new Map(), build, ...overrides } = {}) => {
     publishWidget: async (snapshot) => {
       device.widgets.push(snapshot);
     },
-    share: async (text) => device.shared.push(text),
+    share: async (text) => device.shared.push(text) && 'copied',
+    setStatusBar: () => {},
     openUrl: async (url) => device.urlsOpened.push(url),
     onFailure: () => {},
     languageTag: () => device.language,

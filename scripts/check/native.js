@@ -1,6 +1,10 @@
 // Checks what can be checked of android/ and ios/ without the SDKs.
 const { checkAndroid } = require('./native/android');
-const { checkPodTargets, checkSceneLifeCycle } = require('./native/ios27');
+const {
+  checkPodTargets,
+  checkSceneLifeCycle,
+  checkStatusBar,
+} = require('./native/ios27');
 const { checkAutolinking, checkCodegen } = require('./native/linking');
 const { checkKotlin, checkSwift, checkXml } = require('./native/syntax');
 const { checkXcodeProject } = require('./native/xcode');
@@ -15,6 +19,7 @@ const checks = {
   'Android manifest and resources': checkAndroid,
   'Xcode project': checkXcodeProject,
   'iOS scene life cycle': checkSceneLifeCycle,
+  'iOS status bar': checkStatusBar,
   'pod deployment targets': checkPodTargets,
 };
 

@@ -55,6 +55,7 @@ export type ToMapPage =
 
 export type FromMapPage =
   | { type: 'ready' }
-  | { type: 'pin'; id: string }
+  /** With no id, the tap was on no pin. */
+  | { type: 'pin'; id?: string }
   /** The frames in hand, oldest first. */
   | { type: 'radar'; times: number[]; done: boolean };

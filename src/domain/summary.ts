@@ -22,6 +22,8 @@ export interface SummaryRequest extends SummaryOptions {
   snapshot: ForecastSnapshot;
   warnings: SummaryWarning[];
   language: Language;
+  /** A text's "today" holds on this date alone. */
+  date: string;
   /** The demo's, so that one scenario never shows another's text. */
   scenario?: string;
 }

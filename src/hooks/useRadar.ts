@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { RADAR_FRAME_COUNT, RADAR_INTERVAL } from '@config/limits';
 import {
   hasFreshFrame,
   isRecentFrame,
@@ -9,6 +10,7 @@ import { useRadarFrames } from './useRadarFrames';
 import { useVisible } from './useVisible';
 
 const FRAME_DURATION = 600;
+export const LAST_SLOT = RADAR_FRAME_COUNT - 1;
 
 /** Which frame to show. It plays only while visible. */
 export const useRadar = () => {
@@ -23,8 +25,7 @@ export const useRadar = () => {
   const [wasVisible, setWasVisible] = useState(visible);
   if (wasVisible !== visible) {
     setWasVisible(visible);
-    if (chosen !== undefined && !isRecentFrame(chosen, latest))
-      setChosen(undefined);
+    setChosen(undefined);
     if (!playing) setWantsAll(false);
   }
 
@@ -32,9 +33,14 @@ export const useRadar = () => {
     (each) => each === chosen || isRecentFrame(each, latest)
   );
   const newest = times[times.length - 1];
-  const time = chosen !== undefined && times.includes(chosen) ? chosen : newest;
-  const index = time === undefined ? 0 : times.indexOf(time);
-  const next = times[(index + 1) % times.length];
+  // Until the chosen frame has loaded, the next one in hand stands for it.
+  const time = times.find((each) => chosen && each >= chosen) ?? newest;
+  const next = times.find((each) => time && each > time) ?? times[0];
+  // The slider counts back from the newest, so it holds still as frames load.
+  const first = (newest ?? 0) - LAST_SLOT * RADAR_INTERVAL;
+  const index = chosen
+    ? Math.max(0, chosen - first) / RADAR_INTERVAL
+    : LAST_SLOT;
 
   useEffect(() => {
     if (!playing || !visible) return;
@@ -46,7 +52,7 @@ export const useRadar = () => {
     setWantsAll(true);
     setPlaying(false);
     // At the end of the slider it keeps to the newest frame as more arrive.
-    setChosen(to < times.length - 1 ? times[to] : undefined);
+    setChosen(to < LAST_SLOT ? first + to * RADAR_INTERVAL : undefined);
   };
   const play = () => {
     setWantsAll(true);
@@ -55,7 +61,6 @@ export const useRadar = () => {
 
   return {
     ...loading,
-    times,
     time,
     index,
     /** The newest frame's time, where it is too old to pass for the present. */

@@ -8,6 +8,7 @@ import {
   latestRadarTime,
   RADAR_SLOTS,
 } from '@domain/weather/radar';
+import { reportFailure } from '@store/failures/failureThunks';
 import { radarFrames } from '@store/resources/radarFrames';
 import { growingPause } from '@utils/async';
 import { isOlderThan } from '@utils/clock';
@@ -70,6 +71,8 @@ export const useRadarFrames = (visible: boolean, wantsAll: boolean) => {
       setState((before) => ({ ...before, times: [], fetching: true }));
     if (message.type !== 'radar') return;
     const isFresh = hasFreshFrame(message.times, Date.now());
+    if (message.done && !isFresh)
+      dispatch(reportFailure('radar', 'No recent frame could be loaded'));
     setState((before) => ({
       ...before,
       times: message.times,

@@ -57,7 +57,7 @@ export const useResource = <K extends Kind>(
   );
 };
 
-/** Many of one kind on one card, whose retry is of those that failed. */
+/** Many of one kind on one card. If some have failed, it refreshes only those. */
 export const useResources = <K extends Kind>(kind: K, args: ArgOf<K>[]) => {
   const dispatch = useAppDispatch();
   const selectors = useMemo(
@@ -66,14 +66,15 @@ export const useResources = <K extends Kind>(kind: K, args: ArgOf<K>[]) => {
   );
   useFresh(kind, args);
   const resources = useAppSelector(
-    (state) => selectors.map((select) => select(state)),
+    (root) => selectors.map((select) => select(root)),
     shallowEqual
   );
+  const state = combinedState(resources);
   const refresh = () =>
     Promise.all(
       args
-        .filter((_, index) => resources[index]?.failure)
+        .filter((_, index) => !state.failure || resources[index]?.failure)
         .map((arg) => dispatch(refreshResource(kind, arg, true)))
     );
-  return { resources, ...combinedState(resources), refresh };
+  return { resources, ...state, refresh };
 };

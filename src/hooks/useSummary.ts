@@ -3,6 +3,7 @@ import type { ForecastSnapshot } from '@domain/model';
 import { summaryWarnings } from '@domain/summary';
 import type { UserPlace } from '@domain/places/userPlace';
 import { isOldForecast } from '@domain/weather/age';
+import { dateOf } from '@utils/clock';
 import { useClock } from './clock';
 import { useAppSelector, useBuild, useFormat, useOnline } from './store';
 import { useResource } from './useResource';
@@ -17,7 +18,6 @@ export const useSummary = (
   const windUnit = useAppSelector((state) => state.settings.windUnit);
   const now = useWarningClock();
   const online = useOnline();
-  // Its "today" and "tomorrow" would no longer be ours.
   const isOld = useClock((minute) => isOldForecast(snapshot.issuedAt, minute));
 
   // While warnings are being checked, the last answer stands and nothing is asked.
@@ -32,6 +32,7 @@ export const useSummary = (
       snapshot,
       warnings: summaryWarnings(timeline, language, now),
       language,
+      date: dateOf(now),
       warningsChecked,
       windUnit,
       scenario,

@@ -79,7 +79,8 @@ export interface Platform {
   /** Null puts the widgets in their "open the app" state. */
   publishWidget(snapshot: WidgetSnapshot | null): Promise<void>;
   /** Hands text to the system's share sheet, or else to the clipboard. */
-  share(text: string): Promise<unknown>;
+  share(text: string): Promise<'shared' | 'copied'>;
+  setStatusBar(light: boolean): void;
   openUrl(url: string): Promise<unknown>;
   /** Hears of the faults that the platform goes on without. */
   onFailure(report: ReportFailure): void;

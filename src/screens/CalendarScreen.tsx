@@ -15,8 +15,12 @@ export const CalendarScreen = () => {
   const format = useFormat();
   const { t, language, longDate } = format;
   const today = useToday();
-  const [chosen, setChosen] = useState<string | null>(null);
-  const date = chosen ?? today;
+  // Months count from the last day stepped to, so a short one does not move it.
+  const [{ from = today, months = 0 }, setChosen] = useState<{
+    from?: string;
+    months?: number;
+  }>({});
+  const date = addMonths(from, months);
   const feasts = feastsOn(date);
   return (
     <Screen title={t('calendar.title')}>
@@ -25,14 +29,14 @@ export const CalendarScreen = () => {
           <DayStepper
             unit="month"
             label={monthOfYear(date, format)}
-            onPrevious={() => setChosen(addMonths(date, -1))}
-            onNext={() => setChosen(addMonths(date, 1))}
+            onPrevious={() => setChosen({ from, months: months - 1 })}
+            onNext={() => setChosen({ from, months: months + 1 })}
           />
           <Hairline />
           <DayStepper
             label={longDate(date)}
-            onPrevious={() => setChosen(addDays(date, -1))}
-            onNext={() => setChosen(addDays(date, 1))}
+            onPrevious={() => setChosen({ from: addDays(date, -1) })}
+            onNext={() => setChosen({ from: addDays(date, 1) })}
           />
         </Stack>
         <SectionHead title={t('calendar.nameDays')} />
@@ -56,7 +60,7 @@ export const CalendarScreen = () => {
         {date !== today && (
           <TextButton
             label={t('calendar.backToToday')}
-            onPress={() => setChosen(null)}
+            onPress={() => setChosen({})}
           />
         )}
       </ScrollBody>

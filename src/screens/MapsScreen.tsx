@@ -7,8 +7,8 @@ import { Guard } from '@components/common/Guard';
 import { Icon } from '@components/common/Icon';
 import { COLUMN, Fill, Stack } from '@components/common/layout';
 import { Screen } from '@components/common/Screen';
+import { TextUpTo } from '@components/common/TextUpTo';
 import { EuropeMap } from '@components/map/EuropeMap';
-import { MapChrome } from '@components/map/MapChrome';
 import { RadarMap } from '@components/map/RadarMap';
 import { RoadsMap } from '@components/map/RoadsMap';
 import { useFormat, useOnline } from '@hooks/store';
@@ -30,7 +30,8 @@ export const MapsScreen = withShownPlace(({ userPlace }) => {
   };
   return (
     <Screen root title={t('tabs.maps')}>
-      <MapChrome>
+      {/* The largest text would leave the map no room. */}
+      <TextUpTo scale={1.3}>
         <Switcher>
           <Chips
             id="map"
@@ -40,19 +41,19 @@ export const MapsScreen = withShownPlace(({ userPlace }) => {
             onChoose={setView}
           />
         </Switcher>
-      </MapChrome>
-      {online ? (
-        <Fill>
-          <Guard key={view}>{maps[view]}</Guard>
-        </Fill>
-      ) : (
-        <Placeholder testID="map-offline" $flex="fill" $centred>
-          <Icon name="offline" size={40} tone="secondary" />
-          <BodyText $tone="secondary" $align="center">
-            {t(view === 'radar' ? 'maps.radarOffline' : 'maps.offline')}
-          </BodyText>
-        </Placeholder>
-      )}
+        {online ? (
+          <Fill>
+            <Guard key={view}>{maps[view]}</Guard>
+          </Fill>
+        ) : (
+          <Placeholder testID="map-offline" $flex="fill" $centred>
+            <Icon name="offline" size={40} tone="secondary" />
+            <BodyText $tone="secondary" $align="center">
+              {t(view === 'radar' ? 'maps.radarOffline' : 'maps.offline')}
+            </BodyText>
+          </Placeholder>
+        )}
+      </TextUpTo>
     </Screen>
   );
 });

@@ -4,6 +4,7 @@ import { CardStatus } from '@components/common/CardStatus';
 import { Notice } from '@components/common/Notice';
 import { Screen, ScrollBody } from '@components/common/Screen';
 import { EarlierYears } from '@components/history/EarlierYears';
+import { isLithuanian } from '@domain/model';
 import { longRecordStation } from '@domain/weather/stations';
 import { stationLabel } from '@domain/wording/places';
 import { useToday } from '@hooks/clock';
@@ -26,7 +27,15 @@ export const OnThisDayScreen = withShownPlace(({ userPlace }) => {
           {nearby && <Caption>{stationLabel(nearby, format)}</Caption>}
         </Stack>
         {nearby && <EarlierYears station={nearby.station.code} today={today} />}
-        {stations.value && !nearby && <Notice text={t('common.noData')} />}
+        {stations.value && !nearby && (
+          <Notice
+            text={t(
+              isLithuanian(userPlace.place)
+                ? 'common.noData'
+                : 'onThisDay.abroad'
+            )}
+          />
+        )}
         {!stations.value && <CardStatus of={stations} height={300} />}
       </ScrollBody>
     </Screen>

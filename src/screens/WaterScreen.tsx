@@ -9,6 +9,7 @@ import { Screen } from '@components/common/Screen';
 import { Caption } from '@components/common/text';
 import { WaterRow } from '@components/water/WaterRow';
 import { WATER_ORDERS, waterList, type WaterOrder } from '@domain/water';
+import { placeName } from '@domain/wording/places';
 import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
 import { withShownPlace } from './withShownPlace';
@@ -21,7 +22,8 @@ const FIRST_ROWS = 9;
 const Head = styled(Stack)({ paddingTop: SPACE.l });
 
 export const WaterScreen = withShownPlace(({ userPlace: { place } }) => {
-  const { t } = useFormat();
+  const format = useFormat();
+  const { t } = format;
   const stations = useResource('waterStations', null);
   const [order, setOrder] = useState<WaterOrder>('byDistance');
   const [inView, setInView] = useState<string[]>([]);
@@ -63,7 +65,9 @@ export const WaterScreen = withShownPlace(({ userPlace: { place } }) => {
               labelOf={(each) => t(`water.${each}`)}
               onChoose={setOrder}
             />
-            <Caption>{t('water.distancesFrom', { place: place.name })}</Caption>
+            <Caption>
+              {t('water.distancesFrom', { place: placeName(place, format) })}
+            </Caption>
             {!stations.value && <CardStatus of={stations} height={300} />}
           </Head>
         }

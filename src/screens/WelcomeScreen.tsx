@@ -1,34 +1,35 @@
-import { StatusBar } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import { BodyText, Brand, Heading } from '@components/common/text';
 import { PillButton, TextButton } from '@components/common/buttons';
 import { Icon } from '@components/common/Icon';
-import { Card, CENTRED, Stack } from '@components/common/layout';
+import { Card, CENTRED, Fill } from '@components/common/layout';
 import { StatusBars } from '@components/common/StatusBars';
+import { TextUpTo } from '@components/common/TextUpTo';
 import { TownIllustration } from '@components/location/TownIllustration';
 import { useAppDispatch, useFormat } from '@hooks/store';
 import { useLocating } from '@hooks/useLocating';
+import { useStatusBar } from '@hooks/useStatusBar';
 import { choosingBegan } from '@store/location/locationEvents';
 
-const Sky = styled.ScrollView.attrs({ contentContainerStyle: { flexGrow: 1 } })(
-  ({ theme }) => ({
-    backgroundColor: theme.colours.townSky,
-  })
-);
-const Top = styled(Stack)<{ $inset: number }>(({ $inset }) => ({
+const Sky = styled(Fill)<{ $inset: number }>(({ theme, $inset }) => ({
   paddingTop: $inset,
+  backgroundColor: theme.colours.townSky,
 }));
-const Name = styled(Brand)({ paddingTop: SPACE.xl });
-const Scene = styled.View({ flexGrow: 1, minHeight: 220 });
+const Name = styled(Brand)({ paddingTop: SPACE.l });
+// The picture gives way first, and then the text scrolls: the buttons stay in view.
+const Scene = styled.View({ flexGrow: 1, minHeight: 44 });
 const Street = styled.View<{ $inset: number }>(({ theme, $inset }) => ({
+  flexShrink: 1,
   marginTop: -1,
   paddingHorizontal: SPACE.l,
   paddingBottom: $inset + SPACE.xl,
   backgroundColor: theme.colours.townNear,
 }));
 const Question = styled(Card)({
+  flexShrink: 1,
   width: '100%',
   maxWidth: 600,
   alignSelf: 'center',
@@ -47,18 +48,15 @@ const Disc = styled.View(({ theme }) => ({
 export const WelcomeScreen = () => {
   const { t } = useFormat();
   const dispatch = useAppDispatch();
-  const { dark } = useTheme();
+  useStatusBar();
   const { top, bottom } = useSafeAreaInsets();
   const { step, follow } = useLocating();
   return (
-    <Sky>
-      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <Top $inset={top}>
-        <StatusBars />
-        <Name role="heading" $align="center" maxFontSizeMultiplier={1.2}>
-          {t('common.appName')}
-        </Name>
-      </Top>
+    <Sky $inset={top}>
+      <StatusBars />
+      <Name role="heading" $align="center" maxFontSizeMultiplier={1.2}>
+        {t('common.appName')}
+      </Name>
       <Scene>
         <TownIllustration />
       </Scene>
@@ -67,18 +65,22 @@ export const WelcomeScreen = () => {
           <Disc>
             <Icon name="pin" size={34} />
           </Disc>
-          <Heading $align="center">{t('welcome.title')}</Heading>
-          <BodyText $align="center">{t('welcome.text')}</BodyText>
-          <PillButton
-            testID="use-my-location"
-            label={t(step === 'idle' ? 'location.use' : 'location.locating')}
-            onPress={follow}
-          />
-          <TextButton
-            testID="choose-place"
-            label={t('welcome.choosePlace')}
-            onPress={() => dispatch(choosingBegan({ first: true }))}
-          />
+          <TextUpTo scale={1.5}>
+            <Heading $align="center">{t('welcome.title')}</Heading>
+            <ScrollView tabIndex={0} persistentScrollbar>
+              <BodyText $align="center">{t('welcome.text')}</BodyText>
+            </ScrollView>
+            <PillButton
+              testID="use-my-location"
+              label={t(step === 'idle' ? 'location.use' : 'location.locating')}
+              onPress={follow}
+            />
+            <TextButton
+              testID="choose-place"
+              label={t('welcome.choosePlace')}
+              onPress={() => dispatch(choosingBegan({ first: true }))}
+            />
+          </TextUpTo>
         </Question>
       </Street>
     </Sky>

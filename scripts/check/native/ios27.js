@@ -41,4 +41,20 @@ const checkPodTargets = () =>
       ),
   });
 
-module.exports = { checkPodTargets, checkSceneLifeCycle };
+const checkStatusBar = () => {
+  const app = codeOf('ios/Giedra/AppDelegate.swift');
+  const [, key] = /Settings\.set\({ (\w+)/.exec(
+    read('src/platform/phone/index.ts')
+  );
+  return unmet({
+    'Info.plist does not leave the status bar to view controllers':
+      /StatusBarAppearance<\/key>\s*<true/.test(read('ios/Giedra/Info.plist')),
+    'react-native-screens decides the style':
+      /childForStatusBarStyle: UIViewController\? { nil }/.test(app),
+    [`the root view controller does not read ${key}`]:
+      app.includes('= RootViewController()') &&
+      app.includes(`forKey: "${key}"`),
+  });
+};
+
+module.exports = { checkPodTargets, checkSceneLifeCycle, checkStatusBar };

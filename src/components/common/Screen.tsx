@@ -1,6 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import {
   useSafeAreaInsets,
   type EdgeInsets,
@@ -8,6 +7,7 @@ import {
 import { styled, useTheme } from 'styled-components/native';
 import { SPACE, TOUCH_TARGET } from '@assets/theme';
 import { useFormat } from '@hooks/store';
+import { useStatusBar } from '@hooks/useStatusBar';
 import { IconButton } from './buttons';
 import { Guard } from './Guard';
 import { Page, Row, SECTIONS } from './layout';
@@ -26,28 +26,17 @@ const Bar = styled(Row)<{ $insets: EdgeInsets; $sky?: string }>(
   })
 );
 
-const SystemIcons = ({ onSky }: { onSky: boolean }) => {
-  const light = useTheme().dark || onSky;
-  return (
-    useIsFocused() && (
-      <StatusBar barStyle={light ? 'light-content' : 'dark-content'} />
-    )
-  );
-};
-
-/** The row under the status bar, whose icons it keeps readable. */
+/** The row under the status bar. */
 export const TopBar = ({
   sky,
-  children,
+  ...props
 }: {
   sky?: string;
   children: ReactNode;
-}) => (
-  <Bar $gap="xs" $insets={useSafeAreaInsets()} $sky={sky}>
-    <SystemIcons onSky={sky !== undefined} />
-    {children}
-  </Bar>
-);
+}) => {
+  useStatusBar(sky !== undefined);
+  return <Bar $gap="xs" $insets={useSafeAreaInsets()} $sky={sky} {...props} />;
+};
 
 const Side = styled.View({ minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET });
 

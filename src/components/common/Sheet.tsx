@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, BackHandler, Platform, ScrollView } from 'react-native';
+import { Animated, BackHandler, Platform } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
@@ -8,7 +8,6 @@ import { COLUMN } from './layout';
 
 const SLOP = 8;
 const PULL_TO_CLOSE = 50;
-const BODY = { ...COLUMN, gap: SPACE.m, paddingBottom: SPACE.l };
 
 const Panel = styled(Animated.View)(({ theme: { colours } }) => ({
   position: 'absolute',
@@ -22,26 +21,24 @@ const Panel = styled(Animated.View)(({ theme: { colours } }) => ({
   borderTopColor: colours.mapBorder,
   backgroundColor: colours.bar,
 }));
-const Head = styled.View({ ...COLUMN, paddingBottom: SPACE.m });
+const Body = styled.View({ ...COLUMN, gap: SPACE.s, paddingBottom: SPACE.l });
 const Handle = styled.View(({ theme }) => ({
   alignSelf: 'center',
   width: 36,
   height: 4,
-  marginVertical: SPACE.s,
+  marginTop: SPACE.s,
   borderRadius: RADIUS.round,
   backgroundColor: theme.colours.unknownCell,
 }));
 
 interface Props {
-  /** What stays in view and can be pulled down. */
-  head: ReactNode;
   onClose(): void;
   testID: string;
   children: ReactNode;
 }
 
 /** A panel over the foot of a screen, which stays usable above it. */
-export const Sheet = ({ head, onClose, testID, children }: Props) => {
+export const Sheet = ({ onClose, testID, children }: Props) => {
   const visible = useVisible();
   const [translateY] = useState(() => new Animated.Value(0));
   const pull = usePanGesture({
@@ -66,14 +63,11 @@ export const Sheet = ({ head, onClose, testID, children }: Props) => {
   return (
     <Panel testID={testID} style={{ transform: [{ translateY }] }}>
       <GestureDetector gesture={pull}>
-        <Head collapsable={false}>
+        <Body collapsable={false}>
           <Handle />
-          {head}
-        </Head>
+          {children}
+        </Body>
       </GestureDetector>
-      <ScrollView tabIndex={0} contentContainerStyle={BODY}>
-        {children}
-      </ScrollView>
     </Panel>
   );
 };

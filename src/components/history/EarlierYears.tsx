@@ -41,14 +41,16 @@ export const EarlierYears = ({
   const years = useResources('climateDay', wanted);
   const { resources, loading, failure } = years;
   const days = resources.map(({ value }) => value).filter(isPresent);
-  const missing = wanted.filter(
-    (_, index) => resources[index]?.value === undefined
-  );
+  const yearsWhere = (test: (year: (typeof resources)[number]) => unknown) =>
+    wanted
+      .filter((_, index) => resources[index] && test(resources[index]))
+      .map(({ date }) => yearOf(date))
+      .join(', ');
   // A year that has not loaded may hold the record.
-  const { highest, lowest } = recordsOf(missing.length > 0 ? [] : days);
-  const failed = wanted
-    .filter((_, index) => resources[index]?.failure)
-    .map(({ date }) => yearOf(date));
+  const isWhole = resources.every(({ value }) => value !== undefined);
+  const { highest, lowest } = recordsOf(isWhole ? days : []);
+  const failed = yearsWhere((year) => year.failure);
+  const gaps = yearsWhere(({ value }) => value === null);
 
   const record = (field: 'tMax' | 'tMin', value: number | null) => {
     const held = days
@@ -84,7 +86,7 @@ export const EarlierYears = ({
       {failure && (
         <CardStatus
           of={years}
-          subject={t('onThisDay.notLoaded', { years: failed.join(', ') })}
+          subject={t('onThisDay.notLoaded', { years: failed })}
         />
       )}
       {days.length > 0 && (
@@ -147,6 +149,7 @@ export const EarlierYears = ({
       {!loading && !failure && days.length === 0 && (
         <Notice text={t('common.noData')} />
       )}
+      {gaps !== '' && <Notice text={t('onThisDay.gaps', { years: gaps })} />}
       <Caption>{t('onThisDay.note')}</Caption>
     </>
   );

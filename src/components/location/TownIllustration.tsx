@@ -10,6 +10,9 @@ const NEAR_TOWN =
 const FLAG = 'M142 210v-34h2v2h20v13h-20v19z';
 const CLOUD = 'M36 200a16 16 0 0 1 4-31 24 24 0 0 1 46-6 19 19 0 0 1 10 37z';
 
+/** Level ground, for a window wider than the town. */
+const plainFrom = (y: number) => `M-2000 400V${y}h4400V400z`;
+
 const Behind = styled.View(COVER);
 
 export const TownIllustration = () => {
@@ -19,12 +22,15 @@ export const TownIllustration = () => {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 40 390 360"
-        preserveAspectRatio="xMidYMax slice">
+        viewBox="0 140 390 230"
+        preserveAspectRatio="xMidYMax meet">
         <Circle cx={300} cy={205} r={42} fill={colours.sun} />
         <Path d={CLOUD} fill={colours.townCloud} />
-        <Path d={FAR_TOWN} fill={colours.townFar} />
-        <Path d={`${NEAR_TOWN}${FLAG}`} fill={colours.townNear} />
+        <Path d={`${FAR_TOWN}${plainFrom(290)}`} fill={colours.townFar} />
+        <Path
+          d={`${NEAR_TOWN}${FLAG}${plainFrom(318)}`}
+          fill={colours.townNear}
+        />
       </Svg>
     </Behind>
   );

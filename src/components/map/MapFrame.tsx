@@ -2,26 +2,24 @@ import { lazy, Suspense, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE } from '@assets/theme';
 import type { MapMarker } from '@domain/mapMessages';
+import type { Place } from '@domain/model';
 import { SEATS } from '@domain/places/municipalities';
 import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { Fill, Stack } from '../common/layout';
-import { MapChrome } from './MapChrome';
 import type { MapPageProps } from './MapPage';
 
 const MapPage = lazy(() => import('./MapPage'));
 
 const CITY_COUNT = 5;
 
+export const labelOf = (
+  { code: id, name, lat, lon }: Place,
+  kind: MapMarker['kind']
+): MapMarker => ({ id, kind, lat, lon, name, label: name });
+
 /** The municipal seats, largest first. */
-export const TOWN_LABELS = SEATS.map(
-  ({ code, name, lat, lon }, rank): MapMarker => ({
-    id: code,
-    kind: rank < CITY_COUNT ? 'city' : 'town',
-    lat,
-    lon,
-    name,
-    label: name,
-  })
+export const TOWN_LABELS = SEATS.map((seat, rank) =>
+  labelOf(seat, rank < CITY_COUNT ? 'city' : 'town')
 );
 
 const Sea = styled(Fill)(({ theme }) => ({
@@ -44,8 +42,6 @@ export const MapFrame = ({
       {/* Loaded in a transition: React holds a shown fallback for 300 ms. */}
       <Suspense>{useAfterFirstFrame() && <MapPage {...map} />}</Suspense>
     </Fill>
-    <MapChrome>
-      <Controls>{children}</Controls>
-    </MapChrome>
+    <Controls>{children}</Controls>
   </Sea>
 );

@@ -113,6 +113,7 @@ const MapPage = ({
         onRenderProcessGone={restart}
         setSupportMultipleWindows={false}
         scrollEnabled={false}
+        autoManageStatusBarEnabled={false}
         // A web view is white until its page has drawn.
         style={{
           backgroundColor: colours.mapSea,

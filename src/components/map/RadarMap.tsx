@@ -1,6 +1,7 @@
+import { styled } from 'styled-components/native';
 import { TOUCH_TARGET } from '@assets/theme';
-import type { MapMarker } from '@domain/mapMessages';
 import type { Place } from '@domain/model';
+import { placeName } from '@domain/wording/places';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
 import { useRadar } from '@hooks/useRadar';
@@ -9,24 +10,21 @@ import { IconButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
-import { MapFrame, TOWN_LABELS } from './MapFrame';
+import { labelOf, MapFrame, TOWN_LABELS } from './MapFrame';
 import { RadarKey } from './RadarKey';
 import { TimeSlider } from './TimeSlider';
 
+// One width, with "yesterday" or without, so that the slider keeps its own.
+const Time = styled(BodyText)(({ theme }) => ({ width: 74 * theme.fontScale }));
+
 export const RadarMap = ({ place }: { place: Place }) => {
-  const { t, moment } = useFormat();
+  const format = useFormat();
+  const { t, moment } = format;
   const now = useHour();
   const radar = useRadar();
   const { time, stalledAt, playing } = radar;
-  const { code, name, lat, lon } = place;
-  const here: MapMarker = {
-    id: code,
-    kind: 'here',
-    lat,
-    lon,
-    name,
-    label: name,
-  };
+  const { code, lat, lon } = place;
+  const here = labelOf({ ...place, name: placeName(place, format) }, 'here');
   const retry = {
     label: t(radar.fetching ? 'common.loading' : 'common.retry'),
     onPress: radar.retry,
@@ -58,7 +56,7 @@ export const RadarMap = ({ place }: { place: Place }) => {
         />
       )}
       {time !== undefined && (
-        <Row $gap="m">
+        <Row $gap="xs">
           <IconButton
             testID="radar-play"
             icon={playing ? 'pause' : 'play'}
@@ -66,12 +64,13 @@ export const RadarMap = ({ place }: { place: Place }) => {
             onPress={radar.togglePlaying}
           />
           <TimeSlider radar={radar} spokenTime={moment(time, now)} />
-          <BodyText
+          <Time
+            $align="center"
             testID="radar-time"
             $weight="bold"
             $tone={stalledAt === undefined ? 'text' : 'alert'}>
             {moment(time, now)}
-          </BodyText>
+          </Time>
         </Row>
       )}
       {(time !== undefined || !radar.failed) && <RadarKey />}

@@ -22,17 +22,15 @@ export const StationSheet = ({ station, onClose }: Props) => {
   const now = useHour();
   const reading = useResource('roadReading', station.code);
   const kind = station.type === 'road' ? 'roadStation' : 'weatherStation';
-  const head = (
-    <Row>
-      <Fill>
-        <Heading>{stationName(station, format)}</Heading>
-        <Caption>{t(`maps.${kind}`)}</Caption>
-      </Fill>
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-    </Row>
-  );
   return (
-    <Sheet testID="station-sheet" head={head} onClose={onClose}>
+    <Sheet testID="station-sheet" onClose={onClose}>
+      <Row>
+        <Fill>
+          <Heading>{stationName(station, format)}</Heading>
+          <Caption>{t(`maps.${kind}`)}</Caption>
+        </Fill>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </Row>
       <CardStatus of={reading} height={114} />
       {reading.value !== undefined &&
         stationFacts(station, reading.value, format, now).map((fact) => (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { TOUCH_TARGET } from '@assets/theme';
 import { useFormat } from '@hooks/store';
-import type { Radar } from '@hooks/useRadar';
+import { LAST_SLOT, type Radar } from '@hooks/useRadar';
 import { Fill } from '../common/layout';
 
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -19,8 +19,7 @@ interface TimeSliderProps {
 export const TimeSlider = ({ radar, spokenTime }: TimeSliderProps) => {
   const { t } = useFormat();
   const { colours } = useTheme();
-  const { index, times, seek } = radar;
-  const last = Math.max(1, times.length - 1);
+  const { index, seek } = radar;
   return (
     <Fill
       testID="radar-slider"
@@ -28,7 +27,7 @@ export const TimeSlider = ({ radar, spokenTime }: TimeSliderProps) => {
       accessibilityRole="adjustable"
       aria-label={t('maps.frameTime')}
       aria-valuemin={0}
-      aria-valuemax={last}
+      aria-valuemax={LAST_SLOT}
       aria-valuenow={index}
       aria-valuetext={spokenTime}
       accessibilityActions={STEPS}
@@ -38,7 +37,7 @@ export const TimeSlider = ({ radar, spokenTime }: TimeSliderProps) => {
       <View aria-hidden>
         <Track
           step={1}
-          maximumValue={last}
+          maximumValue={LAST_SLOT}
           value={index}
           onSlidingStart={() => seek(index)}
           onValueChange={(to) => to !== index && seek(to)}

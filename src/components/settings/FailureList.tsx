@@ -5,11 +5,16 @@ import { TextButton } from '../common/buttons';
 import { Stack } from '../common/layout';
 import { SectionHead } from '../common/SectionHead';
 import { BodyText, Caption } from '../common/text';
+import { showToast } from '../common/Toasts';
 
 export const FailureList = () => {
   const { t, dated } = useFormat();
   const dispatch = useAppDispatch();
   const log = useAppSelector((state) => state.failures.log);
+  const share = async () => {
+    if ((await dispatch(shareFailures())) === 'copied')
+      showToast(t('about.copied'));
+  };
   return (
     <Stack testID="failures" $gap="m">
       <SectionHead title={t('about.failuresTitle')} />
@@ -20,7 +25,7 @@ export const FailureList = () => {
         <TextButton
           testID="share-failures"
           label={t('about.share')}
-          onPress={() => dispatch(shareFailures())}
+          onPress={share}
         />
       )}
       {log.map((failure, index) => (

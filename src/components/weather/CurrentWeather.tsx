@@ -107,7 +107,7 @@ export const CurrentWeather = (props: Props) => {
       {atHome ? (
         <CardStatus
           testID="observation-failure"
-          subject={`${t('home.observations')}:`}
+          subject={t('home.observationFailed')}
           of={readings}
         />
       ) : (

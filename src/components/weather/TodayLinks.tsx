@@ -1,19 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { nameDaysOn } from '@domain/calendar';
+import { feastsOn, nameDaysOn } from '@domain/calendar';
 import { useFormat } from '@hooks/store';
 import { ListRow } from '../common/ListRow';
 
 export const TodayLinks = ({ today }: { today: string }) => {
-  const { t } = useFormat();
+  const { t, language } = useFormat();
+  const holidays = feastsOn(today).filter(({ kind }) => kind === 'holiday');
+  const names = [t('calendar.nameDays'), nameDaysOn(today)];
+  const [title, detail] = holidays[0]
+    ? [holidays.map((each) => each[language]).join(', '), names.join(': ')]
+    : names;
   const navigation = useNavigation<StackNavigation<'Weather'>>();
   return (
     <View>
       <ListRow
         testID="name-days"
         icon="cake"
-        title={t('calendar.nameDays')}
-        detail={nameDaysOn(today)}
+        title={title}
+        detail={detail}
         trailingIcon="next"
         onPress={() => navigation.navigate('Calendar')}
       />

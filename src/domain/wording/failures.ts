@@ -7,8 +7,11 @@ export const failureText = ({
   address,
   status,
   cause,
+  count = 1,
 }: Omit<LoggedFailure, 'at' | 'task'>) =>
-  [address, status && `HTTP ${status}`, cause].filter(Boolean).join(' · ');
+  [address, status && `HTTP ${status}`, cause, count > 1 && `×${count}`]
+    .filter(Boolean)
+    .join(' · ');
 
 /** Null unless LHMT has asked for a pause that still runs. */
 export const pauseText = (

@@ -83,7 +83,7 @@ export const createFormatter = (language: Language, windUnit: WindUnit) => {
         : `${precipValue(mm, atLeast)} mm`,
     percent: ifPresent((value) => t('units.percent', { value: number(value) })),
     pressure: ifPresent((value) => `${number(value)} hPa`),
-    distance: (km: number) => `${number(km, km < 0.95 ? 1 : 0)}\u00a0km`,
+    distance: (km: number) => `${number(km, km < 0.95 ? 1 : 0)} km`,
     condition: (condition: Condition | null) =>
       t(`conditions.${condition ?? 'unknown'}`),
   };

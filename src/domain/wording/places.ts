@@ -61,4 +61,5 @@ export const userPlaceName = (userPlace: UserPlace, format: Formatter) =>
 export const stationLabel = (
   { station, km }: NearbyStation,
   format: Formatter
-) => `${stationName(station, format)}, ${format.distance(km)}`;
+) =>
+  `${stationName(station, format)}, ${format.distance(km).replace(' ', '\u00a0')}`;

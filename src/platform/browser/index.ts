@@ -37,7 +37,9 @@ export const createBrowserPlatform = (): Platform => ({
   scheduleChecks: async () => true,
   publishWidget: async () => {},
   share: (text) =>
-    navigator.share?.({ text }) ?? navigator.clipboard.writeText(text),
+    navigator.share?.({ text }).then(() => 'shared') ??
+    navigator.clipboard.writeText(text).then(() => 'copied'),
+  setStatusBar: () => {},
   openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   onFailure: () => {},
   languageTag: () => navigator.language,

@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Linking, Share } from 'react-native';
+import {
+  Linking,
+  Platform as System,
+  Settings,
+  Share,
+  StatusBar,
+} from 'react-native';
 import Config from 'react-native-config';
 import { getVersion } from 'react-native-device-info';
 import { getLocales } from 'react-native-localize';
@@ -29,7 +35,12 @@ export const createPhonePlatform = (
   connectivity: createConnectivity(),
   scheduleChecks,
   publishWidget,
-  share: (message) => Share.share({ message }),
+  share: (message) => Share.share({ message }).then(() => 'shared'),
+  // iOS 27 ignores React Native's own call, so RootViewController reads this.
+  setStatusBar: (light) =>
+    System.OS === 'ios'
+      ? Settings.set({ lightStatusBar: light })
+      : StatusBar.setBarStyle(light ? 'light-content' : 'dark-content'),
   openUrl: (url) => Linking.openURL(url),
   onFailure,
   languageTag: () => getLocales()[0]?.languageTag,

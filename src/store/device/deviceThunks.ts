@@ -75,6 +75,11 @@ export const appVersion =
   (_dispatch, _getState, { platform }) =>
     platform.version();
 
+export const setStatusBar =
+  (light: boolean): Thunk<void> =>
+  (_dispatch, _getState, { platform }) =>
+    platform.setStatusBar(light);
+
 export const loadChartEngine =
   (): Thunk =>
   (_dispatch, _getState, { platform }) =>

@@ -8,23 +8,12 @@ const MAX_CAUSE_LENGTH = 300;
 /** The one reporter. What it keeps stays on the device unless the user shares it. */
 export const reportFailure =
   (task: string, error: unknown): Thunk<void> =>
-  (dispatch, getState) => {
+  (dispatch) => {
     const failure = failureOf(error);
     if (!wasAttempted(failure)) return;
-    // Even the nearest place says where the user is, and a query may hold a key.
-    const here = getState().myLocation.last?.place.code;
-    const address = failure.address
-      ?.replace(`/places/${here}/`, '/places/…/')
-      .replace(/\?.*/, '');
-    dispatch(
-      failureLogged({
-        at: Date.now(),
-        task,
-        address,
-        status: failure.status,
-        cause: failure.cause.slice(0, MAX_CAUSE_LENGTH),
-      })
-    );
+    const { address, status } = failure;
+    const cause = failure.cause.slice(0, MAX_CAUSE_LENGTH);
+    dispatch(failureLogged({ at: Date.now(), task, address, status, cause }));
   };
 
 /** The result of `attempt`, or `fallback` once its failure has been reported. */
@@ -41,8 +30,8 @@ export const reporting =
     });
 
 export const shareFailures =
-  (): Thunk =>
-  async (dispatch, getState, { platform }) => {
+  (): Thunk<Promise<'shared' | 'copied' | null>> =>
+  (dispatch, getState, { platform }) => {
     const text = [
       `Giedra ${platform.version()}`,
       ...getState().failures.log.map(
@@ -50,5 +39,5 @@ export const shareFailures =
           `${new Date(each.at).toISOString()} ${each.task}\n${failureText(each)}`
       ),
     ].join('\n\n');
-    await dispatch(reporting('share', platform.share(text), undefined));
+    return dispatch(reporting('share', platform.share(text), null));
   };

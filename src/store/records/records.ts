@@ -1,4 +1,6 @@
 // Every stored record, by its slice's name. To change a schema, add a migration.
+import * as v from 'valibot';
+import { LoggedFailure, withFailure } from '@domain/failure';
 import { Failures } from '../failures/failuresSlice';
 import { LastLocation } from '../location/myLocationSlice';
 import { SeenStorms } from '../notifications/seenStormsSlice';
@@ -13,6 +15,14 @@ const addNotifyOffer = (state: Fields) => ({
   notifyOffered: state.notifyWarnings === true,
 });
 
+const blankPlaces = ({ log, ...state }: Fields) => ({
+  ...state,
+  log: [log]
+    .flat()
+    .filter((each) => v.is(LoggedFailure, each))
+    .reduceRight(withFailure, []),
+});
+
 export const RECORDS = {
   places: { schema: Places, migrations: [] },
   history: { schema: History, migrations: [] },
@@ -22,7 +32,7 @@ export const RECORDS = {
     schema: SeenStorms,
     migrations: [tellByPlace, tellByMunicipality],
   },
-  failures: { schema: Failures, migrations: [] },
+  failures: { schema: Failures, migrations: [blankPlaces] },
 } satisfies Record<string, RecordFormat>;
 
 export type RecordName = keyof typeof RECORDS;

@@ -28,6 +28,22 @@ module.exports = {
     assert.equal(app.global.process.versions, undefined);
   },
 
+  'the status bar is light over Home’s sky, and dark over a white bar': async (
+    phone
+  ) => {
+    const app = await firstRun(phone);
+    for (const [testID, light] of [
+      ['tab-more', false],
+      ['tab-home', true],
+      ['open-places', false],
+      ['back', true],
+    ]) {
+      await app.tap(testID);
+      await settle(phone);
+      assert.equal(app.lightStatusBar, light, testID);
+    }
+  },
+
   'reopening offline shows the last weather': async (phone) => {
     await firstRun(phone);
     await closeFor(phone, HOUR);

@@ -107,9 +107,17 @@ const reactNativeModules = (phone, app) => ({
   SourceCode: constants({ scriptURL: 'file:///main.jsbundle' }),
   StatusBarManager: {
     ...constants({ HEIGHT: 24 }),
-    ...ignoring('setStyle', 'setHidden', 'setColor', 'setTranslucent'),
-    ...ignoring('setNetworkActivityIndicatorVisible'),
+    // RCTStatusBarManager.mm refuses where view controllers set the style.
+    ...(phone.os === 'android' && {
+      setStyle: (style) => (app.lightStatusBar = style === 'light-content'),
+    }),
   },
+  ...(phone.os === 'ios' && {
+    SettingsManager: {
+      ...constants({ settings: {} }),
+      setValues: ({ lightStatusBar }) => Object.assign(app, { lightStatusBar }),
+    },
+  }),
   // Left out, so that JavaScript takes its fallback: default flags, no blobs.
   BlobModule: null,
   FrameRateLogger: null,
