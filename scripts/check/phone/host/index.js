@@ -53,8 +53,6 @@ const createPhone = (os, bundle) => {
       posts: [],
       activityIntent: null,
     },
-    /** Native modules beyond this app's, for another bundle. */
-    otherModules: () => ({}),
     jobScheduled: false,
     job: null,
     /** The JSON of each drawing on Android, and of each snapshot on iOS. */

@@ -1,6 +1,11 @@
 // The tree that React commits, after UIManagerBinding.cpp. There is no layout.
-const flatten = (views) =>
-  views.flatMap((view) => [view, ...flatten(view.children)]);
+const flatten = (views, all = []) => {
+  for (const view of views) {
+    all.push(view);
+    flatten(view.children, all);
+  }
+  return all;
+};
 
 const createViewTree = () => {
   let roots = [];

@@ -16,7 +16,6 @@ const createNativeModules = (phone, app) => {
       locationModules,
       notificationModules,
       backgroundFetchModules,
-      () => phone.otherModules(app),
     ].map((create) => create(phone, app))
   );
   return (name) => {

@@ -9,8 +9,10 @@ const networkModules = (phone, app) => {
 
   const send = (id, url, timeout) => {
     const after = (ms, run) => cancels.set(id, phone.clock.after(ms, run));
-    const complete = (error, timedOut = false) =>
+    const complete = (error, timedOut = false) => {
+      cancels.delete(id);
       app.emit('didCompleteNetworkResponse', [id, error, timedOut]);
+    };
     if (phone.network === 'none') return after(0, () => complete('offline'));
 
     const { status, headers = {}, body, delay } = phone.lhmt.respond(url);

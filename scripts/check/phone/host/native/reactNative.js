@@ -109,6 +109,7 @@ const reactNativeModules = (phone, app) => ({
     ...constants({ HEIGHT: 24 }),
     // RCTStatusBarManager.mm refuses where view controllers set the style.
     ...(phone.os === 'android' && {
+      ...ignoring('setHidden', 'setColor', 'setTranslucent'),
       setStyle: (style) => (app.lightStatusBar = style === 'light-content'),
     }),
   },
