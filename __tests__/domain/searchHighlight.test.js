@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { highlight } from '@domain/search/highlight';
+import { queryWords } from '@domain/search/query';
 
 const drawn = (texts, query) =>
-  highlight(texts, query)
+  highlight(texts, queryWords(query))
     .map((segments) =>
       segments.map(({ text, matched }) => (matched ? `[${text}]` : text))
     )
@@ -31,7 +32,7 @@ test('the segments always spell the text', () => {
   const text = fc.string({ unit: fc.constantFrom(...'aąšSs (.-я*') });
   fc.assert(
     fc.property(text, text, (name, query) => {
-      const [segments] = highlight([name], query);
+      const [segments] = highlight([name], queryWords(query));
       expect(segments.map((segment) => segment.text).join('')).toBe(name);
     }),
     { seed: 1, numRuns: 300 }

@@ -4,6 +4,7 @@ import { easter, feastsOn, nameDaysOn } from '@domain/calendar';
 import { resolveFix } from '@domain/places/locate';
 import { SEATS } from '@domain/places/municipalities';
 import { highlight } from '@domain/search/highlight';
+import { queryWords } from '@domain/search/query';
 import { searchPlaces } from '@domain/search/searchPlaces';
 import { isDaylight, moonAt, sunTimes } from '@domain/sky';
 import { userPlaceOf } from '@domain/places/userPlace';
@@ -104,16 +105,16 @@ const CASES = {
       );
     }),
   warnings: () => {
-    const places = SEATS.slice(0, 6).map(userPlaceOf);
+    const saved = SEATS.slice(0, 6).map(userPlaceOf);
     let told = [];
     return [9, 10, 5, 30].map((firstHour) => {
       const alerts = alertsFrom(firstHour);
-      const found = findNews(alerts, places, told, WINTER);
-      told = [...found.told, ...toldBy(alerts, places, WINTER)];
+      const found = findNews(alerts, saved, told, WINTER);
+      told = [...found.told, ...toldBy(alerts, saved, WINTER)];
       const format = createFormatter('lt', 'ms');
       const situation = {
         bulletin: { alerts, doubts: [] },
-        places,
+        places: saved,
         format,
         now: WINTER,
       };
@@ -128,7 +129,10 @@ const CASES = {
     const [list, format] = [places(), createFormatter('lt', 'ms')];
     return QUERIES.map((query) =>
       searchPlaces(list, query, SEATS[1]).map((place, _, listed) =>
-        highlight([place.name, placeDetail(place, listed, format)], query)
+        highlight(
+          [place.name, placeDetail(place, listed, format)],
+          queryWords(query)
+        )
       )
     );
   },

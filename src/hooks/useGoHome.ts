@@ -1,16 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-/** Closes every screen above Home. */
+/** Closes Places and Search, which open from Home alone. */
 export const useGoHome = () => {
   const navigation = useNavigation();
   return useCallback(
-    () =>
-      navigation.navigate(
-        'Tabs',
-        { screen: 'Weather', params: { screen: 'Home', pop: true } },
-        { pop: true }
-      ),
+    () => navigation.dispatch(StackActions.popToTop()),
     [navigation]
   );
 };

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import { MAX_SAVED_PLACES } from '@config/limits';
+import { queryWords } from '@domain/search/query';
 import { clearWinner } from '@domain/search/results';
 import { isSearchable } from '@domain/search/searchPlaces';
 import { placeName } from '@domain/wording/places';
@@ -18,10 +19,12 @@ import { CardStatus } from '../common/CardStatus';
 import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 import { showToast } from '../common/Toasts';
-import type { OnPick } from './PlaceRow';
+import { QueryContext, type OnPick } from './PlaceRow';
 import { Results } from './Results';
 import { SearchField } from './SearchField';
 import { Suggestions } from './Suggestions';
+
+const NO_WORDS: string[] = [];
 
 const Head = styled(Column)({
   gap: SPACE.s,
@@ -29,7 +32,6 @@ const Head = styled(Column)({
   paddingBottom: SPACE.xs,
 });
 const Empty = styled(Stack)({ paddingTop: SPACE.l });
-const AboveKeyboard = styled(KeyboardAvoidingView)({ flex: 1 });
 
 /** As the `first` screen there is no Home yet; it appears with the first place. */
 export const PlaceFinder = ({ first }: { first: boolean }) => {
@@ -38,10 +40,10 @@ export const PlaceFinder = ({ first }: { first: boolean }) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
+  const typed = useRef(query);
   const [full, setFull] = useState(false);
   const { list, results } = usePlaceSearch(query);
   const places = list.value;
-  const searching = isSearchable(query);
 
   const showHome = useGoHome();
   const goHome = useCallback(() => {
@@ -50,7 +52,7 @@ export const PlaceFinder = ({ first }: { first: boolean }) => {
   }, [first, showHome]);
   const pick = useCallback<OnPick>(
     (place, how) => {
-      const outcome = dispatch(pickPlace(place, query));
+      const outcome = dispatch(pickPlace(place, typed.current));
       setFull(outcome === 'full');
       if (outcome === 'duplicate' && how === 'add') {
         const name = placeName(place, format);
@@ -58,21 +60,27 @@ export const PlaceFinder = ({ first }: { first: boolean }) => {
       }
       if (outcome !== 'full') goHome();
     },
-    [dispatch, format, goHome, query]
+    [dispatch, format, goHome]
   );
   const submit = () => {
     const winner = clearWinner(results, query);
     if (winner) pick(winner, 'add');
     else if (results.length > 0) Keyboard.dismiss();
   };
-  const type = (text: string) => {
-    dispatch(choosingBegan({ first }));
-    setFull(false);
-    setQuery(text);
-  };
+  const type = useCallback(
+    (text: string) => {
+      if (!isSearchable(typed.current)) dispatch(choosingBegan({ first }));
+      typed.current = text;
+      setFull(false);
+      setQuery(text);
+    },
+    [dispatch, first]
+  );
 
   const instead = () => {
-    if (!searching) return <Suggestions onPick={pick} onFollowing={goHome} />;
+    if (results.length > 0) return null;
+    if (!isSearchable(query))
+      return <Suggestions onPick={pick} onFollowing={goHome} />;
     if (!places) return list.loading ? <Skeleton height={200} /> : null;
     return (
       <Empty testID="no-results" aria-live="polite">
@@ -106,15 +114,9 @@ export const PlaceFinder = ({ first }: { first: boolean }) => {
           />
         )}
       </Head>
-      {/* Edge to edge, Android no longer resizes the window for the keyboard. */}
-      <AboveKeyboard behavior="padding">
-        <Results
-          query={query}
-          results={results}
-          instead={instead()}
-          onPick={pick}
-        />
-      </AboveKeyboard>
+      <QueryContext value={results[0] ? queryWords(query) : NO_WORDS}>
+        <Results results={results} instead={instead()} onPick={pick} />
+      </QueryContext>
     </>
   );
 };

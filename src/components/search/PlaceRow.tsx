@@ -1,9 +1,9 @@
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { styled } from 'styled-components/native';
 import type { IconName } from '@assets/glyphs';
 import { SPACE } from '@assets/theme';
 import type { Place } from '@domain/model';
-import { highlight, type Segment } from '@domain/search/highlight';
+import { highlight } from '@domain/search/highlight';
 import { placeName } from '@domain/wording/places';
 import { useAppSelector, useFormat } from '@hooks/store';
 import { IconButton } from '../common/buttons';
@@ -16,39 +16,34 @@ export type OnPick = (place: Place, how: 'add' | 'open') => void;
 interface Props {
   place: Place;
   detail: string;
-  query?: string;
   icon?: IconName;
   testID: string;
-  onPress(place: Place): void;
+  onPress(): void;
 }
 
-const draw = (segments: Segment[]) =>
-  segments.map(({ text, matched }, index) =>
-    matched ? (
-      <Span key={index} testID="match" $tone="title" $weight="bold">
-        {text}
-      </Span>
-    ) : (
-      text
-    )
-  );
+/** A keystroke reaches the rows' words through this, and redraws nothing around them. */
+export const QueryContext = createContext<string[]>([]);
 
-export const PlaceRow = ({
-  place,
-  detail,
-  query = '',
-  onPress,
-  ...props
-}: Props) => {
-  const [title, area] = highlight(
-    [placeName(place, useFormat()), detail],
-    query
-  ).map(draw);
+/** The last of a row's lines, less the typed words that an earlier one has taken. */
+const Highlighted = ({ lines }: { lines: string[] }) =>
+  highlight(lines, use(QueryContext))
+    .pop()
+    ?.map(({ text, matched }, index) =>
+      matched ? (
+        <Span key={index} testID="match" $tone="title" $weight="bold">
+          {text}
+        </Span>
+      ) : (
+        text
+      )
+    );
+
+export const PlaceRow = ({ place, detail, ...props }: Props) => {
+  const name = placeName(place, useFormat());
   return (
     <ListRow
-      title={title}
-      detail={area}
-      onPress={() => onPress(place)}
+      title={<Highlighted lines={[name]} />}
+      detail={<Highlighted lines={[name, detail]} />}
       {...props}
     />
   );
@@ -58,7 +53,7 @@ const Marked = styled.View({ justifyContent: 'center' });
 const BesideMark = styled(PlaceRow)({ paddingRight: 2 * SPACE.xl });
 const Mark = styled(IconButton)({ position: 'absolute', right: 0 });
 
-interface ResultProps extends Pick<Props, 'place' | 'detail' | 'query'> {
+interface ResultProps extends Pick<Props, 'place' | 'detail'> {
   id: string;
   onPick: OnPick;
 }

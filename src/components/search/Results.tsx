@@ -1,67 +1,70 @@
-import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { FlatList, KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import type { Place } from '@domain/model';
-import { resultRows } from '@domain/search/results';
+import { resultRows, type ResultRow as Row } from '@domain/search/results';
 import { placeDetail } from '@domain/wording/places';
-import { useInViewFirst } from '@hooks/firstFrame';
 import { useFormat } from '@hooks/store';
 import { useScrollReset } from '@hooks/useScrollReset';
 import { COLUMN } from '../common/layout';
-import { ListRow, TWO_LINE_ROW } from '../common/ListRow';
+import { ListRow } from '../common/ListRow';
 import { ResultRow, type OnPick } from './PlaceRow';
 
+// Edge to edge, Android no longer resizes the window for the keyboard.
+const AboveKeyboard = styled(KeyboardAvoidingView)({ flex: 1 });
+
 interface Props {
-  query: string;
   results: Place[];
   /** What shows where there are none. */
-  instead: ReactNode;
+  instead: ReactElement | null;
   onPick: OnPick;
 }
 
-export const Results = ({ query, results, instead, onPick }: Props) => {
+export const Results = memo(({ results, instead, onPick }: Props) => {
   const format = useFormat();
   const { bottom } = useSafeAreaInsets();
-  // With the keyboard up, about half as many rows are in view.
-  const [height, setHeight] = useState(Infinity);
-  const [unfolded, setUnfolded] = useState({ query, cities: [] as string[] });
-  const cities = unfolded.query === query ? unfolded.cities : [];
-  const drawn = useInViewFirst(Math.ceil(height / TWO_LINE_ROW), query);
+  const [scrolled, setScrolled] = useState<Place[]>();
+  const [unfolded, setUnfolded] = useState({ results, cities: [] as string[] });
+  const cities = unfolded.results === results ? unfolded.cities : [];
 
-  // Keyed by position, so that a keystroke rewrites the rows and makes none anew.
-  const rows = resultRows(results, cities)
-    .slice(0, drawn)
-    .map((row, index) =>
-      'place' in row ? (
-        <ResultRow
-          key={index}
-          id="search-result"
-          place={row.place}
-          detail={placeDetail(row.place, results, format)}
-          query={query}
-          onPick={onPick}
-        />
-      ) : (
-        <ListRow
-          key={index}
-          testID="more-districts"
-          title={format.t('search.moreDistricts', { number: row.hidden })}
-          detail={row.city}
-          trailingIcon="expand"
-          onPress={() => setUnfolded({ query, cities: [...cities, row.city] })}
-        />
-      )
+  const row = ({ item }: { item: Row }) =>
+    'place' in item ? (
+      <ResultRow
+        id="search-result"
+        place={item.place}
+        detail={placeDetail(item.place, results, format)}
+        onPick={onPick}
+      />
+    ) : (
+      <ListRow
+        testID="more-districts"
+        title={format.t('search.moreDistricts', { number: item.hidden })}
+        detail={item.city}
+        trailingIcon="expand"
+        onPress={() => setUnfolded({ results, cities: [...cities, item.city] })}
+      />
     );
-
   return (
-    <ScrollView
-      ref={useScrollReset(query)}
-      testID="search-results"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[COLUMN, { paddingBottom: bottom + SPACE.l }]}>
-      {rows.length > 0 ? rows : instead}
-    </ScrollView>
+    <AboveKeyboard behavior="padding">
+      <FlatList
+        ref={useScrollReset<FlatList>(results)}
+        testID="search-results"
+        data={resultRows(results, cities)}
+        renderItem={row}
+        // Keyed by position, so that a keystroke rewrites the rows and makes none anew.
+        keyExtractor={(_, index) => String(index)}
+        ListEmptyComponent={instead}
+        // While the user types, only the rows above the keyboard are worth drawing.
+        initialNumToRender={7}
+        windowSize={scrolled === results ? 7 : 1}
+        onScroll={(event) =>
+          event.nativeEvent.contentOffset.y > 0 && setScrolled(results)
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[COLUMN, { paddingBottom: bottom + SPACE.l }]}
+      />
+    </AboveKeyboard>
   );
-};
+});

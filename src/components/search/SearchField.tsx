@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { FONTS, MAX_FONT_SCALE, RADIUS, SPACE, TEXT } from '@assets/theme';
@@ -32,14 +32,16 @@ const Input = styled(TextInput)(({ theme }) => ({
   outlineWidth: 0,
 }));
 
+const ClearButton = memo(IconButton);
+
 export const SearchField = ({ query, onChange, onSubmit }: Props) => {
   const { t } = useFormat();
   const { colours, dark } = useTheme();
   const input = useRef<TextInput>(null);
-  const clear = () => {
+  const clear = useCallback(() => {
     onChange('');
     input.current?.focus();
-  };
+  }, [onChange]);
   return (
     <Stack>
       <BodyText $weight="bold" $tone="title">
@@ -67,7 +69,7 @@ export const SearchField = ({ query, onChange, onSubmit }: Props) => {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         />
         {query !== '' && (
-          <IconButton
+          <ClearButton
             testID="clear-query"
             icon="close"
             label={t('search.clear')}

@@ -1,12 +1,6 @@
 import { sortBy } from '@utils/lists';
 import { fold } from '@utils/text';
 import { sound } from './spelling';
-import { queryWords } from './query';
-
-export interface Segment {
-  text: string;
-  matched: boolean;
-}
 
 // A forgiven word is marked as far as it agrees, if that is this far.
 const MIN_AGREEING_LETTERS = 3;
@@ -18,10 +12,11 @@ const agreeingLetters = (word: string, typed: string) => {
   return count === typed.length || count >= MIN_AGREEING_LETTERS ? count : 0;
 };
 
-/** Splits texts into the parts that the query matched; each word is used once. */
-export const highlight = (texts: string[], query: string): Segment[][] => {
-  let unused = sortBy(queryWords(query), (typed) => -typed.length);
+/** Splits texts into the parts that typed words match; each word is used once. */
+export const highlight = (texts: string[], words: string[]) => {
+  let unused = sortBy(words, (typed) => -typed.length);
   return texts.map((text) => {
+    if (unused.length === 0) return [{ text, matched: false }];
     const pieces = text.split(/([\s(),.-]+)/);
     const marked = new Map<number, number>();
     unused = unused.filter((typed) => {
