@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@config/durations';
 import { appResumed, connectivityRead } from '@store/device/deviceSlice';
-import { clearCache } from '@store/resources/resourceThunks';
+import { clearCache, keepFresh } from '@store/resources/resourceThunks';
 import { SOURCES } from '@store/resources/sources';
 import { createPhone, NOW, pass, town } from './app';
 
@@ -184,6 +184,28 @@ describe('the cache', () => {
     expect(keys.length).toBeLessThanOrEqual(limit);
     expect(keys).toContain(`live:cache:forecast:town-${limit + 19}`);
     expect(keys).not.toContain('live:cache:forecast:town-0');
+  });
+
+  test('is bounded in memory too, where what a screen shows stays', async () => {
+    const show = async (code) => {
+      const leave = app.dispatch(keepFresh('forecast', [code]));
+      await pass(1000);
+      return leave;
+    };
+    const held = () =>
+      app.dispatch((_, getState) =>
+        Object.keys(getState().resources.queries).filter((key) =>
+          key.startsWith('forecast:')
+        )
+      );
+    app.dispatch(appResumed());
+    await show('kaunas');
+    for (let index = 0; index < limit + 20; index++)
+      (await show(`town-${index}`))();
+    await pass(1000);
+    expect(held()).toHaveLength(limit);
+    expect(held()).not.toContain('forecast:town-0');
+    expect(app.resource('forecast', 'kaunas').value).toBeDefined();
   });
 
   test('keeps what was just fetched after the clock is set back', async () => {

@@ -5,6 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { QueryCacheKey } from '@reduxjs/toolkit/query';
+import { sortBy } from '@utils/lists';
 import { reporting } from '../failures/failureThunks';
 import type { RootState, Thunk } from '../state';
 import type { Fetched } from './diskCache';
@@ -21,10 +22,10 @@ import {
 
 export const cacheCleared = createAction('resources/cleared');
 
+const { removeQueryResult } = resourceApi.internalActions;
+
 export const forgetResource = (key: string) =>
-  resourceApi.internalActions.removeQueryResult({
-    queryCacheKey: key as QueryCacheKey,
-  });
+  removeQueryResult({ queryCacheKey: key as QueryCacheKey });
 
 /** Brings the copy on disk into memory. It makes no request. */
 export const restoreResource =
@@ -108,6 +109,19 @@ export const loadResource =
     return selectResource(getState(), kind, arg).value;
   };
 
+/** Memory holds no more of a kind than the disk does: the latest to be loaded. */
+const forgetOldest =
+  (kind: Kind): Thunk<void> =>
+  (dispatch, getState) => {
+    const { queries } = getState().resources;
+    const keys = Object.keys(queries).filter((key) =>
+      key.startsWith(`${kind}:`)
+    );
+    sortBy(keys, (key) => -(queries[key]?.startedTimeStamp ?? 0))
+      .slice(SOURCES[kind].limit)
+      .forEach((key) => dispatch(forgetResource(key)));
+  };
+
 /** Keeps resources within their age while the app is in front, until stopped. */
 export const keepFresh =
   <K extends Kind>(kind: K, args: ArgOf<K>[]): Thunk<() => void> =>
@@ -122,11 +136,14 @@ export const keepFresh =
     refreshAll();
     const listener = {
       predicate: (action: UnknownAction, state: RootState, before: RootState) =>
-        state.device !== before.device || cacheCleared.match(action),
+        state.device !== before.device || removeQueryResult.match(action),
       effect: refreshAll,
     };
     dispatch(addListener.withTypes<RootState>()(listener));
-    return () => dispatch(removeListener.withTypes<RootState>()(listener));
+    return () => {
+      dispatch(removeListener.withTypes<RootState>()(listener));
+      dispatch(forgetOldest(kind));
+    };
   };
 
 /** False where the disk refused. Records and known warnings stay. */
