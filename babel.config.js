@@ -1,7 +1,15 @@
 const alias = require('./scripts/aliases');
 
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+// Hermes has classes of its own, and Metro's imports need none of Babel's helpers.
+const FOR_METRO = {
+  unstable_transformProfile: 'hermes-stable',
+  disableImportExportTransform: true,
+};
+
+module.exports = (api) => ({
+  presets: [
+    ['module:@react-native/babel-preset', api.env('test') ? {} : FOR_METRO],
+  ],
   plugins: [
     [
       'module-resolver',
@@ -9,4 +17,4 @@ module.exports = {
     ],
   ],
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
-};
+});

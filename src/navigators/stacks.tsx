@@ -14,7 +14,8 @@ import { WaterScreen } from '@screens/WaterScreen';
 // In a browser a card would otherwise grow with its content, and not scroll.
 export const STACK_OPTIONS: StackNavigationOptions = {
   headerShown: false,
-  cardStyle: { flex: 1 },
+  // Each screen has its own ground, and a colour here would load a library to read it.
+  cardStyle: { flex: 1, backgroundColor: undefined },
 };
 
 /** A stack's first screen never slides in, and follows the one that covers it. */
