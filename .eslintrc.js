@@ -58,7 +58,7 @@ module.exports = {
     },
     {
       files: ['src/{components,screens,navigators,hooks}/**'],
-      excludedFiles: 'src/components/common/Glyph.tsx',
+      excludedFiles: 'src/components/common/{Glyph,text}.tsx',
       rules: {
         'no-restricted-imports': [
           'error',

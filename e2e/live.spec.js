@@ -64,7 +64,7 @@ test('live pins are weather stations, and a name with markup stays text', async 
   await app.tap('map-roads');
   await app.map().getByRole('button', { name }).click();
   await expect(app.id('station-sheet')).toContainText(
-    name.replace('AMS', 'station')
+    name.replace('AMS', 'weather station')
   );
   await expect(app.id('station-sheet')).toHaveText(
     /stationAir temperature4\.2°Observed\d\d:00Road surfaceNo data$/

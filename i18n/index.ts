@@ -1,4 +1,5 @@
-import { createInstance, type TFunction } from 'i18next';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createInstance, type ParseKeys } from 'i18next';
 import en from './en.json';
 import lt from './lt.json';
 import { PLURAL_FORM } from './pluralForms';
@@ -20,14 +21,21 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+type Values = Record<string, unknown> & { count?: number };
+
+export type Translate = (key: ParseKeys, values?: Values) => string;
+
 /**
- * i18next's look-up and interpolation alone. Its own `t` also searches for
- * namespaces, contexts and fallbacks, which took a tenth of start-up.
+ * i18next's look-up and interpolation alone. Its own `t` makes start-up a sixth
+ * slower, and needs plural rules that Hermes lacks.
  */
-export const translatorFor = (language: 'lt' | 'en') => {
-  const textOf = (key: string): string | undefined =>
-    i18n.getResource(language, 'translation', key);
-  const translate = (key: string, values?: { count?: number }) => {
+export const translatorFor = (language: 'lt' | 'en'): Translate => {
+  const textOf = weakMapMemoize(
+    (key: string): string | undefined =>
+      i18n.getResource(language, 'translation', key),
+    { maxSize: 1000 }
+  );
+  return (key, values) => {
     const form =
       values?.count !== undefined && PLURAL_FORM[language](values.count);
     const text = (form && textOf(`${key}_${form}`)) || (textOf(key) ?? key);
@@ -35,7 +43,6 @@ export const translatorFor = (language: 'lt' | 'en') => {
       ? i18n.services.interpolator.interpolate(text, values, language, {})
       : text;
   };
-  return translate as TFunction;
 };
 
 /** The texts that come as lists, such as the names of months. */
@@ -43,5 +50,3 @@ export const LISTS = {
   en: { ...en.dates, credits: en.about.credits },
   lt: { ...lt.dates, credits: lt.about.credits },
 };
-
-export type Translate = ReturnType<typeof translatorFor>;

@@ -48,7 +48,7 @@ test('every screen draws, in Lithuanian', async () => {
   await tap('open-water');
   await tap('sort-byName');
   expect(id('water-list')).toHaveTextContent(
-    /Jūra ir mariosBaltijos jūraPalangos stotis.*Upės ir ežeraiNemunas/
+    /Jūra ir mariosBaltijos jūraPalangos vandens matavimo stotis.*Upės ir ežeraiNemunas/
   );
   await tap('back');
   for (const [name, text] of [

@@ -2,6 +2,7 @@
 // same fields; texts come ready worded, so native code formats nothing.
 import * as v from 'valibot';
 import { SYMBOL_NAMES } from '@assets/symbols';
+import { DAY } from '@config/durations';
 import { clockTime, dateOf, endOfDay } from '@utils/clock';
 import {
   isLithuanian,
@@ -67,7 +68,8 @@ export const widgetSnapshot = (
   if (!latest) return null;
 
   const { point, sky, hours } = latest;
-  const today = forecastDays(forecast, hours, now).find(
+  const soon = forecast.filter(({ time }) => time < now + 2 * DAY);
+  const today = forecastDays(soon, hours, now).find(
     ({ date }) => date === dateOf(now)
   );
   const condition = conditionOf(sky?.conditionCode ?? null);

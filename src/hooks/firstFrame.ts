@@ -1,18 +1,18 @@
-// What is in view is drawn first, and the rest once that is on the screen.
+// A new screen draws what is in view first, and the rest once that is shown.
 import { startTransition, useEffect, useState } from 'react';
 
-/** False for the first frame, and again for the first one of another `subject`. */
-export const useAfterFirstFrame = (subject = '') => {
-  const [drawn, setDrawn] = useState<string>();
+/** False for a component's first frame only, so nothing drawn is torn down. */
+export const useAfterFirstFrame = () => {
+  const [isDrawn, setDrawn] = useState(false);
   useEffect(() => {
     const frame = requestAnimationFrame(() =>
-      startTransition(() => setDrawn(subject))
+      startTransition(() => setDrawn(true))
     );
     return () => cancelAnimationFrame(frame);
-  }, [subject]);
-  return drawn === subject;
+  }, []);
+  return isDrawn;
 };
 
 /** How many rows to draw. */
-export const useInViewFirst = (inView: number, subject?: string) =>
-  useAfterFirstFrame(subject) ? Infinity : inView;
+export const useInViewFirst = (inView: number) =>
+  useAfterFirstFrame() ? Infinity : inView;

@@ -96,7 +96,6 @@ export const HomeScreen = withShownPlace(({ userPlace }) => {
               <LocationNotice following={isMyLocation} />
               <Guard>
                 <DailyForecast
-                  placeCode={place.code}
                   weather={weather}
                   timeline={warnings.timeline}
                   onRefresh={pull.onRefresh}

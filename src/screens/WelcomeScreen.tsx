@@ -18,7 +18,7 @@ const Sky = styled(Fill)<{ $inset: number }>(({ theme, $inset }) => ({
   paddingTop: $inset,
   backgroundColor: theme.colours.townSky,
 }));
-const Name = styled(Brand)({ paddingTop: SPACE.l });
+const Name = styled(Brand)({ paddingTop: SPACE.l, textAlign: 'center' });
 // The picture gives way first, and then the text scrolls: the buttons stay in view.
 const Scene = styled.View({ flexGrow: 1, minHeight: 44 });
 const Street = styled.View<{ $inset: number }>(({ theme, $inset }) => ({
@@ -54,9 +54,7 @@ export const WelcomeScreen = () => {
   return (
     <Sky $inset={top}>
       <StatusBars />
-      <Name role="heading" $align="center" maxFontSizeMultiplier={1.2}>
-        {t('common.appName')}
-      </Name>
+      <Name maxFontSizeMultiplier={1.2}>{t('common.appName')}</Name>
       <Scene>
         <TownIllustration />
       </Scene>

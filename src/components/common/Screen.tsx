@@ -4,7 +4,7 @@ import {
   useSafeAreaInsets,
   type EdgeInsets,
 } from 'react-native-safe-area-context';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { SPACE, TOUCH_TARGET } from '@assets/theme';
 import { useFormat } from '@hooks/store';
 import { useStatusBar } from '@hooks/useStatusBar';

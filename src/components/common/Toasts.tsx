@@ -52,7 +52,7 @@ const Bubble = styled(Row)(({ theme }) => ({
   backgroundColor: theme.colours.title,
 }));
 
-const Message = styled(BodyText)({ flex: 1, paddingVertical: SPACE.m });
+const MESSAGE = { flex: 1, paddingVertical: SPACE.m };
 
 const PlainToast = ({
   text1,
@@ -61,9 +61,9 @@ const PlainToast = ({
 }: ToastConfigParams<{ action?: Action }>) =>
   isVisible && (
     <Bubble $gap="l" testID="toast" role="alert">
-      <Message $tone="onTitle" numberOfLines={4}>
+      <BodyText style={MESSAGE} $tone="onTitle" numberOfLines={4}>
         {text1}
-      </Message>
+      </BodyText>
       {action && (
         <Touchable onPress={() => take(action)}>
           <BodyText $tone="onTitle" $weight="medium">

@@ -10,7 +10,7 @@ interface Spacing {
   $centred?: boolean;
 }
 
-export const FLEX = { fill: 'flex: 1;', shrink: 'flex-shrink: 1;' };
+const FLEX = { fill: 'flex: 1;', shrink: 'flex-shrink: 1;' };
 export const CENTRED = {
   alignItems: 'center',
   justifyContent: 'center',

@@ -9,7 +9,7 @@ import { useFormat } from '@hooks/store';
 import { clockTime, dateOf } from '@utils/clock';
 import { Row } from '../common/layout';
 import { Spoken } from '../common/Spoken';
-import { Caption, Footnote } from '../common/text';
+import { Caption, Footnote, type TextOptions } from '../common/text';
 import {
   CHART_HEIGHT,
   CHART_MARGIN,
@@ -22,10 +22,9 @@ const useChartCanvas = lazyWithChartEngine(() => import('./ChartCanvas'));
 const LABEL_WIDTH = 48;
 
 const Area = styled.View({ height: CHART_HEIGHT });
-const Label = styled(Footnote).attrs({
-  maxFontSizeMultiplier: 1.15,
-  numberOfLines: 1,
-})``;
+const Label = (props: TextOptions) => (
+  <Footnote maxFontSizeMultiplier={1.15} numberOfLines={1} {...props} />
+);
 const GridLabels = styled(Row)({
   position: 'absolute',
   left: 0,
@@ -37,10 +36,10 @@ const AT_X = {
   width: LABEL_WIDTH,
   marginLeft: -LABEL_WIDTH / 2,
 } as const;
-const HourLabel = styled(Label)({
+const HOUR_LABEL = {
   ...AT_X,
   top: CHART_HEIGHT - CHART_MARGIN.bottom + SPACE.s,
-});
+};
 const Marker = styled.View({
   ...AT_X,
   top: 0,
@@ -99,12 +98,12 @@ export const DayChart = ({ day }: { day: Day }) => {
               </GridLabels>
             ))}
             {geometry.hours.map((time) => (
-              <HourLabel
+              <Label
                 key={time}
                 $align="center"
-                style={{ left: geometry.xOf(time) }}>
+                style={[HOUR_LABEL, { left: geometry.xOf(time) }]}>
                 {clockTime(time)}
-              </HourLabel>
+              </Label>
             ))}
             <Now date={day.date} geometry={geometry} />
           </>

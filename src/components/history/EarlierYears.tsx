@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { styled } from 'styled-components/native';
-import { RADIUS, SPACE, type Colour } from '@assets/theme';
+import { SPACE, type Colour } from '@assets/theme';
 import { earlierDates, recordsOf } from '@domain/weather/climate';
 import { sentence, spokenPrecip } from '@domain/wording/spoken';
 import { useFormat } from '@hooks/store';
 import { useResources } from '@hooks/useResource';
 import { isPresent } from '@utils/lists';
 import { BodyText, Caption } from '../common/text';
+import { CHIP } from '../weather/Chip';
 import { Card } from '../common/layout';
 import { ValueRow } from '../common/ListRow';
 import { CardStatus } from '../common/CardStatus';
@@ -17,13 +17,7 @@ import { Cell, HeadCell, Table, TableHead, TableRow } from '../common/Table';
 
 const yearOf = (date: string) => date.slice(0, 4);
 
-const RecordValue = styled(BodyText)<{ $fill: Colour }>(({ theme, $fill }) => ({
-  overflow: 'hidden',
-  paddingHorizontal: SPACE.xs,
-  paddingVertical: SPACE.hair,
-  borderRadius: RADIUS.field,
-  backgroundColor: theme.colours[$fill],
-}));
+const RECORD = { ...CHIP, paddingVertical: SPACE.hair };
 
 export const EarlierYears = ({
   station,
@@ -61,13 +55,14 @@ export const EarlierYears = ({
   const extreme = (value: number, isRecord: boolean, fill: Colour) => (
     <Cell>
       {isRecord ? (
-        <RecordValue
+        <BodyText
+          style={RECORD}
           testID="record"
           $fill={fill}
           $tone="onBright"
           $weight="bold">
           {format.temperature(value, 1)}
-        </RecordValue>
+        </BodyText>
       ) : (
         <BodyText>{format.temperature(value, 1)}</BodyText>
       )}

@@ -1,6 +1,6 @@
 import { useEffect, useState, useRef, type RefObject } from 'react';
 import { WebView } from 'react-native-webview';
-import { styled, useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import html from '@assets/mapPage';
 import { SPACE } from '@assets/theme';
 import type {
@@ -28,13 +28,7 @@ const SOURCE = { html };
 // let through it and then refused by `onShouldStartLoadWithRequest`.
 const ANY_ORIGIN = ['*'];
 
-const Credit = styled(Footnote)(({ theme }) => ({
-  position: 'absolute',
-  top: 0,
-  left: 0,
-  paddingHorizontal: SPACE.xs,
-  backgroundColor: theme.colours.bar,
-}));
+const CREDIT = { position: 'absolute', paddingHorizontal: SPACE.xs } as const;
 
 /** Sends a message when it changes, and again whenever the page has started. */
 const useSent = (
@@ -120,9 +114,9 @@ const MapPage = ({
           opacity: Math.min(starts, 1),
         }}
       />
-      <Credit maxFontSizeMultiplier={1.2}>
+      <Footnote style={CREDIT} $fill="bar" maxFontSizeMultiplier={1.2}>
         {base === 'region' ? t('maps.credit') : 'Natural Earth'}
-      </Credit>
+      </Footnote>
     </Fill>
   );
 };

@@ -17,7 +17,7 @@ export const RadarKey = () => {
   return (
     <Spoken testID="radar-key" says={t('maps.key.spoken')}>
       <Entries $wrap $spread>
-        <Row $gap="xs">
+        <Row $gap="xs" $wrap $flex="shrink">
           <Footnote>{t('maps.key.light')}</Footnote>
           <Row $gap="none">
             {RADAR_COLOURS.map((colour) => (

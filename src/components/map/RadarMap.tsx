@@ -1,4 +1,5 @@
 import { styled } from 'styled-components/native';
+import { FONTS } from '@assets/theme';
 import { TOUCH_TARGET } from '@assets/theme';
 import type { Place } from '@domain/model';
 import { placeName } from '@domain/wording/places';
@@ -15,7 +16,11 @@ import { RadarKey } from './RadarKey';
 import { TimeSlider } from './TimeSlider';
 
 // One width, with "yesterday" or without, so that the slider keeps its own.
-const Time = styled(BodyText)(({ theme }) => ({ width: 74 * theme.fontScale }));
+const Time = styled(BodyText)(({ theme }) => ({
+  width: 74 * theme.fontScale,
+  textAlign: 'center',
+  fontFamily: FONTS.bold,
+}));
 
 export const RadarMap = ({ place }: { place: Place }) => {
   const format = useFormat();
@@ -65,9 +70,7 @@ export const RadarMap = ({ place }: { place: Place }) => {
           />
           <TimeSlider radar={radar} spokenTime={moment(time, now)} />
           <Time
-            $align="center"
             testID="radar-time"
-            $weight="bold"
             $tone={stalledAt === undefined ? 'text' : 'alert'}>
             {moment(time, now)}
           </Time>

@@ -18,11 +18,7 @@ const Bin = styled(Animated.View)(({ theme }) => ({
   backgroundColor: theme.colours.red,
 }));
 // Out of the flow, so that the narrow gap at a swipe's start does not wrap it.
-const Word = styled(BodyText)({
-  position: 'absolute',
-  left: SPACE.l,
-  width: 160,
-});
+const WORD = { position: 'absolute', left: SPACE.l, width: 160 } as const;
 
 interface Props {
   /** How this row is held, if it is. */
@@ -47,9 +43,13 @@ export const MovableRow = ({ held, motion, children }: Props) => {
         <Bin
           aria-hidden
           style={{ width: Animated.multiply(motion.offset.x, -1) }}>
-          <Word $weight="medium" $tone="onRed" maxFontSizeMultiplier={1.4}>
+          <BodyText
+            style={WORD}
+            $weight="medium"
+            $tone="onRed"
+            maxFontSizeMultiplier={1.4}>
             {t('places.delete')}
-          </Word>
+          </BodyText>
         </Bin>
       )}
     </Animated.View>

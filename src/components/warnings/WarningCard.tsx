@@ -10,7 +10,6 @@ import {
   warningLabel,
 } from '@domain/wording/warnings';
 import { useFormat } from '@hooks/store';
-import { capitalise } from '@utils/text';
 import { Stack } from '../common/layout';
 import { BodyText, Caption } from '../common/text';
 import { LevelBand } from './LevelBand';

@@ -39,7 +39,7 @@ const Name = styled.View(({ theme }) => ({
   flexShrink: 1,
   flexBasis: 130 * theme.fontScale,
 }));
-const Reason = styled(Caption)({ width: '100%' });
+const OWN_LINE = { width: '100%' } as const;
 
 export const WaterRow = memo(({ entry, above, inView }: Props) => {
   const { station, km, group } = entry;
@@ -87,7 +87,11 @@ export const WaterRow = memo(({ entry, above, inView }: Props) => {
         {value === null && <Caption>{t('common.noData')}</Caption>}
         {loading && inView && <Skeleton height={36} width={56} />}
         {failure && <TextButton {...retry} />}
-        {reason && <Reason $tone="alert">{reason}</Reason>}
+        {reason && (
+          <Caption style={OWN_LINE} $tone="alert">
+            {reason}
+          </Caption>
+        )}
       </Line>
     </>
   );

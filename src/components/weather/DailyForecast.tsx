@@ -14,21 +14,19 @@ import { ForecastAge } from './ForecastAge';
 const FIRST_ROWS = 3;
 
 interface Props {
-  placeCode: string;
   weather: PlaceWeather;
   timeline: Warning[];
   onRefresh(): void;
 }
 
 export const DailyForecast = ({
-  placeCode,
   weather: { forecast, days },
   timeline,
   onRefresh,
 }: Props) => {
   const { t, dayMonth } = useFormat();
   const { value } = forecast;
-  const rowCount = useInViewFirst(FIRST_ROWS, placeCode);
+  const rowCount = useInViewFirst(FIRST_ROWS);
   const last = days[days.length - 1];
   return (
     <Stack $gap="xs">

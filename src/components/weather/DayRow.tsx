@@ -18,7 +18,6 @@ import { Chip } from './Chip';
 import { DegreeRange } from './Degrees';
 import { PrecipBar } from './PrecipBar';
 import { WeatherSymbol } from './WeatherSymbol';
-import { StrongGust } from './wind';
 
 export const DAY_ROW_HEIGHT = 64;
 
@@ -115,9 +114,9 @@ export const DayRow = memo(
           <Chips $wrap $gap="xs">
             {day.icy && <Chip testID="ice">{t('forecast.ice')}</Chip>}
             {isGusty && (
-              <StrongGust>
+              <Chip>
                 {t('forecast.gusts', { value: format.wind(day.maxGust) })}
-              </StrongGust>
+              </Chip>
             )}
           </Chips>
         )}

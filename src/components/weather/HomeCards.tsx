@@ -20,7 +20,7 @@ interface Props {
 export const HomeCards = memo(({ userPlace, snapshot }: Props) => {
   const { hasSummary } = useBuild();
   const today = useToday();
-  if (!useAfterFirstFrame(userPlace.place.code)) return null;
+  if (!useAfterFirstFrame()) return null;
   return (
     <>
       <NotifyOffer />

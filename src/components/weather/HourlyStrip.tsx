@@ -25,12 +25,19 @@ export const HourlyStrip = memo(
     const { t } = format;
     const now = useHour();
     const steps = useMemo(() => upcomingSteps(points, now), [points, now]);
-    const { fontScale } = useTheme();
+    const { fontScale, colours } = useTheme();
     const isGusty = steps.some(({ windGust }) => isStrongGust(windGust));
     const width = COLUMN_WIDTH[isGusty ? 'gusty' : 'calm'] * fontScale;
+    const { column, ruled } = useMemo(() => {
+      const plain = { width, alignItems: 'center' } as const;
+      const rule = { borderLeftWidth: 1, borderLeftColor: colours.hairline };
+      return { column: plain, ruled: { ...plain, ...rule } };
+    }, [width, colours]);
     const inView = Math.ceil(useWindowDimensions().width / width);
-    const drawn = useInViewFirst(inView, place.code);
-    const dateAt = (index: number) => dateOf(steps[index]?.time ?? now);
+    const drawn = useInViewFirst(inView);
+    const dates = steps.map(({ time }) => dateOf(time));
+    const dateAt = (index: number) => dates[index] ?? dateOf(now);
+    const startsDay = (index: number) => dateAt(index) !== dateAt(index - 1);
     // The column at the left edge, whose day stays named above the strip.
     const [first, setFirst] = useState(0);
     const wokeIn = useAppSelector((state) =>
@@ -68,8 +75,8 @@ export const HourlyStrip = memo(
               key={step.time}
               step={step}
               place={place}
-              width={width}
-              startsDay={dateAt(index) !== dateAt(index - 1)}
+              style={startsDay(index) ? ruled : column}
+              startsDay={startsDay(index)}
             />
           ))}
         </ScrollView>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { styled } from 'styled-components/native';
-import { TEXT } from '@assets/theme';
+import { View, type ViewStyle } from 'react-native';
+import { SPACE, TEXT } from '@assets/theme';
 import type { Place } from '@domain/model';
 import { isDaylight } from '@domain/sky';
 import { conditionOf, isStrongGust } from '@domain/weather/conditions';
@@ -8,23 +8,19 @@ import type { Step } from '@domain/weather/steps';
 import { sentence, spokenHour, spokenPrecip } from '@domain/wording/spoken';
 import { useFormat } from '@hooks/store';
 import { clockTime, dateOf, repeatedHour } from '@utils/clock';
-import { Row } from '../common/layout';
 import { Spoken } from '../common/Spoken';
 import { BodyText, Footnote } from '../common/text';
-import { Degrees } from './Degrees';
+import { isFrost } from './Degrees';
 import { WeatherSymbol } from './WeatherSymbol';
-import { StrongGust, WindArrow } from './wind';
+import { Chip } from './Chip';
+import { WindArrow } from './wind';
 
-const HourColumn = styled(Spoken)<{ $width: number; $ruled: boolean }>(
-  ({ theme, $width, $ruled }) => ({
-    width: $width,
-    alignItems: 'center',
-    ...($ruled && {
-      borderLeftWidth: 1,
-      borderLeftColor: theme.colours.hairline,
-    }),
-  })
-);
+// Forty-eight columns change with each place, so they are plain views.
+const WIND: ViewStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACE.hair,
+};
 
 const SYMBOL_SIZE = 36;
 
@@ -44,10 +40,10 @@ interface Props {
   step: Step;
   place: Place;
   startsDay: boolean;
-  width: number;
+  style: ViewStyle;
 }
 
-export const StripHour = memo(({ step, place, startsDay, width }: Props) => {
+export const StripHour = memo(({ step, place, startsDay, style }: Props) => {
   const format = useFormat();
   const { t } = format;
   const { time, hours, precip, windGust } = step;
@@ -57,10 +53,9 @@ export const StripHour = memo(({ step, place, startsDay, width }: Props) => {
     hours > 1 && t('units.hours', { hours }),
   ].filter(Boolean);
   return (
-    <HourColumn
+    <Spoken
       testID="hour"
-      $width={width}
-      $ruled={startsDay}
+      style={style}
       says={sentence([
         startsDay && format.weekday(dateOf(time)),
         ...spokenHour(step, format),
@@ -77,16 +72,16 @@ export const StripHour = memo(({ step, place, startsDay, width }: Props) => {
         daylight={isDaylight(time, place)}
         size={SYMBOL_SIZE}
       />
-      <BodyText $weight="bold">
-        <Degrees value={step.airTemp} />
+      <BodyText $weight="bold" $tone={isFrost(step.airTemp) ? 'water' : 'text'}>
+        {format.temperature(step.airTemp)}
       </BodyText>
-      <Row $gap="hair">
+      <View style={WIND}>
         <WindArrow of={step} />
         <Footnote>{format.windValue(step.windSpeed)}</Footnote>
         {isStrongGust(windGust) && (
-          <StrongGust>{`(${format.windValue(windGust)})`}</StrongGust>
+          <Chip>{`(${format.windValue(windGust)})`}</Chip>
         )}
-      </Row>
+      </View>
       {precip !== 0 && (
         <Footnote $weight="medium" $align="center">
           {format.precip(precip)}
@@ -95,6 +90,6 @@ export const StripHour = memo(({ step, place, startsDay, width }: Props) => {
       {note.length > 0 && (
         <Footnote $align="center">{note.join(', ')}</Footnote>
       )}
-    </HourColumn>
+    </Spoken>
   );
 });

@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { styled, useTheme } from 'styled-components/native';
+import { View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { symbolLayers } from '@assets/glyphs';
 import { symbolOf, type Condition } from '@domain/weather/conditions';
 import { MISSING } from '@domain/wording/formatter';
@@ -13,22 +14,17 @@ interface Props {
   size: number;
 }
 
-const Square = styled.View<{ $size: number }>(({ $size }) => ({
-  ...CENTRED,
-  width: $size,
-  height: $size,
-}));
 const LAYER = { position: 'absolute', top: 0, left: 0 } as const;
 
 export const WeatherSymbol = memo(({ condition, daylight, size }: Props) => {
   const { colours } = useTheme();
   const name = symbolOf(condition, daylight);
   return (
-    <Square aria-hidden $size={size}>
+    <View aria-hidden style={[CENTRED, { width: size, height: size }]}>
       {name ? (
-        symbolLayers(name).map(([role, character]) => (
+        symbolLayers(name).map(([role, character], index) => (
           <Glyph
-            key={role}
+            key={index}
             character={character}
             size={size}
             color={colours[role]}
@@ -38,6 +34,6 @@ export const WeatherSymbol = memo(({ condition, daylight, size }: Props) => {
       ) : (
         <BodyText $tone="secondary">{MISSING}</BodyText>
       )}
-    </Square>
+    </View>
   );
 });

@@ -1,8 +1,6 @@
-import { styled } from 'styled-components/native';
 import type { WeatherPoint } from '@domain/model';
 import { useFormat } from '@hooks/store';
 import { Icon } from '../common/Icon';
-import { Chip } from './Chip';
 
 /** Points the way the wind blows; LHMT gives where it comes from. */
 export const WindArrow = ({ of }: { of: WeatherPoint | undefined }) => {
@@ -18,5 +16,3 @@ export const WindArrow = ({ of }: { of: WeatherPoint | undefined }) => {
     )
   );
 };
-
-export const StrongGust = styled(Chip).attrs({ testID: 'strong-gust' })``;
