@@ -7,10 +7,8 @@ import { Footnote } from '@components/common/text';
 import { Touchable } from '@components/common/Touchable';
 import { inkOn } from '@components/warnings/WarningBadge';
 import type { Level } from '@domain/model';
-import { isImminent } from '@domain/warnings/timeline';
 import { useAppSelector, useFormat } from '@hooks/store';
-import type { RootState } from '@store/state';
-import { selectShownTimeline } from '@store/warnings/selectors';
+import { selectShownLevel } from '@store/warnings/selectors';
 
 const TABS = {
   Weather: { id: 'home', icon: 'weather' },
@@ -18,10 +16,6 @@ const TABS = {
   Maps: { id: 'maps', icon: 'map' },
   More: { id: 'more', icon: 'menu' },
 } as const satisfies Record<keyof Routes['Tabs'], unknown>;
-
-const selectWorstLevel = (state: RootState) =>
-  selectShownTimeline(state).find((each) => isImminent(each, state.device.now))
-    ?.level;
 
 const Bar = styled.View<{ $inset: number }>(
   ({ theme: { colours }, $inset }) => ({
@@ -58,7 +52,7 @@ const Tab = memo(({ name, routeKey, selected, navigation }: TabProps) => {
   const { t } = useFormat();
   const { id, icon } = TABS[name];
   const level = useAppSelector((state) =>
-    name === 'Warnings' ? selectWorstLevel(state) : undefined
+    name === 'Warnings' ? selectShownLevel(state) : undefined
   );
   const tone = selected ? 'accent' : 'idleTab';
   const onPress = () => {

@@ -10,10 +10,9 @@ import { clockTime, repeatedHour } from '@utils/clock';
 import { Stack } from '../common/layout';
 import { Cell, TableRow } from '../common/Table';
 import { BodyText, Caption, Footnote } from '../common/text';
-import { Chip } from '../weather/Chip';
 import { Degrees } from '../weather/Degrees';
 import { WeatherSymbol } from '../weather/WeatherSymbol';
-import { WindArrow } from '../weather/wind';
+import { StrongGust, WindArrow } from '../weather/wind';
 import { useColumns } from './useColumns';
 
 const StepCells = ({
@@ -29,7 +28,7 @@ const StepCells = ({
   const { time, feelsLike, windGust } = step;
   const columns = useColumns();
   const season = repeatedHour(time);
-  const Gust = isStrongGust(windGust) ? Chip : Footnote;
+  const Gust = isStrongGust(windGust) ? StrongGust : Footnote;
   return (
     <>
       <Cell $grow={columns.time}>

@@ -17,7 +17,12 @@ import { Cell, HeadCell, Table, TableHead, TableRow } from '../common/Table';
 
 const yearOf = (date: string) => date.slice(0, 4);
 
-const RECORD = { ...CHIP, paddingVertical: SPACE.hair };
+const AS_RECORD = {
+  testID: 'record',
+  $tone: 'onBright',
+  $weight: 'bold',
+  style: { ...CHIP, paddingVertical: SPACE.hair },
+} as const;
 
 export const EarlierYears = ({
   station,
@@ -54,18 +59,9 @@ export const EarlierYears = ({
   };
   const extreme = (value: number, isRecord: boolean, fill: Colour) => (
     <Cell>
-      {isRecord ? (
-        <BodyText
-          style={RECORD}
-          testID="record"
-          $fill={fill}
-          $tone="onBright"
-          $weight="bold">
-          {format.temperature(value, 1)}
-        </BodyText>
-      ) : (
-        <BodyText>{format.temperature(value, 1)}</BodyText>
-      )}
+      <BodyText {...(isRecord && { ...AS_RECORD, $fill: fill })}>
+        {format.temperature(value, 1)}
+      </BodyText>
     </Cell>
   );
   const heads = [

@@ -6,10 +6,10 @@ import { useFormat } from '@hooks/store';
 import { useResource } from '@hooks/useResource';
 import { IconButton } from '../common/buttons';
 import { CardStatus } from '../common/CardStatus';
-import { Fill, Row } from '../common/layout';
+import { Row } from '../common/layout';
 import { ValueRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { Caption, Heading } from '../common/text';
+import { Heading } from '../common/text';
 
 interface Props {
   station: Station;
@@ -21,14 +21,10 @@ export const StationSheet = ({ station, onClose }: Props) => {
   const { t } = format;
   const now = useHour();
   const reading = useResource('roadReading', station.code);
-  const kind = station.type === 'road' ? 'roadStation' : 'weatherStation';
   return (
     <Sheet testID="station-sheet" onClose={onClose}>
       <Row>
-        <Fill>
-          <Heading>{stationName(station, format)}</Heading>
-          <Caption>{t(`maps.${kind}`)}</Caption>
-        </Fill>
+        <Heading $flex="fill">{stationName(station, format)}</Heading>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
       <CardStatus of={reading} height={114} />

@@ -10,7 +10,6 @@ export const CHIP = {
 /** Marks a danger in the forecast. It is no warning, so it has no level's colour. */
 export const Chip = (props: TextOptions) => (
   <Footnote
-    testID="strong-gust"
     $tone="onTitle"
     $fill="title"
     $weight="bold"

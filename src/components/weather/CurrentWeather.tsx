@@ -26,13 +26,18 @@ interface Props {
   weather: PlaceWeather;
 }
 
-const Observed = ({ place, current }: { place: Place; current: Current }) => {
+const Observation = ({ place, weather: { current, readings } }: Props) => {
   const format = useFormat();
   const now = useHour();
-  const { point } = current.temperature;
   const daylight = useClock((minute) =>
-    isDaylight(current.old ? point.time : minute, place)
+    isDaylight(current?.old ? current.temperature.point.time : minute, place)
   );
+  if (readings.loading) return <Skeleton height={124} width={220} />;
+  if (!current) {
+    const caption = readings.failure ? '' : format.t('home.noObservation');
+    return <Headline testID="no-temperature" caption={caption} />;
+  }
+  const { point } = current.temperature;
   const recent = dateOf(point.time) === dateOf(now) ? 'observed' : 'observedOn';
   const when = format.t(`home.${current.old ? 'observedOld' : recent}`, {
     time: format.moment(point.time, now),
@@ -49,21 +54,6 @@ const Observed = ({ place, current }: { place: Place; current: Current }) => {
         caption={`${when} · ${stationLabel(current.temperature, format)}`}
       />
     </Ground>
-  );
-};
-
-const Observation = ({ place, weather: { current, readings } }: Props) => {
-  const { t } = useFormat();
-  if (current) return <Observed place={place} current={current} />;
-  if (readings.loading) return <Skeleton height={124} width={220} />;
-  return (
-    <Headline
-      testID="no-temperature"
-      temperature={null}
-      condition={null}
-      daylight
-      caption={readings.failure ? '' : t('home.noObservation')}
-    />
   );
 };
 

@@ -18,6 +18,7 @@ import { Chip } from './Chip';
 import { DegreeRange } from './Degrees';
 import { PrecipBar } from './PrecipBar';
 import { WeatherSymbol } from './WeatherSymbol';
+import { StrongGust } from './wind';
 
 export const DAY_ROW_HEIGHT = 64;
 
@@ -114,9 +115,9 @@ export const DayRow = memo(
           <Chips $wrap $gap="xs">
             {day.icy && <Chip testID="ice">{t('forecast.ice')}</Chip>}
             {isGusty && (
-              <Chip>
+              <StrongGust>
                 {t('forecast.gusts', { value: format.wind(day.maxGust) })}
-              </Chip>
+              </StrongGust>
             )}
           </Chips>
         )}

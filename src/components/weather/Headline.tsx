@@ -8,10 +8,10 @@ import { Caption, Display, Footnote, Lead } from '../common/text';
 import { WeatherSymbol } from './WeatherSymbol';
 
 interface Props {
-  temperature: number | null;
+  temperature?: number | null;
   feelsLike?: number | null;
-  condition: Condition | null;
-  daylight: boolean;
+  condition?: Condition | null;
+  daylight?: boolean;
   caption: string;
   testID: string;
 }
@@ -24,7 +24,7 @@ export const Headline = ({
   temperature,
   feelsLike,
   condition,
-  daylight,
+  daylight = true,
   caption,
   testID,
 }: Props) => {

@@ -12,8 +12,7 @@ import { Spoken } from '../common/Spoken';
 import { BodyText, Footnote } from '../common/text';
 import { isFrost } from './Degrees';
 import { WeatherSymbol } from './WeatherSymbol';
-import { Chip } from './Chip';
-import { WindArrow } from './wind';
+import { StrongGust, WindArrow } from './wind';
 
 // Forty-eight columns change with each place, so they are plain views.
 const WIND: ViewStyle = {
@@ -79,7 +78,7 @@ export const StripHour = memo(({ step, place, startsDay, style }: Props) => {
         <WindArrow of={step} />
         <Footnote>{format.windValue(step.windSpeed)}</Footnote>
         {isStrongGust(windGust) && (
-          <Chip>{`(${format.windValue(windGust)})`}</Chip>
+          <StrongGust>{`(${format.windValue(windGust)})`}</StrongGust>
         )}
       </View>
       {precip !== 0 && (

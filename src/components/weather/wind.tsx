@@ -1,6 +1,8 @@
 import type { WeatherPoint } from '@domain/model';
 import { useFormat } from '@hooks/store';
 import { Icon } from '../common/Icon';
+import type { TextOptions } from '../common/text';
+import { Chip } from './Chip';
 
 /** Points the way the wind blows; LHMT gives where it comes from. */
 export const WindArrow = ({ of }: { of: WeatherPoint | undefined }) => {
@@ -16,3 +18,7 @@ export const WindArrow = ({ of }: { of: WeatherPoint | undefined }) => {
     )
   );
 };
+
+export const StrongGust = (props: TextOptions) => (
+  <Chip testID="strong-gust" {...props} />
+);

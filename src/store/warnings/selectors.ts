@@ -7,7 +7,7 @@ import {
 import { isAtSeaBy } from '@domain/warnings/areas';
 import type { Alert } from '@domain/warnings/bulletin';
 import { areasOf } from '@domain/warnings/sections';
-import { timelineOf, warningsOf } from '@domain/warnings/timeline';
+import { isImminent, timelineOf, warningsOf } from '@domain/warnings/timeline';
 import type { Check } from '@domain/warnings/verdict';
 import { isOlderThan } from '@utils/clock';
 import { selectShownPlace } from '../places/selectors';
@@ -57,12 +57,15 @@ export const selectCheck = createSelector(
   })
 );
 
-export const selectShownTimeline = createSelector(
+/** The worst of the shown place's warnings that are on, or soon will be. */
+export const selectShownLevel = createSelector(
   selectAlerts,
   selectShownPlace,
   selectLastTurn,
   (alerts, userPlace, now) =>
-    userPlace ? timelineOf(alerts, userPlace, now) : []
+    (userPlace ? timelineOf(alerts, userPlace, now) : []).find((warning) =>
+      isImminent(warning, now)
+    )?.level
 );
 
 export const selectShownSeaWarning = createSelector(
