@@ -2,6 +2,7 @@
 import { HOUR } from '@config/durations';
 import storedV1 from '../fixtures/stored-v1.json';
 import storedV2 from '../fixtures/stored-v2.json';
+import storedV3 from '../fixtures/stored-v3.json';
 import { createPhone, NOW, pass } from './app';
 
 const phoneWith = (stored) =>
@@ -54,9 +55,19 @@ test('release 1.1.0’s records and weather open whole', async () => {
     );
 });
 
+test('release 1.2.0’s records and warnings open whole', async () => {
+  const app = await phoneWith(storedV3).launch();
+  expect(Object.keys(recordsIn(storedV3))).toHaveLength(6);
+  expect(app.getState()).toMatchObject(recordsIn(storedV3));
+  expect(app.resource('warnings')).toMatchObject(
+    storedV3['live:cache:warnings:all']
+  );
+});
+
 test.each([
   ['1.0.0', storedV1],
   ['1.1.0', storedV2],
+  ['1.2.0', storedV3],
 ])('a storm that release %s told of is not told again', async (_, stored) => {
   const phone = phoneWith(stored);
   const app = await phone.launch();
