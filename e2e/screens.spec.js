@@ -98,6 +98,30 @@ test.describe('by touch', () => {
   });
 });
 
+test('a long list of results fills the screen, and scrolls to its last row', async ({
+  open,
+  page,
+}) => {
+  const app = await open({
+    prepare: ({ lhmt }) => {
+      const [town] = lhmt.places;
+      for (let index = 10; index < 60; index++)
+        lhmt.places = [
+          ...lhmt.places,
+          { ...town, code: `ezeras-${index}`, name: `Ežeras ${index}` },
+        ];
+    },
+  });
+  await app.tap('choose-place');
+  await app.id('search-input').fill('ezer');
+  await expect(app.id('search-result-ezeras-20')).toBeInViewport();
+  await app.id('search-results').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(app.id('search-result-ezeras-59')).toBeAttached();
+  await app.tap('search-result-ezeras-59');
+  await expect(app.id('place-name')).toHaveText('Ežeras 59');
+});
+
 test('a new query starts at the top of the list', async ({ open, page }) => {
   await page.setViewportSize({ width: 390, height: 400 });
   const app = await open();

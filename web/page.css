@@ -39,11 +39,12 @@ body,
 /* A window wider than a tablet's shows the app at a phone's width. */
 @media (min-width: 900px) {
   body {
-    background: #dce9fa;
+    background: #e4e6eb;
   }
   #root {
     width: 420px;
     margin: auto;
+    box-shadow: 0 0 0 1px #8d94a566;
   }
 }
 @media (min-width: 900px) and (prefers-color-scheme: dark) {

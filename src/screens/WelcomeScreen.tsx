@@ -20,7 +20,7 @@ const Sky = styled(Fill)<{ $inset: number }>(({ theme, $inset }) => ({
 }));
 const Name = styled(Brand)({ paddingTop: SPACE.l, textAlign: 'center' });
 // The picture gives way first, and then the text scrolls: the buttons stay in view.
-const Scene = styled.View({ flexGrow: 1, minHeight: 44 });
+const Scene = styled.View({ flexGrow: 1, minHeight: 12, marginTop: 32 });
 const Street = styled.View<{ $inset: number }>(({ theme, $inset }) => ({
   flexShrink: 1,
   marginTop: -1,

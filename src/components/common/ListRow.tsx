@@ -5,7 +5,7 @@ import { SPACE } from '@assets/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { BodyText, Caption } from './text';
-import { TouchableRow, type TouchableProps } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   /** Drawn at the row's end. */
@@ -19,10 +19,11 @@ interface Props extends Omit<TouchableProps, 'children'> {
 /** The height of a row with a detail, at the usual text size. */
 export const TWO_LINE_ROW = 56;
 
-const Ruled = styled(TouchableRow)(({ theme }) => ({
+const Ruled = styled(Touchable)(({ theme }) => ({
+  flexDirection: 'row',
+  alignItems: 'center',
   flexWrap: 'wrap',
   alignContent: 'center',
-  gap: 0,
   columnGap: SPACE.m,
   minHeight: 52,
   paddingVertical: SPACE.s,

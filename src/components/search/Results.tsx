@@ -9,7 +9,7 @@ import { placeDetail } from '@domain/wording/places';
 import { useFormat } from '@hooks/store';
 import { useScrollReset } from '@hooks/useScrollReset';
 import { COLUMN } from '../common/layout';
-import { ListRow } from '../common/ListRow';
+import { ListRow, TWO_LINE_ROW } from '../common/ListRow';
 import { ResultRow, type OnPick } from './PlaceRow';
 
 // Edge to edge, Android no longer resizes the window for the keyboard.
@@ -28,6 +28,13 @@ export const Results = memo(({ results, instead, onPick }: Props) => {
   const [scrolled, setScrolled] = useState<Place[]>();
   const [unfolded, setUnfolded] = useState({ results, cities: [] as string[] });
   const cities = unfolded.results === results ? unfolded.cities : [];
+
+  const rows = resultRows(results, cities);
+  // Room for the rows not yet drawn, so that a first flick is not cut short.
+  const room = {
+    minHeight: rows.length * TWO_LINE_ROW,
+    paddingBottom: bottom + SPACE.l,
+  };
 
   const row = ({ item }: { item: Row }) =>
     'place' in item ? (
@@ -51,7 +58,7 @@ export const Results = memo(({ results, instead, onPick }: Props) => {
       <FlatList
         ref={useScrollReset<FlatList>(results)}
         testID="search-results"
-        data={resultRows(results, cities)}
+        data={rows}
         renderItem={row}
         // Keyed by position, so that a keystroke rewrites the rows and makes none anew.
         keyExtractor={(_, index) => String(index)}
@@ -63,7 +70,7 @@ export const Results = memo(({ results, instead, onPick }: Props) => {
           event.nativeEvent.contentOffset.y > 0 && setScrolled(results)
         }
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[COLUMN, { paddingBottom: bottom + SPACE.l }]}
+        contentContainerStyle={[COLUMN, room]}
       />
     </AboveKeyboard>
   );
