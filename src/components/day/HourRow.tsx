@@ -15,15 +15,14 @@ import { WeatherSymbol } from '../weather/WeatherSymbol';
 import { StrongGust, WindArrow } from '../weather/wind';
 import { useColumns } from './useColumns';
 
-const StepCells = ({
-  step,
-  place,
-  isNow,
-}: {
-  step: Step;
+interface Props {
+  row: TableHour;
   place: Place;
+  striped: boolean;
   isNow: boolean;
-}) => {
+}
+
+const StepCells = ({ step, place, isNow }: Props & { step: Step }) => {
   const format = useFormat();
   const { time, feelsLike, windGust } = step;
   const columns = useColumns();
@@ -67,14 +66,8 @@ const StepCells = ({
   );
 };
 
-interface Props {
-  row: TableHour;
-  place: Place;
-  striped: boolean;
-  isNow: boolean;
-}
-
-export const HourRow = memo(({ row, place, striped, isNow }: Props) => {
+export const HourRow = memo((props: Props) => {
+  const { row, striped, isNow } = props;
   const format = useFormat();
   const { t } = format;
   const columns = useColumns();
@@ -91,7 +84,7 @@ export const HourRow = memo(({ row, place, striped, isNow }: Props) => {
         step?.observed && t('forecast.observed'),
       ])}>
       {step ? (
-        <StepCells step={step} place={place} isNow={isNow} />
+        <StepCells step={step} {...props} />
       ) : (
         <Cell $grow={columns.closing}>
           <Caption $flex="fill" $align="right">

@@ -1,3 +1,4 @@
+import type { Day } from '@domain/weather/days';
 import { rangeJoint } from '@domain/wording/formatter';
 import { useFormat } from '@hooks/store';
 import { round } from '@utils/numbers';
@@ -11,13 +12,7 @@ export const Degrees = ({ value }: { value: number | null }) => {
   return isFrost(value) ? <Span $tone="water">{text}</Span> : text;
 };
 
-export const DegreeRange = ({
-  min,
-  max,
-}: {
-  min: number | null;
-  max: number | null;
-}) => (
+export const DegreeRange = ({ min, max }: Pick<Day, 'min' | 'max'>) => (
   <>
     <Degrees value={min} />
     {rangeJoint(min, max)}

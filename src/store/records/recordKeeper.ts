@@ -58,14 +58,8 @@ export const createRecordKeeper = (
     const writing = isUsers(ledger)
       ? insist(key, text)
       : storage.setItem(key, text);
-    if (
-      await within(
-        writing.then(() => true),
-        RECORD_PATIENCE,
-        false
-      )
-    )
-      return;
+    const written = writing.then(() => true);
+    if (await within(written, RECORD_PATIENCE, false)) return;
     const { onDisk } = ledger;
     const repeatLaterWrite = () => {
       if (ledger.onDisk === onDisk) return;

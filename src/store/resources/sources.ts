@@ -27,7 +27,7 @@ export interface Source<Arg, Value> {
   maxAge: number;
   /** A value's own, shorter limit. */
   maxAgeOf?(value: Value, fetchedAt: number): number;
-  /** The most entries kept on disk. */
+  /** The most entries kept, on disk and in memory. */
   limit: number;
   needsStations?(arg: Arg): boolean;
   fetch(arg: Arg, context: Context<Value>): Promise<Value>;
@@ -35,22 +35,13 @@ export interface Source<Arg, Value> {
   merge?(reply: Value, known: Value): Value;
 }
 
-const single = <Value>(
-  source: Omit<Source<null, Value>, 'id' | 'limit'>
-): Source<null, Value> => ({
-  ...source,
-  id: () => 'all',
-  limit: 1,
-});
-
-const perCode = <Value>(
-  source: Omit<Source<string, Value>, 'id'>
-): Source<string, Value> => ({
-  ...source,
-  id: (code) => code,
-});
-
 const keyed = <Arg, Value>(source: Source<Arg, Value>) => source;
+
+const single = <Value>(source: Omit<Source<null, Value>, 'id' | 'limit'>) =>
+  keyed<null, Value>({ ...source, id: () => 'all', limit: 1 });
+
+const perCode = <Value>(source: Omit<Source<string, Value>, 'id'>) =>
+  keyed<string, Value>({ ...source, id: (code) => code });
 
 /** An older reply never replaces a newer one, and nor does one from the future. */
 const newerBy =
