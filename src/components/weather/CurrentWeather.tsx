@@ -3,10 +3,7 @@ import { SPACE } from '@assets/theme';
 import { isLithuanian, type Place } from '@domain/model';
 import { isDaylight } from '@domain/sky';
 import { conditionOf } from '@domain/weather/conditions';
-import {
-  feelsLikeOf,
-  type CurrentWeather as Current,
-} from '@domain/weather/current';
+import { feelsLikeOf } from '@domain/weather/current';
 import { currentStep } from '@domain/weather/steps';
 import { stationLabel } from '@domain/wording/places';
 import { useClock, useHour } from '@hooks/clock';
