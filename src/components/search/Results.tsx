@@ -62,7 +62,7 @@ export const Results = memo(({ results, instead, onPick }: Props) => {
         renderItem={row}
         // Keyed by position, so that a keystroke rewrites the rows and makes none anew.
         keyExtractor={(_, index) => String(index)}
-        ListEmptyComponent={instead}
+        ListHeaderComponent={instead}
         // While the user types, only the rows above the keyboard are worth drawing.
         initialNumToRender={7}
         windowSize={scrolled === results ? 7 : 1}
