@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
@@ -14,7 +15,7 @@ import { Card, Fill, Row, Stack } from '../common/layout';
 import { SectionHead } from '../common/SectionHead';
 
 /** The lit limb is a half circle and the terminator half an ellipse. */
-const MoonDisc = ({ cycle }: { cycle: number }) => {
+const MoonDisc = memo(({ cycle }: { cycle: number }) => {
   const { colours } = useTheme();
   const waxing = cycle < 0.5;
   const bulge = Math.cos(2 * Math.PI * cycle);
@@ -28,7 +29,7 @@ const MoonDisc = ({ cycle }: { cycle: number }) => {
       </Svg>
     </View>
   );
-};
+});
 
 const Tiles = styled(Row)({ alignItems: 'stretch' });
 const Tile = styled(Card).attrs({ $fill: 'tinted' } as const)(({ theme }) => ({

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { feastsOn, nameDaysOn } from '@domain/calendar';
 import { useFormat } from '@hooks/store';
 import { ListRow } from '../common/ListRow';
 
-export const TodayLinks = ({ today }: { today: string }) => {
+export const TodayLinks = memo(({ today }: { today: string }) => {
   const { t, language } = useFormat();
   const holidays = feastsOn(today).filter(({ kind }) => kind === 'holiday');
   const names = [t('calendar.nameDays'), nameDaysOn(today)];
@@ -32,4 +33,4 @@ export const TodayLinks = ({ today }: { today: string }) => {
       />
     </View>
   );
-};
+});
