@@ -27,11 +27,11 @@ const findFaults = async () => {
       .map(describe),
     clipped: shown('[dir=auto]')
       .filter((text) => !text.closest('[data-testid=hourly-strip]'))
-      .filter(
-        (text) =>
-          text.scrollWidth > text.clientWidth + 1 ||
-          text.getBoundingClientRect().right > innerWidth + 1
-      )
+      .filter((text) => {
+        const { left, right } = text.getBoundingClientRect();
+        const isCut = text.scrollWidth > text.clientWidth + 1;
+        return isCut || left < 0 || right > innerWidth + 1;
+      })
       .map(describe),
   };
 };

@@ -250,4 +250,23 @@ test.describe('at 320 × 568 with 200% text', () => {
       (await row.getByText('Druskininkai').boundingBox()).height
     ).toBeLessThan(50);
   });
+
+  test('the map keeps its room, and a station’s sheet is whole', async ({
+    open,
+    page,
+  }) => {
+    await doubleTextSize(page);
+    const app = await open({ now: NOW });
+    await app.start();
+    await app.tap('tab-maps');
+    await app.tap('map-europe');
+    await app.id('europe-age').waitFor();
+    const { height } = await app.id('map-page').boundingBox();
+    expect(height).toBeGreaterThan(150);
+    await app.tap('map-roads');
+    await app.map().locator('.pin').first().click();
+    await expect(
+      app.id('station-sheet').getByText('Nėra duomenų')
+    ).toBeInViewport(inFull);
+  });
 });

@@ -52,7 +52,8 @@ const textOf = (variant: Variant, role?: 'heading') =>
       ...props
     }: TextOptions) => {
       const theme = useTheme();
-      const limit = props.maxFontSizeMultiplier ?? Infinity;
+      const ownLimit = props.maxFontSizeMultiplier ?? Infinity;
+      const limit = Math.min(theme.maxFontScale, ownLimit);
       const scale = Math.min(theme.ownFontScale, limit);
       const look = lookOf(theme, TEXT[variant], scale, $tone, $weight);
       const own = ($align ?? $flex ?? $fill ?? style) && [
@@ -65,7 +66,7 @@ const textOf = (variant: Variant, role?: 'heading') =>
         <Text
           role={role}
           {...props}
-          maxFontSizeMultiplier={Math.min(theme.maxFontScale, limit)}
+          maxFontSizeMultiplier={limit}
           style={own ? [look, own] : look}
         />
       );

@@ -10,8 +10,8 @@ const NEAR_TOWN =
 const FLAG = 'M142 210v-34h2v2h20v13h-20v19z';
 const CLOUD = 'M36 200a16 16 0 0 1 4-31 24 24 0 0 1 46-6 19 19 0 0 1 10 37z';
 
-/** Level ground, for a window wider than the town. */
-const plainFrom = (y: number) => `M-2000 400V${y}h4400V400z`;
+/** Level ground, for a window wider than the town, however small that is drawn. */
+const plainFrom = (y: number) => `M-9000 400V${y}h18400V400z`;
 
 const Behind = styled.View(COVER);
 

@@ -34,12 +34,12 @@ const Editor = styled(Row)(({ theme }) => ({
   borderBottomWidth: 1,
   borderBottomColor: theme.colours.hairline,
 }));
-const BesideButtons = styled(ListRow)({
+const BesideButtons = styled(ListRow)(({ theme }) => ({
   flexGrow: 1,
   flexShrink: 1,
-  flexBasis: 150,
+  flexBasis: 120 * theme.fontScale,
   borderBottomWidth: 0,
-});
+}));
 
 // In line with the row that has the check mark.
 const UNDER_CHECK = { paddingLeft: ICON_SIZE + SPACE.m };
