@@ -22,6 +22,8 @@ test.each([
   ['Kauno', '[Kaun]as | Kauno m. sav.'],
   ['Вильнюс', '[Vilnius] | Vilniaus m. sav.'],
   ['Memel', 'Klaipėda | Klaipėdos m. sav.'],
+  ['savaitgaliui palangoje', '[Palang]a | Palangos m. sav.'],
+  ['Trakuose kitą savaitę', '[Trak]ai | Trakų r. sav.'],
   ['', 'Kaunas | Kauno m. sav.'],
 ])('"%s" marks %s', (query, expected) => {
   const texts = expected.replace(/[[\]]/g, '').split(' | ');

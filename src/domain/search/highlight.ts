@@ -4,9 +4,12 @@ import { sound } from './spelling';
 
 // A forgiven word is marked as far as it agrees, if that is this far.
 const MIN_AGREEING_LETTERS = 3;
+// No case ending adds more, so anything longer is another word.
+const MAX_ADDED_LETTERS = 3;
 
 const agreeingLetters = (word: string, typed: string) => {
   if (sound(word) === sound(typed)) return word.length;
+  if (typed.length > word.length + MAX_ADDED_LETTERS) return 0;
   let count = 0;
   while (count < typed.length && word[count] === typed[count]) count++;
   return count === typed.length || count >= MIN_AGREEING_LETTERS ? count : 0;
