@@ -91,6 +91,7 @@ test('after an hour of failures the newest frame is marked old, with a retry', a
   app.hasRadarFrame = () => false;
   await app.skip(60 * MINUTE);
   await expect(app.id('radar-old')).toHaveText(/\(12:00\) is old\.Try again/);
+  await expect(app.id('radar-time')).toHaveCSS('color', 'rgb(184, 2, 24)');
   await expect(rain(app)).toBeVisible();
   app.hasRadarFrame = () => true;
   await app.id('radar-old').getByRole('button').click();

@@ -1,5 +1,4 @@
-import { styled } from 'styled-components/native';
-import { FONTS } from '@assets/theme';
+import { useTheme } from 'styled-components/native';
 import { TOUCH_TARGET } from '@assets/theme';
 import type { Place } from '@domain/model';
 import { placeName } from '@domain/wording/places';
@@ -16,15 +15,12 @@ import { RadarKey } from './RadarKey';
 import { TimeSlider } from './TimeSlider';
 
 // One width, with "yesterday" or without, so that the slider keeps its own.
-const Time = styled(BodyText)(({ theme }) => ({
-  width: 74 * theme.fontScale,
-  textAlign: 'center',
-  fontFamily: FONTS.bold,
-}));
+const TIME_WIDTH = 74;
 
 export const RadarMap = ({ place }: { place: Place }) => {
   const format = useFormat();
   const { t, moment } = format;
+  const { fontScale } = useTheme();
   const now = useHour();
   const radar = useRadar();
   const { time, stalledAt, playing } = radar;
@@ -69,11 +65,14 @@ export const RadarMap = ({ place }: { place: Place }) => {
             onPress={radar.togglePlaying}
           />
           <TimeSlider radar={radar} spokenTime={moment(time, now)} />
-          <Time
+          <BodyText
             testID="radar-time"
+            style={{ width: TIME_WIDTH * fontScale }}
+            $align="center"
+            $weight="bold"
             $tone={stalledAt === undefined ? 'text' : 'alert'}>
             {moment(time, now)}
-          </Time>
+          </BodyText>
         </Row>
       )}
       {(time !== undefined || !radar.failed) && <RadarKey />}
