@@ -21,7 +21,8 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-type Values = Record<string, unknown> & { count?: number };
+type Value = string | number | null | undefined;
+type Values = Record<string, Value> & { count?: number };
 
 export type Translate = (key: ParseKeys, values?: Values) => string;
 
@@ -35,7 +36,7 @@ export const translatorFor = (language: 'lt' | 'en'): Translate => {
       i18n.getResource(language, 'translation', key),
     { maxSize: 1000 }
   );
-  return (key, values) => {
+  const translate: Translate = (key, values) => {
     const form =
       values?.count !== undefined && PLURAL_FORM[language](values.count);
     const text = (form && textOf(`${key}_${form}`)) || (textOf(key) ?? key);
@@ -43,6 +44,13 @@ export const translatorFor = (language: 'lt' | 'en'): Translate => {
       ? i18n.services.interpolator.interpolate(text, values, language, {})
       : text;
   };
+  // Hours and places say the same few phrases over and over.
+  const phraseOf = weakMapMemoize(
+    (key: ParseKeys, values: string) => translate(key, JSON.parse(values)),
+    { maxSize: 1000 }
+  );
+  return (key, values) =>
+    values ? phraseOf(key, JSON.stringify(values)) : translate(key);
 };
 
 /** The texts that come as lists, such as the names of months. */

@@ -1,23 +1,27 @@
 // The one Vilnius clock. Instants are epoch milliseconds and dates are
 // "YYYY-MM-DD" in Vilnius, whatever zone the device is in.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import moment from 'moment-timezone/moment-timezone';
 import vilnius from '@assets/data/vilniusZone.json';
 import { DAY, HOUR, MINUTE } from '@config/durations';
 
 const zone = new moment.tz.Zone(vilnius.packed);
 
-/** The instant at which UTC reads what Vilnius does at `time`. */
-const wallClock = (time: number) => time - zone.utcOffset(time) * MINUTE;
+/** What a Vilnius clock reads at `time`. Every place asks about the same hours. */
+const wallClock = weakMapMemoize(
+  (time: number) =>
+    new Date(time - zone.utcOffset(time) * MINUTE).toISOString(),
+  { maxSize: 1000 }
+);
 
 const utcMidnight = (date: string) => Date.parse(`${date}T00:00:00Z`);
 
 export const utcDateOf = (time: number) =>
   new Date(time).toISOString().slice(0, 10);
 
-export const dateOf = (time: number) => utcDateOf(wallClock(time));
+export const dateOf = (time: number) => wallClock(time).slice(0, 10);
 
-export const clockTime = (time: number) =>
-  new Date(wallClock(time)).toISOString().slice(11, 16);
+export const clockTime = (time: number) => wallClock(time).slice(11, 16);
 
 /** Which of the two it is, for the hour that the clock change repeats. */
 export const repeatedHour = (time: number) => {
@@ -26,8 +30,7 @@ export const repeatedHour = (time: number) => {
   return clock === wallClock(time - HOUR) ? 'winter' : null;
 };
 
-export const hourOf = (time: number) =>
-  Math.floor((wallClock(time) % DAY) / HOUR);
+export const hourOf = (time: number) => Number(wallClock(time).slice(11, 13));
 
 export const startOfHour = (time: number) => Math.floor(time / HOUR) * HOUR;
 
