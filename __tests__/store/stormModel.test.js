@@ -1,4 +1,5 @@
 // The rule, and the store around it, against histories whose truth is known.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { HOUR } from '@config/durations';
 import { LEVELS } from '@domain/model';
 import { userPlaceOf } from '@domain/places/userPlace';
@@ -20,6 +21,10 @@ const DOUBTS = {
   'stray row': [{ cause: 'Unknown area', phenomenon: 'flood' }],
 };
 
+// Matching names would take longer than the rule itself.
+const areaNamed = weakMapMemoize((name) => ({ code: areaCode('', name) }));
+const placeCoded = weakMapMemoize((code) => userPlaceOf(town(code)));
+
 const soundsByRule = ({ saved, checks }) => {
   let bulletin = { alerts: [], doubts: [] };
   let record = [];
@@ -32,14 +37,14 @@ const soundsByRule = ({ saved, checks }) => {
       endsAt: to,
       noStart: from === null,
       noEnd: false,
-      areas: areas.map((name) => ({ code: areaCode('', name) })),
+      areas: areas.map((name) => areaNamed(name)),
     }));
     bulletin = updateBulletin(
       { alerts, doubts: DOUBTS[fault] ?? [] },
       bulletin,
       at
     );
-    const places = [here, ...saved].map((code) => userPlaceOf(town(code)));
+    const places = [here, ...saved].map((code) => placeCoded(code));
     const { news, told } = findNews(bulletin.alerts, places, record, at);
     const sounds = unique(news.map(({ phenomenon }) => phenomenon)).sort();
     const said = alerts.filter(({ phenomenon }) => sounds.includes(phenomenon));
