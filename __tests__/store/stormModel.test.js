@@ -21,7 +21,7 @@ const DOUBTS = {
   'stray row': [{ cause: 'Unknown area', phenomenon: 'flood' }],
 };
 
-// Matching names would take longer than the rule itself.
+// Matched once, since 12,000 checks name the same few.
 const areaNamed = weakMapMemoize((name) => ({ code: areaCode('', name) }));
 const placeCoded = weakMapMemoize((code) => userPlaceOf(town(code)));
 
