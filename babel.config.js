@@ -16,5 +16,7 @@ module.exports = (api) => ({
       { alias, cwd: __dirname, extensions: ['.ts', '.tsx', '.js', '.json'] },
     ],
   ],
+  // Else React Native's Text and View search their props for symbols at every draw.
+  assumptions: { objectRestNoSymbols: true },
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 });
