@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ICONS, type IconName } from '@assets/glyphs';
 import { ICON_SIZE, type Colour } from '@assets/theme';
-import { Glyph, type GlyphProps } from './Glyph';
+import { drawGlyph, type GlyphOptions } from './Glyph';
 
-interface Props extends Pick<GlyphProps, 'style' | 'testID'> {
+interface Props extends Pick<GlyphOptions, 'style' | 'testID'> {
   name: IconName;
   size?: number;
   tone?: Colour;
@@ -12,15 +12,14 @@ interface Props extends Pick<GlyphProps, 'style' | 'testID'> {
 
 /** Decorative: whatever holds it carries the label. It grows with the text. */
 export const Icon = memo(
-  ({ name, size = ICON_SIZE, tone = 'title', ...props }: Props) => {
+  ({ name, size = ICON_SIZE, tone = 'title', style, testID }: Props) => {
     const { colours, fontScale } = useTheme();
-    return (
-      <Glyph
-        character={ICONS[name]}
-        size={size * Math.min(fontScale, 1.3)}
-        color={colours[tone]}
-        {...props}
-      />
-    );
+    return drawGlyph({
+      character: ICONS[name],
+      size: size * Math.min(fontScale, 1.3),
+      color: colours[tone],
+      style,
+      testID,
+    });
   }
 );

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { View } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
 import type { IconName } from '@assets/glyphs';
 import { SPACE } from '@assets/theme';
 import { Icon } from './Icon';
-import { Row } from './layout';
+import { Row, stylesByTheme } from './layout';
 import { BodyText, Caption } from './text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -19,22 +20,20 @@ interface Props extends Omit<TouchableProps, 'children'> {
 /** The height of a row with a detail, at the usual text size. */
 export const TWO_LINE_ROW = 56;
 
-const Ruled = styled(Touchable)(({ theme }) => ({
-  flexDirection: 'row',
-  alignItems: 'center',
-  flexWrap: 'wrap',
-  alignContent: 'center',
-  columnGap: SPACE.m,
-  minHeight: 52,
-  paddingVertical: SPACE.s,
-  borderBottomWidth: 1,
-  borderBottomColor: theme.colours.hairline,
-}));
-
-// With large text, what is at the row's end goes below, rather than break a word.
-const Words = styled.View(({ theme }) => ({
-  flex: 1,
-  minWidth: 100 * theme.fontScale,
+const stylesOf = stylesByTheme(({ colours, fontScale }) => ({
+  ruled: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: SPACE.m,
+    minHeight: 52,
+    paddingVertical: SPACE.s,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.hairline,
+  },
+  // With large text, what is at the row's end goes below, rather than break a word.
+  words: { flex: 1, minWidth: 100 * fontScale },
 }));
 
 export const ListRow = ({
@@ -43,18 +42,22 @@ export const ListRow = ({
   icon,
   trailingIcon,
   children,
+  style,
   ...props
-}: Props) => (
-  <Ruled {...props}>
-    {icon && <Icon name={icon} />}
-    <Words>
-      <BodyText>{title}</BodyText>
-      {detail ? <Caption>{detail}</Caption> : null}
-    </Words>
-    {children}
-    {trailingIcon && <Icon name={trailingIcon} size={20} />}
-  </Ruled>
-);
+}: Props) => {
+  const styles = stylesOf(useTheme());
+  return (
+    <Touchable style={[styles.ruled, style]} {...props}>
+      {icon && <Icon name={icon} />}
+      <View style={styles.words}>
+        <BodyText>{title}</BodyText>
+        {detail ? <Caption>{detail}</Caption> : null}
+      </View>
+      {children}
+      {trailingIcon && <Icon name={trailingIcon} size={20} />}
+    </Touchable>
+  );
+};
 
 const Pair = styled(Row)({ rowGap: 0 });
 

@@ -15,7 +15,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   repeats?: boolean;
 }
 
+const TARGET: ViewStyle = {
+  minHeight: TOUCH_TARGET,
+  minWidth: TOUCH_TARGET,
+  justifyContent: 'center',
+};
 const PRESSED = { opacity: 0.6 };
+const DISABLED = { opacity: 0.3 };
 
 let lastTap = { x: NaN, y: NaN, at: 0, repeats: false };
 
@@ -35,22 +41,24 @@ const isSecondTap = (event: GestureResponderEvent, repeats = false) => {
   return false;
 };
 
-const Dimming = ({ style, repeats, onPress, ...props }: TouchableProps) => (
+/** The one touch target: large enough for a thumb, and dimmed while pressed. */
+export const Touchable = ({
+  style,
+  repeats,
+  onPress,
+  ...props
+}: TouchableProps) => (
   <Pressable
     role="button"
     onPress={(event) => isSecondTap(event, repeats) || onPress?.(event)}
-    style={({ pressed }) => [style, pressed && PRESSED]}
+    style={({ pressed }) => [
+      TARGET,
+      style,
+      props.disabled ? DISABLED : pressed && PRESSED,
+    ]}
     {...props}
   />
 );
-
-/** The one touch target: large enough for a thumb, and dimmed while pressed. */
-export const Touchable = styled(Dimming)`
-  min-height: ${TOUCH_TARGET}px;
-  min-width: ${TOUCH_TARGET}px;
-  justify-content: center;
-  ${({ disabled }) => disabled && 'opacity: 0.3;'}
-`;
 
 export const TouchableRow = styled(Touchable)({
   flexDirection: 'row',

@@ -1,5 +1,13 @@
+import type { ViewStyle } from 'react-native';
 import { styled } from 'styled-components/native';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACE, type Colour } from '@assets/theme';
+import {
+  MAX_CONTENT_WIDTH,
+  RADIUS,
+  SPACE,
+  type Colour,
+  type Theme,
+} from '@assets/theme';
+import { memoizeWeakly } from '@utils/lists';
 
 export type Space = keyof typeof SPACE;
 
@@ -22,6 +30,11 @@ export const COVER = {
   bottom: 0,
   left: 0,
 } as const;
+
+/** For rows drawn many at a time: a styled component rebuilds its CSS at every draw. */
+export const stylesByTheme = <Name extends string>(
+  make: (theme: Theme) => Record<Name, ViewStyle>
+) => memoizeWeakly(make);
 
 export const Stack = styled.View<Spacing>`
   ${({ $gap = 's', $flex, $centred }) => `

@@ -10,52 +10,52 @@ import { spokenDay } from '@domain/wording/spoken';
 import { warningLabel } from '@domain/wording/warnings';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
-import { Row } from '../common/layout';
+import { Row, stylesByTheme } from '../common/layout';
 import { SpokenButton } from '../common/Spoken';
 import { BodyText, Caption, Footnote } from '../common/text';
 import { WarningBadge } from '../warnings/WarningBadge';
 import { Chip } from './Chip';
 import { DegreeRange } from './Degrees';
 import { PrecipBar } from './PrecipBar';
-import { WeatherSymbol } from './WeatherSymbol';
+import { SymbolInColumn } from './WeatherSymbol';
 import { StrongGust } from './wind';
 
 export const DAY_ROW_HEIGHT = 64;
 
-const Line = styled(SpokenButton)(({ theme }) => ({
-  flexDirection: 'row',
-  flexWrap: 'wrap',
-  alignItems: 'center',
-  alignContent: 'center',
-  justifyContent: 'space-between',
-  gap: SPACE.xs,
-  minHeight: DAY_ROW_HEIGHT,
-  paddingVertical: SPACE.s,
-  borderBottomWidth: 1,
-  borderBottomColor: theme.colours.hairline,
+const FIGURES = { marginLeft: 'auto', gap: SPACE.xs } as const;
+
+const stylesOf = stylesByTheme(({ colours, fontScale }) => ({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
+    minHeight: DAY_ROW_HEIGHT,
+    paddingVertical: SPACE.s,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.hairline,
+  },
+  // Each of the four holds its widest text, such as "−22° … −12°", so that every row breaks alike.
+  name: { minWidth: 74 * fontScale },
+  range: {
+    minWidth: 94 * fontScale,
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: 'center',
+  },
+  precip: { minWidth: 58 * fontScale, alignItems: 'flex-end' },
+  wind: { minWidth: 52 * fontScale },
+  beside: { ...FIGURES, flexDirection: 'row', alignItems: 'center' },
+  stacked: { ...FIGURES, alignItems: 'flex-end' },
+  corner: { position: 'absolute', top: -SPACE.s, right: -SPACE.s },
 }));
 
-// Each holds its widest text, such as "−22° … −12°", so that every row breaks alike.
-const WIDTHS = { name: 74, range: 94, precip: 58, wind: 52 };
+const Chips = styled(Row)({ width: '100%', justifyContent: 'flex-end' });
 
 /** Wind goes under precipitation where that keeps a row from wrapping. */
 const isStacked = (width: number) => width >= 300 && width < 375;
-
-const Slot = styled.View<{ $of: keyof typeof WIDTHS }>(({ theme, $of }) => ({
-  minWidth: WIDTHS[$of] * theme.fontScale,
-  ...($of !== 'name' && { alignItems: 'flex-end' }),
-  ...($of === 'range' && { flexGrow: 1, flexBasis: 0, alignItems: 'center' }),
-}));
-const Figures = styled(Row)<{ $stacked: boolean }>(({ $stacked }) => ({
-  marginLeft: 'auto',
-  ...($stacked && { flexDirection: 'column', alignItems: 'flex-end' }),
-}));
-const Chips = styled(Row)({ width: '100%', justifyContent: 'flex-end' });
-const Corner = styled.View({
-  position: 'absolute',
-  top: -SPACE.s,
-  right: -SPACE.s,
-});
 
 export const DayRow = memo(
   ({ day, warning }: { day: Day; warning?: Warning }) => {
@@ -63,54 +63,57 @@ export const DayRow = memo(
     const { t } = format;
     const navigation = useNavigation<StackNavigation<'Weather'>>();
     const now = useHour();
-    const width = useWindowDimensions().width / useTheme().fontScale;
+    const theme = useTheme();
+    const styles = stylesOf(theme);
+    const width = useWindowDimensions().width / theme.fontScale;
     const isGusty = isStrongGust(day.maxGust);
     return (
-      <Line
+      <SpokenButton
+        style={styles.line}
         testID={`day-${day.date}`}
         says={spokenDay(day, format, warning && warningLabel(warning, format))}
         onPress={() => navigation.navigate('Day', { date: day.date })}>
-        <Slot $of="name">
+        <View style={styles.name}>
           <BodyText $weight="bold" $tone="title">
             {format.dayName(day.date, now)}
           </BodyText>
           <Footnote>{format.dayMonth(day.date, 'monthsShort')}</Footnote>
-        </Slot>
+        </View>
         <View>
-          <WeatherSymbol
+          <SymbolInColumn
             condition={day.condition}
             daylight={day.daytime}
             size={40}
           />
           {warning && (
-            <Corner>
+            <View style={styles.corner}>
               <WarningBadge
                 testID={`badge-${warning.level}`}
                 level={warning.level}
                 size={20}
               />
-            </Corner>
+            </View>
           )}
         </View>
-        <Slot $of="range">
+        <View style={styles.range}>
           <BodyText $weight="bold">
             <DegreeRange min={day.min} max={day.max} />
           </BodyText>
           {day.coverage !== 'whole' && (
             <Footnote>{t(`forecast.${day.coverage}`)}</Footnote>
           )}
-        </Slot>
-        <Figures $gap="xs" $stacked={isStacked(width)}>
-          <Slot $of="precip">
+        </View>
+        <View style={isStacked(width) ? styles.stacked : styles.beside}>
+          <View style={styles.precip}>
             <Caption $tone={day.precip ? 'text' : 'secondary'}>
               {format.precip(day.precip, day.precipAtLeast)}
             </Caption>
             <PrecipBar hours={day.hourlyPrecip} />
-          </Slot>
-          <Slot $of="wind">
-            <Caption>{format.wind(day.maxWind)}</Caption>
-          </Slot>
-        </Figures>
+          </View>
+          <Caption $align="right" style={styles.wind}>
+            {format.wind(day.maxWind)}
+          </Caption>
+        </View>
         {(day.icy || isGusty) && (
           <Chips $wrap $gap="xs">
             {day.icy && <Chip testID="ice">{t('forecast.ice')}</Chip>}
@@ -121,7 +124,7 @@ export const DayRow = memo(
             )}
           </Chips>
         )}
-      </Line>
+      </SpokenButton>
     );
   }
 );

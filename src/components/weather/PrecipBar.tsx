@@ -1,38 +1,48 @@
 import { View } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { RADIUS } from '@assets/theme';
+import { stylesByTheme } from '../common/layout';
 
 // Millimetres an hour at which the next, heavier colour begins.
 const INTENSITIES = [0.3, 1, 2.5, 5, 10];
+const WIDTH = 52;
 
-const Bar = styled.View({
-  flexDirection: 'row',
-  width: 52,
-  height: 8,
-  borderRadius: RADIUS.field,
-  overflow: 'hidden',
-});
+/** Hours of one colour. Dry ones are the bar itself, and need no view. */
+type Run = { backgroundColor: string; left: number; width: number };
+const RUN = { position: 'absolute', height: '100%' } as const;
+
+const stylesOf = stylesByTheme(({ colours }) => ({
+  bar: {
+    width: WIDTH,
+    height: 8,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+    backgroundColor: colours.dryCell,
+  },
+}));
 
 /** A day's hours as cells, coloured by how hard it rains and grey where unknown. */
 export const PrecipBar = ({ hours }: { hours: (number | null)[] }) => {
-  const { colours, rain } = useTheme();
+  const theme = useTheme();
   const colourOf = (mm: number | null) => {
-    if (mm === null) return colours.unknownCell;
-    return mm === 0
-      ? colours.dryCell
-      : rain[INTENSITIES.filter((from) => mm >= from).length];
+    if (mm === null) return theme.colours.unknownCell;
+    return (
+      mm > 0 && theme.rain[INTENSITIES.filter((from) => mm >= from).length]
+    );
   };
-  const runs: { backgroundColor: string | undefined; flex: number }[] = [];
-  for (const backgroundColor of hours.map(colourOf)) {
+  const cell = WIDTH / hours.length;
+  const runs: Run[] = [];
+  hours.map(colourOf).forEach((backgroundColor, hour, colours) => {
     const last = runs[runs.length - 1];
-    if (last && last.backgroundColor === backgroundColor) last.flex++;
-    else runs.push({ backgroundColor, flex: 1 });
-  }
+    if (!backgroundColor) return;
+    if (last && backgroundColor === colours[hour - 1]) last.width += cell;
+    else runs.push({ backgroundColor, left: hour * cell, width: cell });
+  });
   return (
-    <Bar>
+    <View style={stylesOf(theme).bar}>
       {runs.map((run, index) => (
-        <View key={index} style={run} />
+        <View key={index} style={[RUN, run]} />
       ))}
-    </Bar>
+    </View>
   );
 };

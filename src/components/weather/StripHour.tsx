@@ -11,7 +11,7 @@ import { clockTime, dateOf, repeatedHour } from '@utils/clock';
 import { Spoken } from '../common/Spoken';
 import { BodyText, Footnote } from '../common/text';
 import { isFrost } from './Degrees';
-import { WeatherSymbol } from './WeatherSymbol';
+import { SymbolInColumn } from './WeatherSymbol';
 import { StrongGust, WindArrow } from './wind';
 
 // Forty-eight columns change with each place, so they are plain views.
@@ -66,7 +66,7 @@ export const StripHour = memo(({ step, place, startsDay, style }: Props) => {
           ? `${format.weekday(dateOf(time), 'weekdaysShort')}\u00a0${clockTime(time)}`
           : clockTime(time)}
       </Footnote>
-      <WeatherSymbol
+      <SymbolInColumn
         condition={conditionOf(step.conditionCode)}
         daylight={isDaylight(time, place)}
         size={SYMBOL_SIZE}

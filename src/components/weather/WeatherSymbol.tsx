@@ -4,7 +4,7 @@ import { useTheme } from 'styled-components/native';
 import { symbolLayers } from '@assets/glyphs';
 import { symbolOf, type Condition } from '@domain/weather/conditions';
 import { MISSING } from '@domain/wording/formatter';
-import { Glyph } from '../common/Glyph';
+import { drawGlyph } from '../common/Glyph';
 import { CENTRED } from '../common/layout';
 import { BodyText } from '../common/text';
 
@@ -14,26 +14,24 @@ interface Props {
   size: number;
 }
 
-const LAYER = { position: 'absolute', top: 0, left: 0 } as const;
-
-export const WeatherSymbol = memo(({ condition, daylight, size }: Props) => {
+/** For a column with no gaps, where each layer can be drawn back over the last. */
+export const SymbolInColumn = memo(({ condition, daylight, size }: Props) => {
   const { colours } = useTheme();
   const name = symbolOf(condition, daylight);
-  return (
-    <View aria-hidden style={[CENTRED, { width: size, height: size }]}>
-      {name ? (
-        symbolLayers(name).map(([role, character], index) => (
-          <Glyph
-            key={index}
-            character={character}
-            size={size}
-            color={colours[role]}
-            style={LAYER}
-          />
-        ))
-      ) : (
+  if (!name)
+    return (
+      <View aria-hidden style={[CENTRED, { width: size, height: size }]}>
         <BodyText $tone="secondary">{MISSING}</BodyText>
-      )}
-    </View>
-  );
+      </View>
+    );
+  return symbolLayers(name).map(([role, character], index) => {
+    const style = index > 0 ? { marginTop: -size } : undefined;
+    return drawGlyph({ character, size, color: colours[role], style }, index);
+  });
 });
+
+export const WeatherSymbol = (props: Props) => (
+  <View>
+    <SymbolInColumn {...props} />
+  </View>
+);
