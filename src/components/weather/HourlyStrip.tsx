@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
 import type { Place, WeatherPoint } from '@domain/model';
@@ -7,7 +7,7 @@ import { isStrongGust } from '@domain/weather/conditions';
 import { upcomingSteps } from '@domain/weather/steps';
 import { useHour } from '@hooks/clock';
 import { useAppSelector, useFormat } from '@hooks/store';
-import { useInViewFirst } from '@hooks/firstFrame';
+import { useAfterFirstFrame } from '@hooks/firstFrame';
 import { useScrollReset } from '@hooks/useScrollReset';
 import { dateOf, startOfHour } from '@utils/clock';
 import { Row, Stack } from '../common/layout';
@@ -15,6 +15,9 @@ import { Footnote } from '../common/text';
 import { stripHeight, StripHour } from './StripHour';
 
 const COLUMN_WIDTH = { calm: 62, gusty: 74 };
+// A phone draws later hours as they are scrolled towards. A browser's search and
+// screen reader read the page without scrolling, so there all are drawn.
+const SCREENS_DRAWN = Platform.OS === 'web' ? Infinity : 3;
 
 const Frame = styled(Stack)({ paddingVertical: SPACE.s });
 const Key = styled(Row)({ paddingHorizontal: SPACE.m });
@@ -34,12 +37,12 @@ export const HourlyStrip = memo(
       return { column: plain, ruled: { ...plain, ...rule } };
     }, [width, colours]);
     const inView = Math.ceil(useWindowDimensions().width / width);
-    const drawn = useInViewFirst(inView);
     const dates = steps.map(({ time }) => dateOf(time));
     const dateAt = (index: number) => dates[index] ?? dateOf(now);
     const startsDay = (index: number) => dateAt(index) !== dateAt(index - 1);
     // The column at the left edge, whose day stays named above the strip.
     const [first, setFirst] = useState(0);
+    const drawn = first + inView * (useAfterFirstFrame() ? SCREENS_DRAWN : 1);
     const wokeIn = useAppSelector((state) =>
       startOfHour(state.device.wokeAt || now)
     );
@@ -64,7 +67,10 @@ export const HourlyStrip = memo(
           role="group"
           accessibilityLabel={t('home.next48')}
           tabIndex={0}
-          contentContainerStyle={{ minHeight: stripHeight(steps, fontScale) }}
+          contentContainerStyle={{
+            minWidth: steps.length * width,
+            minHeight: stripHeight(steps, fontScale),
+          }}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) =>
