@@ -58,14 +58,14 @@ module.exports = {
     },
     {
       files: ['src/{components,screens,navigators,hooks}/**'],
-      excludedFiles: 'src/components/common/{Glyph,text}.tsx',
+      excludedFiles: 'src/components/common/{Glyph.tsx,styles.ts,text.tsx}',
       rules: {
         'no-restricted-imports': [
           'error',
           {
             name: 'react-native',
             importNames: ['StyleSheet', 'Text'],
-            message: 'Use styled-components and the variants in common/text.',
+            message: 'Use styled-components, common/styles and common/text.',
           },
         ],
       },

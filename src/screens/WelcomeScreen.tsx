@@ -1,11 +1,11 @@
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { RADIUS, SPACE } from '@assets/theme';
+import { SPACE } from '@assets/theme';
 import { BodyText, Brand, Heading } from '@components/common/text';
 import { PillButton, TextButton } from '@components/common/buttons';
 import { Icon } from '@components/common/Icon';
-import { Card, CENTRED, Fill } from '@components/common/layout';
+import { Card, Disc, Fill } from '@components/common/layout';
 import { StatusBars } from '@components/common/StatusBars';
 import { TextUpTo } from '@components/common/TextUpTo';
 import { TownIllustration } from '@components/location/TownIllustration';
@@ -36,14 +36,7 @@ const Question = styled(Card)({
   alignItems: 'center',
   gap: SPACE.m,
 });
-const Disc = styled.View(({ theme }) => ({
-  ...CENTRED,
-  width: 80,
-  height: 80,
-  marginTop: -56,
-  borderRadius: RADIUS.round,
-  backgroundColor: theme.colours.selected,
-}));
+const OnEdge = styled(Disc)({ marginTop: -56 });
 
 export const WelcomeScreen = () => {
   const { t } = useFormat();
@@ -60,9 +53,9 @@ export const WelcomeScreen = () => {
       </Scene>
       <Street $inset={bottom}>
         <Question $fill="bar">
-          <Disc>
+          <OnEdge $size={80} $fill="selected">
             <Icon name="pin" size={34} />
-          </Disc>
+          </OnEdge>
           <TextUpTo scale={1.5}>
             <Heading $align="center">{t('welcome.title')}</Heading>
             <ScrollView tabIndex={0} persistentScrollbar>

@@ -22,16 +22,19 @@ export const DayStepper = ({
   onNext,
 }: Props) => {
   const { t } = useFormat();
+  const button = (way: 'previous' | 'next', onPress?: () => void) => (
+    <IconButton
+      testID={`${way}-${unit}`}
+      repeats
+      icon={way}
+      label={t(LABELS[unit][way])}
+      disabled={!onPress}
+      onPress={onPress}
+    />
+  );
   return (
     <Row $gap="none">
-      <IconButton
-        testID={`previous-${unit}`}
-        repeats
-        icon="previous"
-        label={t(LABELS[unit].previous)}
-        disabled={!onPrevious}
-        onPress={onPrevious}
-      />
+      {button('previous', onPrevious)}
       <Heading
         $align="center"
         accessibilityLiveRegion="polite"
@@ -39,14 +42,7 @@ export const DayStepper = ({
         $flex="fill">
         {label}
       </Heading>
-      <IconButton
-        testID={`next-${unit}`}
-        repeats
-        icon="next"
-        label={t(LABELS[unit].next)}
-        disabled={!onNext}
-        onPress={onNext}
-      />
+      {button('next', onNext)}
     </Row>
   );
 };

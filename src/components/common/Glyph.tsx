@@ -1,7 +1,7 @@
 import { Platform, Text, type TextStyle } from 'react-native';
 import { GLYPH_FONT } from '@assets/theme';
 
-export interface GlyphOptions {
+export interface GlyphProps {
   character: string;
   size: number;
   color: string;
@@ -16,17 +16,19 @@ const content = (glyph: string) =>
   Platform.OS === 'web' ? { dataSet: { glyph } } : { children: glyph };
 
 /** One square picture from the app's own font. Screen readers pass over it. */
-export const drawGlyph = (
-  { character, size, color, style, testID }: GlyphOptions,
-  key?: number
-) => (
+export const Glyph = ({
+  character,
+  size,
+  color,
+  style,
+  testID,
+}: GlyphProps) => (
   <Text
-    key={key}
     aria-hidden
     accessible={false}
     allowFontScaling={false}
     testID={testID}
-    style={{ ...FONT, fontSize: size, lineHeight: size, color, ...style }}
+    style={[FONT, { fontSize: size, lineHeight: size, color }, style]}
     {...content(character)}
   />
 );

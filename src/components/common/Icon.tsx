@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ICONS, type IconName } from '@assets/glyphs';
 import { ICON_SIZE, type Colour } from '@assets/theme';
-import { drawGlyph, type GlyphOptions } from './Glyph';
+import { Glyph, type GlyphProps } from './Glyph';
 
-interface Props extends Pick<GlyphOptions, 'style' | 'testID'> {
+interface Props extends Pick<GlyphProps, 'style' | 'testID'> {
   name: IconName;
   size?: number;
   tone?: Colour;
@@ -12,14 +12,15 @@ interface Props extends Pick<GlyphOptions, 'style' | 'testID'> {
 
 /** Decorative: whatever holds it carries the label. It grows with the text. */
 export const Icon = memo(
-  ({ name, size = ICON_SIZE, tone = 'title', style, testID }: Props) => {
+  ({ name, size = ICON_SIZE, tone = 'title', ...props }: Props) => {
     const { colours, fontScale } = useTheme();
-    return drawGlyph({
-      character: ICONS[name],
-      size: size * Math.min(fontScale, 1.3),
-      color: colours[tone],
-      style,
-      testID,
-    });
+    return (
+      <Glyph
+        character={ICONS[name]}
+        size={size * Math.min(fontScale, 1.3)}
+        color={colours[tone]}
+        {...props}
+      />
+    );
   }
 );

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import type { IconName } from '@assets/glyphs';
 import { SPACE } from '@assets/theme';
 import { Icon } from './Icon';
-import { Row, stylesByTheme } from './layout';
+import { Row } from './layout';
+import { ruledRow, themedStyles } from './styles';
 import { BodyText, Caption } from './text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -20,20 +21,10 @@ interface Props extends Omit<TouchableProps, 'children'> {
 /** The height of a row with a detail, at the usual text size. */
 export const TWO_LINE_ROW = 56;
 
-const stylesOf = stylesByTheme(({ colours, fontScale }) => ({
-  ruled: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    columnGap: SPACE.m,
-    minHeight: 52,
-    paddingVertical: SPACE.s,
-    borderBottomWidth: 1,
-    borderBottomColor: colours.hairline,
-  },
+const useStyles = themedStyles((theme) => ({
+  ruled: { ...ruledRow(theme, 52), columnGap: SPACE.m },
   // With large text, what is at the row's end goes below, rather than break a word.
-  words: { flex: 1, minWidth: 100 * fontScale },
+  words: { flex: 1, minWidth: 100 * theme.fontScale },
 }));
 
 export const ListRow = ({
@@ -45,7 +36,7 @@ export const ListRow = ({
   style,
   ...props
 }: Props) => {
-  const styles = stylesOf(useTheme());
+  const styles = useStyles();
   return (
     <Touchable style={[styles.ruled, style]} {...props}>
       {icon && <Icon name={icon} />}

@@ -7,23 +7,18 @@ import { useFormat } from '@hooks/store';
 // Most waits are over by then, and a pulse would only take time from them.
 const STILL_AT_FIRST = 700;
 
-const Block = styled(Animated.View)<{ $height: number; $width?: number }>(
-  ({ theme, $height, $width }) => ({
-    height: $height,
-    width: $width ?? '100%',
-    borderRadius: RADIUS.card,
-    backgroundColor: theme.colours.card,
-  })
-);
+const Block = styled(Animated.View)(({ theme }) => ({
+  borderRadius: RADIUS.card,
+  backgroundColor: theme.colours.card,
+}));
+
+interface Props {
+  height: number;
+  width?: number | '100%';
+}
 
 /** A pulsing block the size of what is loading. */
-export const Skeleton = ({
-  height,
-  width,
-}: {
-  height: number;
-  width?: number;
-}) => {
+export const Skeleton = ({ height, width = '100%' }: Props) => {
   const { t } = useFormat();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -54,9 +49,7 @@ export const Skeleton = ({
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      $height={height}
-      $width={width}
-      style={{ opacity }}
+      style={{ height, width, opacity }}
     />
   );
 };

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { RADIUS, SPACE, type Colour } from '@assets/theme';
 import { Spoken } from './Spoken';
+import { WRAPPING_ROW } from './styles';
 import { Footnote } from './text';
 import { TextUpTo } from './TextUpTo';
 
@@ -26,13 +27,7 @@ export const Cell = styled.View<{ $grow?: Share }>(({ $grow = 1 }) => ({
   gap: SPACE.hair,
 }));
 
-const LINE = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  flexWrap: 'wrap',
-  alignContent: 'center',
-  minHeight: 48,
-} as const;
+const LINE = { ...WRAPPING_ROW, minHeight: 48 };
 
 export const TableHead = styled.View.attrs({ 'aria-hidden': true })(
   ({ theme }) => ({

@@ -2,7 +2,7 @@ import { styled } from 'styled-components/native';
 import type { IconName } from '@assets/glyphs';
 import { RADIUS, SPACE } from '@assets/theme';
 import { Icon } from './Icon';
-import { CENTRED } from './layout';
+import { Disc } from './layout';
 import { BodyText } from './text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -36,13 +36,6 @@ export const TextButton = ({ label, ...props }: LabelledProps) => (
 );
 
 const Square = styled(Touchable)({ alignItems: 'center' });
-const Disc = styled.View(({ theme }) => ({
-  ...CENTRED,
-  width: 36,
-  height: 36,
-  borderRadius: RADIUS.round,
-  backgroundColor: theme.colours.tinted,
-}));
 
 interface IconButtonProps extends LabelledProps {
   icon: IconName;
@@ -57,7 +50,7 @@ export const IconButton = ({
 }: IconButtonProps) => (
   <Square aria-label={label} {...props}>
     {round ? (
-      <Disc>
+      <Disc $size={36} $fill="tinted">
         <Icon name={icon} size={20} />
       </Disc>
     ) : (

@@ -1,13 +1,5 @@
-import type { ViewStyle } from 'react-native';
 import { styled } from 'styled-components/native';
-import {
-  MAX_CONTENT_WIDTH,
-  RADIUS,
-  SPACE,
-  type Colour,
-  type Theme,
-} from '@assets/theme';
-import { memoizeWeakly } from '@utils/lists';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE, type Colour } from '@assets/theme';
 
 export type Space = keyof typeof SPACE;
 
@@ -30,11 +22,6 @@ export const COVER = {
   bottom: 0,
   left: 0,
 } as const;
-
-/** For rows drawn many at a time: a styled component rebuilds its CSS at every draw. */
-export const stylesByTheme = <Name extends string>(
-  make: (theme: Theme) => Record<Name, ViewStyle>
-) => memoizeWeakly(make);
 
 export const Stack = styled.View<Spacing>`
   ${({ $gap = 's', $flex, $centred }) => `
@@ -61,6 +48,16 @@ export const Card = styled.View<{ $fill?: Colour }>(
     gap: SPACE.s,
     padding: SPACE.l,
     borderRadius: RADIUS.card,
+    backgroundColor: theme.colours[$fill],
+  })
+);
+
+export const Disc = styled.View<{ $size: number; $fill: Colour }>(
+  ({ theme, $size, $fill }) => ({
+    ...CENTRED,
+    minWidth: $size,
+    minHeight: $size,
+    borderRadius: RADIUS.round,
     backgroundColor: theme.colours[$fill],
   })
 );

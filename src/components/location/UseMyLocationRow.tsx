@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UserPlace } from '@domain/places/userPlace';
 import { myLocationLabel } from '@domain/wording/places';
-import { sentence } from '@domain/wording/spoken';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { chooseMyLocation } from '@store/location/locationThunks';
-import { selectMyLocation, selectShownPlace } from '@store/places/selectors';
+import { selectMyLocation } from '@store/places/selectors';
 import { Stack } from '../common/layout';
 import { ListRow } from '../common/ListRow';
-import { buttonLabel } from '../common/Spoken';
 import { PlaceGlance, useGlance } from '../places/PlaceGlance';
 import { LocationNotice } from './LocationNotice';
 import { RevokedNotice } from './RevokedNotice';
@@ -19,23 +17,14 @@ interface KnownProps {
 }
 
 const KnownLocation = ({ userPlace, withWeather, onPress }: KnownProps) => {
-  const format = useFormat();
-  const current = useAppSelector(selectShownPlace) === userPlace;
   const glance = useGlance(userPlace);
-  const title = myLocationLabel(userPlace, format);
+  const title = myLocationLabel(userPlace, useFormat());
   return (
     <ListRow
       testID="my-location"
-      aria-current={current}
-      aria-label={buttonLabel(
-        sentence([
-          title,
-          userPlace.place.name,
-          current && format.t('places.current'),
-          ...(withWeather ? glance.spoken : []),
-        ])
-      )}
-      icon={current ? 'check' : 'pin'}
+      aria-current={glance.current}
+      aria-label={glance.labelWith([title, userPlace.place.name], withWeather)}
+      icon={glance.current ? 'check' : 'pin'}
       title={title}
       detail={userPlace.place.name}
       onPress={onPress}>

@@ -9,18 +9,22 @@ import { sentence } from '@domain/wording/spoken';
 import { hoursAhead, warningLabel } from '@domain/wording/warnings';
 import { useAppSelector, useFormat } from '@hooks/store';
 import { useWarningClock, useWarnings } from '@hooks/useWarnings';
+import { selectShownPlace } from '@store/places/selectors';
 import { selectResource } from '@store/resources/resourceApi';
 import { dateOf } from '@utils/clock';
-import { Spoken } from '../common/Spoken';
+import { buttonLabel, Spoken } from '../common/Spoken';
 import { BodyText, Footnote } from '../common/text';
 import { WarningBadge } from '../warnings/WarningBadge';
 import { Degrees } from '../weather/Degrees';
 import { WeatherSymbol } from '../weather/WeatherSymbol';
 
-/** The warning that a place's Home leads with, and this hour's forecast. */
+/** Whether Home shows a place, the warning it leads with, and this hour's forecast. */
 export const useGlance = (userPlace: UserPlace) => {
   const format = useFormat();
   const now = useWarningClock();
+  const current = useAppSelector(
+    (state) => selectShownPlace(state) === userPlace
+  );
   const { storms } = useWarnings(userPlace);
   const { value, loading } = useAppSelector((state) =>
     selectResource(state, 'forecast', userPlace.place.code)
@@ -33,16 +37,22 @@ export const useGlance = (userPlace: UserPlace) => {
     value &&
     isOldForecast(value.issuedAt, now) &&
     format.age(value.issuedAt, now);
+  const spoken = [
+    ...storms.flatMap(({ worst }) => [
+      warningLabel(worst, format),
+      hoursAhead(worst, format, now),
+    ]),
+    !loading && format.spokenTemperature(step?.airTemp),
+    condition && format.condition(condition),
+    age && format.t('common.updated', { time: age }),
+  ];
+  const mark = current && format.t('places.current');
   return {
-    spoken: [
-      ...storms.flatMap(({ worst }) => [
-        warningLabel(worst, format),
-        hoursAhead(worst, format, now),
-      ]),
-      !loading && format.spokenTemperature(step?.airTemp),
-      condition && format.condition(condition),
-      age && format.t('common.updated', { time: age }),
-    ],
+    current,
+    spoken,
+    /** For the whole row, after its own `words`. */
+    labelWith: (words: string[], withWeather = true) =>
+      buttonLabel(sentence([...words, mark, ...(withWeather ? spoken : [])])),
     warning,
     laterDay: day && day > dateOf(now) && format.weekday(day, 'weekdaysShort'),
     loading,

@@ -3,13 +3,10 @@ import { styled } from 'styled-components/native';
 import { ICON_SIZE, SPACE } from '@assets/theme';
 import type { UserPlace } from '@domain/places/userPlace';
 import { placeName } from '@domain/wording/places';
-import { sentence } from '@domain/wording/spoken';
-import { useAppSelector, useFormat } from '@hooks/store';
-import { selectShownPlace } from '@store/places/selectors';
+import { useFormat } from '@hooks/store';
 import { IconButton } from '../common/buttons';
 import { Row } from '../common/layout';
 import { ListRow } from '../common/ListRow';
-import { buttonLabel } from '../common/Spoken';
 import { PlaceGlance, useGlance } from './PlaceGlance';
 
 export type PlaceAction = 'open' | 'delete' | 'moveUp' | 'moveDown';
@@ -50,10 +47,8 @@ export const SavedPlaceRow = memo(
     const { t } = format;
     const { code } = userPlace.place;
     const title = placeName(userPlace.place, format);
-    const current = useAppSelector(
-      (state) => selectShownPlace(state) === userPlace
-    );
     const glance = useGlance(userPlace);
+    const { current } = glance;
     const isBarred = { moveUp: first, moveDown: last, delete: false };
     const edits = EDITS.filter(({ name }) => !isBarred[name]);
     const Line = editing ? BesideButtons : ListRow;
@@ -62,14 +57,7 @@ export const SavedPlaceRow = memo(
       <Line
         testID={`place-${code}`}
         aria-current={current}
-        aria-label={buttonLabel(
-          sentence([
-            title,
-            detail,
-            current && t('places.current'),
-            ...glance.spoken,
-          ])
-        )}
+        aria-label={glance.labelWith([title, detail])}
         accessibilityActions={edits.map(({ name }) => ({
           name,
           label: t(`places.${name}`),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SPACE } from '@assets/theme';
@@ -8,7 +8,7 @@ import { queryWords } from '@domain/search/query';
 import { clearWinner } from '@domain/search/results';
 import { isSearchable } from '@domain/search/searchPlaces';
 import { placeName } from '@domain/wording/places';
-import { useAppDispatch, useFormat } from '@hooks/store';
+import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { useGoHome } from '@hooks/useGoHome';
 import { usePlaceSearch } from '@hooks/usePlaceSearch';
 import { choosingBegan } from '@store/location/locationEvents';
@@ -67,20 +67,26 @@ export const PlaceFinder = ({ first }: { first: boolean }) => {
     if (winner) pick(winner, 'add');
     else if (results.length > 0) Keyboard.dismiss();
   };
+  const hasBegun = useAppSelector(
+    ({ locating }) => !locating.wanted && locating.choosingFirst === first
+  );
   const type = useCallback(
     (text: string) => {
-      if (!isSearchable(typed.current)) dispatch(choosingBegan({ first }));
+      if (!hasBegun) dispatch(choosingBegan({ first }));
       typed.current = text;
       setFull(false);
       setQuery(text);
     },
-    [dispatch, first]
+    [dispatch, first, hasBegun]
   );
 
+  const suggestions = useMemo(
+    () => <Suggestions onPick={pick} onFollowing={goHome} />,
+    [pick, goHome]
+  );
   const instead = () => {
     if (results.length > 0) return null;
-    if (!isSearchable(query))
-      return <Suggestions onPick={pick} onFollowing={goHome} />;
+    if (!isSearchable(query)) return suggestions;
     if (!places) return list.loading ? <Skeleton height={200} /> : null;
     return (
       <Empty testID="no-results" aria-live="polite">

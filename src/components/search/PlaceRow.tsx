@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { createContext, memo, use } from 'react';
 import { styled } from 'styled-components/native';
 import type { IconName } from '@assets/glyphs';
@@ -24,26 +25,26 @@ interface Props {
 /** A keystroke reaches the rows' words through this, and redraws nothing around them. */
 export const QueryContext = createContext<string[]>([]);
 
-/** The last of a row's lines, less the typed words that an earlier one has taken. */
-const Highlighted = ({ lines }: { lines: string[] }) =>
-  highlight(lines, use(QueryContext))
-    .pop()
-    ?.map(({ text, matched }, index) =>
-      matched ? (
-        <Span key={index} testID="match" $tone="title" $weight="bold">
-          {text}
-        </Span>
-      ) : (
-        text
-      )
-    );
+// A row's lines share the typed words, so they are marked together.
+const marked = lruMemoize(highlight);
+
+const Highlighted = ({ lines, line }: { lines: string[]; line: number }) =>
+  marked(lines, use(QueryContext))[line]?.map(({ text, matched }, index) =>
+    matched ? (
+      <Span key={index} testID="match" $tone="title" $weight="bold">
+        {text}
+      </Span>
+    ) : (
+      text
+    )
+  );
 
 export const PlaceRow = ({ place, detail, ...props }: Props) => {
-  const name = placeName(place, useFormat());
+  const lines = [placeName(place, useFormat()), detail];
   return (
     <ListRow
-      title={<Highlighted lines={[name]} />}
-      detail={<Highlighted lines={[name, detail]} />}
+      title={<Highlighted lines={lines} line={0} />}
+      detail={<Highlighted lines={lines} line={1} />}
       {...props}
     />
   );

@@ -1,13 +1,13 @@
 import { memo, useCallback, useRef } from 'react';
-import { TextInput } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { TextInput, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { FONTS, MAX_FONT_SCALE, RADIUS, SPACE, TEXT } from '@assets/theme';
 import { MAX_QUERY_LENGTH } from '@config/limits';
 import { useFormat } from '@hooks/store';
 import { BodyText } from '../common/text';
 import { IconButton } from '../common/buttons';
 import { Icon } from '../common/Icon';
-import { Row, Stack } from '../common/layout';
+import { themedStyles } from '../common/styles';
 
 interface Props {
   query: string;
@@ -15,21 +15,26 @@ interface Props {
   onSubmit(): void;
 }
 
-const Field = styled(Row)(({ theme }) => ({
-  borderRadius: RADIUS.field,
-  paddingLeft: SPACE.m,
-  backgroundColor: theme.colours.input,
-}));
-const Input = styled(TextInput)(({ theme }) => ({
-  flex: 1,
-  minWidth: 0,
-  minHeight: 48,
-  paddingVertical: 0,
-  fontFamily: FONTS.regular,
-  fontSize: TEXT.body.size * theme.ownFontScale,
-  color: theme.colours.text,
-  outlineStyle: 'solid',
-  outlineWidth: 0,
+const useStyles = themedStyles(({ colours, ownFontScale }) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    borderRadius: RADIUS.field,
+    paddingLeft: SPACE.m,
+    backgroundColor: colours.input,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingVertical: 0,
+    fontFamily: FONTS.regular,
+    fontSize: TEXT.body.size * ownFontScale,
+    color: colours.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));
 
 const ClearButton = memo(IconButton);
@@ -37,19 +42,21 @@ const ClearButton = memo(IconButton);
 export const SearchField = ({ query, onChange, onSubmit }: Props) => {
   const { t } = useFormat();
   const { colours, dark } = useTheme();
+  const styles = useStyles();
   const input = useRef<TextInput>(null);
   const clear = useCallback(() => {
     onChange('');
     input.current?.focus();
   }, [onChange]);
   return (
-    <Stack>
+    <>
       <BodyText $weight="bold" $tone="title">
         {t('search.label')}
       </BodyText>
-      <Field>
+      <View style={styles.field}>
         <Icon name="search" size={20} />
-        <Input
+        <TextInput
+          style={styles.input}
           ref={input}
           testID="search-input"
           aria-label={t('search.label')}
@@ -76,7 +83,7 @@ export const SearchField = ({ query, onChange, onSubmit }: Props) => {
             onPress={clear}
           />
         )}
-      </Field>
-    </Stack>
+      </View>
+    </>
   );
 };

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SEATS } from '@domain/places/municipalities';
@@ -21,7 +20,7 @@ interface Props {
 }
 
 /** What an empty search field offers. */
-export const Suggestions = memo(({ onPick, onFollowing }: Props) => {
+export const Suggestions = ({ onPick, onFollowing }: Props) => {
   const format = useFormat();
   const { t } = format;
   const dispatch = useAppDispatch();
@@ -65,4 +64,4 @@ export const Suggestions = memo(({ onPick, onFollowing }: Props) => {
       </View>
     </Stack>
   );
-});
+};

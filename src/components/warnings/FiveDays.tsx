@@ -76,7 +76,7 @@ export const FiveDays = ({ userPlace }: { userPlace: UserPlace }) => {
         </BodyText>
         <Mark $centred>
           {level && (
-            <LevelDisc $level={level} $size={MARK_SIZE}>
+            <LevelDisc $fill={level} $size={MARK_SIZE}>
               <Caption $tone={inkOn(level)} $weight="bold">
                 {warnings.length}
               </Caption>

@@ -1,10 +1,9 @@
 import { styled } from 'styled-components/native';
 import type { IconName } from '@assets/glyphs';
-import { RADIUS } from '@assets/theme';
 import type { Level } from '@domain/model';
 import { knownPhenomenon, type Phenomenon } from '@domain/warnings/phenomena';
 import { Icon } from '../common/Icon';
-import { CENTRED } from '../common/layout';
+import { Disc } from '../common/layout';
 
 const ICON_OF: Record<Phenomenon, IconName> = {
   wind: 'wind',
@@ -25,17 +24,10 @@ const ICON_OF: Record<Phenomenon, IconName> = {
 
 export const inkOn = (level: Level) => (level === 'red' ? 'onRed' : 'onBright');
 
-export const LevelDisc = styled.View<{ $level: Level; $size: number }>(
-  ({ theme, $level, $size }) => ({
-    ...CENTRED,
-    minWidth: $size,
-    minHeight: $size,
-    borderRadius: RADIUS.round,
-    borderWidth: 1,
-    borderColor: theme.colours.onBright,
-    backgroundColor: theme.colours[$level],
-  })
-);
+export const LevelDisc = styled(Disc)(({ theme }) => ({
+  borderWidth: 1,
+  borderColor: theme.colours.onBright,
+}));
 
 interface Props {
   level: Level;
@@ -52,7 +44,7 @@ export const WarningBadge = ({
 }: Props) => {
   const known = knownPhenomenon(phenomenon);
   return (
-    <LevelDisc testID={testID} $level={level} $size={size}>
+    <LevelDisc testID={testID} $fill={level} $size={size}>
       <Icon
         name={known ? ICON_OF[known] : 'warning'}
         size={size * 0.58}

@@ -12,9 +12,9 @@ import { useResource } from '@hooks/useResource';
 import { BodyText, Caption, Lead } from '../common/text';
 import { TextButton } from '../common/buttons';
 import { useRetry } from '../common/CardStatus';
-import { Row } from '../common/layout';
 import { SectionHead } from '../common/SectionHead';
 import { Skeleton } from '../common/Skeleton';
+import { ruledRow } from '../common/styles';
 
 interface Props {
   entry: WaterEntry;
@@ -25,14 +25,10 @@ interface Props {
 }
 
 const GroupHead = styled.View({ paddingTop: SPACE.m });
-const Line = styled(Row)(({ theme }) => ({
-  minHeight: 64,
-  paddingVertical: SPACE.s,
-  rowGap: 0,
-  alignContent: 'center',
+const Line = styled.View(({ theme }) => ({
+  ...ruledRow(theme, 64),
   justifyContent: 'flex-end',
-  borderBottomWidth: 1,
-  borderBottomColor: theme.colours.hairline,
+  columnGap: SPACE.s,
 }));
 const Name = styled.View(({ theme }) => ({
   flexGrow: 1,
@@ -64,7 +60,7 @@ export const WaterRow = memo(({ entry, above, inView }: Props) => {
           <SectionHead title={t(`water.${group}`)} />
         </GroupHead>
       )}
-      <Line $wrap testID={`water-${station.code}`}>
+      <Line testID={`water-${station.code}`}>
         <Name accessible>
           <BodyText $weight="bold">{station.waterBody || site}</BodyText>
           <Caption>

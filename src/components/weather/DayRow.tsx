@@ -10,8 +10,9 @@ import { spokenDay } from '@domain/wording/spoken';
 import { warningLabel } from '@domain/wording/warnings';
 import { useHour } from '@hooks/clock';
 import { useFormat } from '@hooks/store';
-import { Row, stylesByTheme } from '../common/layout';
+import { Row } from '../common/layout';
 import { SpokenButton } from '../common/Spoken';
+import { ruledRow, themedStyles } from '../common/styles';
 import { BodyText, Caption, Footnote } from '../common/text';
 import { WarningBadge } from '../warnings/WarningBadge';
 import { Chip } from './Chip';
@@ -22,36 +23,29 @@ import { StrongGust } from './wind';
 
 export const DAY_ROW_HEIGHT = 64;
 
+// Each holds its widest text, such as "−22° … −12°", so that every row breaks alike.
+const WIDTHS = { name: 74, range: 94, precip: 58, wind: 52 };
 const FIGURES = { marginLeft: 'auto', gap: SPACE.xs } as const;
 
-const stylesOf = stylesByTheme(({ colours, fontScale }) => ({
+const useStyles = themedStyles((theme) => ({
   line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
+    ...ruledRow(theme, DAY_ROW_HEIGHT),
     justifyContent: 'space-between',
     gap: SPACE.xs,
-    minHeight: DAY_ROW_HEIGHT,
-    paddingVertical: SPACE.s,
-    borderBottomWidth: 1,
-    borderBottomColor: colours.hairline,
   },
-  // Each of the four holds its widest text, such as "−22° … −12°", so that every row breaks alike.
-  name: { minWidth: 74 * fontScale },
+  name: { minWidth: WIDTHS.name * theme.fontScale },
   range: {
-    minWidth: 94 * fontScale,
+    minWidth: WIDTHS.range * theme.fontScale,
     flexGrow: 1,
     flexBasis: 0,
     alignItems: 'center',
   },
-  precip: { minWidth: 58 * fontScale, alignItems: 'flex-end' },
-  wind: { minWidth: 52 * fontScale },
+  precip: { minWidth: WIDTHS.precip * theme.fontScale, alignItems: 'flex-end' },
+  wind: { minWidth: WIDTHS.wind * theme.fontScale },
   beside: { ...FIGURES, flexDirection: 'row', alignItems: 'center' },
   stacked: { ...FIGURES, alignItems: 'flex-end' },
   corner: { position: 'absolute', top: -SPACE.s, right: -SPACE.s },
 }));
-
 const Chips = styled(Row)({ width: '100%', justifyContent: 'flex-end' });
 
 /** Wind goes under precipitation where that keeps a row from wrapping. */
@@ -63,9 +57,8 @@ export const DayRow = memo(
     const { t } = format;
     const navigation = useNavigation<StackNavigation<'Weather'>>();
     const now = useHour();
-    const theme = useTheme();
-    const styles = stylesOf(theme);
-    const width = useWindowDimensions().width / theme.fontScale;
+    const styles = useStyles();
+    const width = useWindowDimensions().width / useTheme().fontScale;
     const isGusty = isStrongGust(day.maxGust);
     return (
       <SpokenButton

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { RADIUS } from '@assets/theme';
-import { stylesByTheme } from '../common/layout';
+import { themedStyles } from '../common/styles';
 
 // Millimetres an hour at which the next, heavier colour begins.
 const INTENSITIES = [0.3, 1, 2.5, 5, 10];
@@ -9,9 +9,8 @@ const WIDTH = 52;
 
 /** Hours of one colour. Dry ones are the bar itself, and need no view. */
 type Run = { backgroundColor: string; left: number; width: number };
-const RUN = { position: 'absolute', height: '100%' } as const;
 
-const stylesOf = stylesByTheme(({ colours }) => ({
+const useStyles = themedStyles(({ colours }) => ({
   bar: {
     width: WIDTH,
     height: 8,
@@ -19,11 +18,13 @@ const stylesOf = stylesByTheme(({ colours }) => ({
     overflow: 'hidden',
     backgroundColor: colours.dryCell,
   },
+  run: { position: 'absolute', height: '100%' },
 }));
 
 /** A day's hours as cells, coloured by how hard it rains and grey where unknown. */
 export const PrecipBar = ({ hours }: { hours: (number | null)[] }) => {
   const theme = useTheme();
+  const styles = useStyles();
   const colourOf = (mm: number | null) => {
     if (mm === null) return theme.colours.unknownCell;
     return (
@@ -39,9 +40,9 @@ export const PrecipBar = ({ hours }: { hours: (number | null)[] }) => {
     else runs.push({ backgroundColor, left: hour * cell, width: cell });
   });
   return (
-    <View style={stylesOf(theme).bar}>
+    <View style={styles.bar}>
       {runs.map((run, index) => (
-        <View key={index} style={[RUN, run]} />
+        <View key={index} style={[styles.run, run]} />
       ))}
     </View>
   );

@@ -14,7 +14,7 @@ import { isFrost } from './Degrees';
 import { SymbolInColumn } from './WeatherSymbol';
 import { StrongGust, WindArrow } from './wind';
 
-// Forty-eight columns change with each place, so they are plain views.
+// Every column changes with each place, so they are plain views.
 const WIND: ViewStyle = {
   flexDirection: 'row',
   alignItems: 'center',

@@ -4,7 +4,7 @@ import { useTheme } from 'styled-components/native';
 import { symbolLayers } from '@assets/glyphs';
 import { symbolOf, type Condition } from '@domain/weather/conditions';
 import { MISSING } from '@domain/wording/formatter';
-import { drawGlyph } from '../common/Glyph';
+import { Glyph } from '../common/Glyph';
 import { CENTRED } from '../common/layout';
 import { BodyText } from '../common/text';
 
@@ -24,10 +24,16 @@ export const SymbolInColumn = memo(({ condition, daylight, size }: Props) => {
         <BodyText $tone="secondary">{MISSING}</BodyText>
       </View>
     );
-  return symbolLayers(name).map(([role, character], index) => {
-    const style = index > 0 ? { marginTop: -size } : undefined;
-    return drawGlyph({ character, size, color: colours[role], style }, index);
-  });
+  const overLast = { marginTop: -size };
+  return symbolLayers(name).map(([role, character], index) => (
+    <Glyph
+      key={index}
+      character={character}
+      size={size}
+      color={colours[role]}
+      style={index > 0 ? overLast : undefined}
+    />
+  ));
 });
 
 export const WeatherSymbol = (props: Props) => (

@@ -60,9 +60,9 @@ export const seatOf = (place: Place) =>
 const MISPLACED_BEYOND_KM = 70;
 
 /** The place, at its seat's position if its own coordinates cannot be right. */
-export const wellPlaced = (place: Place): Place => {
+export const wellPlaced = memoizeWeakly((place: Place): Place => {
   const seat = seatOf(place);
   return seat && distanceKm(seat, place) > MISPLACED_BEYOND_KM
     ? { ...place, lat: seat.lat, lon: seat.lon }
     : place;
-};
+});

@@ -1,5 +1,6 @@
 import { sortBy } from '@utils/lists';
 import { fold } from '@utils/text';
+import { lettersShared } from './slips';
 import { sound } from './spelling';
 
 // A forgiven word is marked as far as it agrees, if that is this far.
@@ -10,8 +11,7 @@ const MAX_ADDED_LETTERS = 3;
 const agreeingLetters = (word: string, typed: string) => {
   if (sound(word) === sound(typed)) return word.length;
   if (typed.length > word.length + MAX_ADDED_LETTERS) return 0;
-  let count = 0;
-  while (count < typed.length && word[count] === typed[count]) count++;
+  const count = lettersShared(typed, word);
   return count === typed.length || count >= MIN_AGREEING_LETTERS ? count : 0;
 };
 

@@ -1,21 +1,30 @@
 import editDistance from 'damerau-levenshtein';
 
+/** How many letters two words start with alike. */
+export const lettersShared = (a: string, b: string) => {
+  let count = 0;
+  while (count < a.length && a[count] === b[count]) count++;
+  return count;
+};
+
+// A slip spoils two letters at most, which spares most comparisons.
+const SPOILT = 2;
+
 /** At most one letter is added, dropped, wrong, or swapped with the next. */
 export const isWithinSlip = (a: string, b: string) => {
   if (Math.abs(a.length - b.length) > 1) return false;
-  let same = 0;
-  while (same < a.length && a[same] === b[same]) same++;
-  // A slip spoils two letters at most, which spares most comparisons.
+  const same = lettersShared(a, b);
   return (
-    b.endsWith(a.slice(same + 2)) &&
+    b.endsWith(a.slice(same + SPOILT)) &&
     editDistance(a.slice(same), b.slice(same)).steps <= 1
   );
 };
 
 export const startsWithinSlip = (word: string, start: string) =>
-  isWithinSlip(start, word.slice(0, start.length)) ||
-  isWithinSlip(start, word.slice(0, start.length + 1)) ||
-  isWithinSlip(start, word.slice(0, start.length - 1));
+  word.includes(start.slice(lettersShared(start, word) + SPOILT)) &&
+  [0, 1, -1].some((by) =>
+    isWithinSlip(start, word.slice(0, start.length + by))
+  );
 
 /** The first four letters less one: words a slip apart have a key in common. */
 export const slipKeys = (word: string) => [

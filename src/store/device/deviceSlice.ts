@@ -2,27 +2,17 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { MINUTE } from '@config/durations';
 import type { Language } from '@domain/model';
 
-interface DeviceState {
+const initialState = {
   /** Moves once a minute and on resume. */
-  now: number;
-  online: boolean;
-  /** `closed`: the process runs for the background task alone. */
-  phase: 'closed' | 'background' | 'active';
-  /** When the app last came to the front or back online. */
-  wokeAt: number;
-  language: Language;
-  notificationsBlocked: boolean;
-  /** The system does not let the closed app check for warnings. */
-  backgroundBlocked: boolean;
-}
-
-const initialState: DeviceState = {
   now: 0,
   online: true,
-  phase: 'closed',
+  /** `closed`: the process runs for the background task alone. */
+  phase: 'closed' as 'closed' | 'background' | 'active',
+  /** When the app last came to the front or back online. */
   wokeAt: 0,
-  language: 'en',
+  language: 'en' as Language,
   notificationsBlocked: false,
+  /** The system does not let the closed app check for warnings. */
   backgroundBlocked: false,
 };
 

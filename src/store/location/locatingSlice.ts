@@ -14,24 +14,21 @@ import {
   type LocationProblem,
 } from './locationEvents';
 
-interface LocatingState {
-  step: 'idle' | 'asking' | 'locating';
+const initialState = {
+  step: 'idle' as 'idle' | 'asking' | 'locating',
   /** How the last attempt ended; null after a fix. */
-  problem: LocationProblem | null;
+  problem: null as LocationProblem | null,
   /** The user asked for "My location" and has turned to nothing else since. */
-  wanted: boolean;
-  /** The user is choosing a first place, and a fix must not cut in. */
-  choosingFirst: boolean;
-  /** Home showed "My location" until its permission was taken away. */
-  revoked: boolean;
-}
-
-const initialState: LocatingState = {
-  step: 'idle',
-  problem: null,
   wanted: false,
+  /** The user is choosing a first place, and a fix must not cut in. */
   choosingFirst: false,
+  /** Home showed "My location" until its permission was taken away. */
   revoked: false,
+};
+
+/** The user has said what Home is to show: "My location", or another place. */
+const decided = (wanted: boolean) => (state: typeof initialState) => {
+  Object.assign(state, { wanted, choosingFirst: false, revoked: false });
 };
 
 export const locatingSlice = createSlice({
@@ -40,13 +37,7 @@ export const locatingSlice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(locationWanted, (state) => {
-        Object.assign(state, {
-          wanted: true,
-          choosingFirst: false,
-          revoked: false,
-        });
-      })
+      .addCase(locationWanted, decided(true))
       .addCase(permissionRequested, (state) => {
         state.step = 'asking';
       })
@@ -70,11 +61,5 @@ export const locatingSlice = createSlice({
       .addCase(choosingBegan, (state, { payload }) => {
         Object.assign(state, { wanted: false, choosingFirst: payload.first });
       })
-      .addCase(placeChosen, (state) => {
-        Object.assign(state, {
-          wanted: false,
-          choosingFirst: false,
-          revoked: false,
-        });
-      }),
+      .addCase(placeChosen, decided(false)),
 });

@@ -2,15 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type StorageProblem = 'unreadable' | 'newer' | 'unsaved';
 
-export interface StorageState {
-  problem: StorageProblem | null;
+const initialState = {
+  problem: null as StorageProblem | null,
   /** Records that lost something, until the user has seen that. */
-  damagedPlaces: boolean;
-  damagedSettings: boolean;
-}
-
-const initialState: StorageState = {
-  problem: null,
   damagedPlaces: false,
   damagedSettings: false,
 };
@@ -19,7 +13,10 @@ export const storageSlice = createSlice({
   name: 'storage',
   initialState,
   reducers: {
-    recordsChecked: (state, { payload }: PayloadAction<StorageState>) => {
+    recordsChecked: (
+      state,
+      { payload }: PayloadAction<typeof initialState>
+    ) => {
       Object.assign(state, payload);
     },
   },
