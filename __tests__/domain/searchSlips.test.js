@@ -1,6 +1,6 @@
 import editDistance from 'damerau-levenshtein';
 import fc from 'fast-check';
-import { isWithinSlip, slipKeys } from '@domain/search/slips';
+import { isWithinSlip, slipKeys, startsWithinSlip } from '@domain/search/slips';
 
 // So few letters make most pairs near each other.
 const word = fc.string({
@@ -14,6 +14,15 @@ const holds = (check) =>
 test('the shortcut agrees with the whole edit distance', () => {
   holds((a, b) => {
     expect(isWithinSlip(a, b)).toBe(editDistance(a, b).steps <= 1);
+  });
+});
+
+test('a start is within a slip where it is so of any of the word’s own starts', () => {
+  holds((a, b) => {
+    const starts = [...a].map((_, last) => a.slice(0, last + 1));
+    expect(startsWithinSlip(a, b)).toBe(
+      starts.some((start) => editDistance(start, b).steps <= 1)
+    );
   });
 });
 

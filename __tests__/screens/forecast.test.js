@@ -1,6 +1,16 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { PALETTES } from '@assets/theme';
 import { createFakeLhmt } from '../support/fakeLhmt';
-import { HOUR, id, launchAt, maybe, pass, tap } from '../support/renderApp';
+import {
+  addPlace,
+  HOUR,
+  id,
+  launchAt,
+  maybe,
+  pass,
+  tap,
+} from '../support/renderApp';
 
 const NOON = Date.parse('2027-01-07T10:00:00Z');
 const launchWith = (changes, options) =>
@@ -9,6 +19,20 @@ const launchWith = (changes, options) =>
     ...options,
   });
 const rows = () => screen.getAllByTestId('hour-row');
+const columns = () => screen.getAllByTestId('hour');
+const styleOf = ({ props }) => StyleSheet.flatten(props.style);
+
+const scrollStripTo = async (column) => {
+  const { width } = styleOf(columns()[0]);
+  fireEvent.scroll(id('hourly-strip'), {
+    nativeEvent: {
+      contentOffset: { x: column * width, y: 0 },
+      contentSize: { width: 48 * width, height: 99 },
+      layoutMeasurement: { width: 390, height: 99 },
+    },
+  });
+  await pass();
+};
 
 test('tomorrow’s gale is in the outlook, the strip and its row, seen and spoken', async () => {
   await launchWith({
@@ -62,19 +86,47 @@ test('the strip names the day that is in view', async () => {
   expect(screen.getByTestId('strip-day', { hidden: true })).toHaveTextContent(
     'Today'
   );
-  const [column] = screen.getAllByTestId('hour');
-  const { width } = Object.assign({}, ...[column.props.style].flat());
-  fireEvent.scroll(id('hourly-strip'), {
-    nativeEvent: {
-      contentOffset: { x: 14 * width, y: 0 },
-      contentSize: { width: 48 * width, height: 99 },
-      layoutMeasurement: { width: 390, height: 99 },
-    },
-  });
-  await pass();
+  await scrollStripTo(14);
   expect(screen.getByTestId('strip-day', { hidden: true })).toHaveTextContent(
     'Tomorrow'
   );
+});
+
+test('the strip scrolls to its last hour, with the weather of the place shown', async () => {
+  await launchWith({ forecast: (code) => (code === 'kaunas' ? 1 : 9) });
+  const { width } = styleOf(columns()[0]);
+  expect(id('hourly-strip').props.contentContainerStyle.minWidth).toBe(
+    48 * width
+  );
+  await scrollStripTo(40);
+  expect(columns()).toHaveLength(48);
+  expect(columns()[47]).toHaveTextContent(/^11:001°/);
+
+  await scrollStripTo(0);
+  await addPlace('viln', 'vilnius');
+  await scrollStripTo(40);
+  expect(columns()).toHaveLength(48);
+  for (const column of columns()) expect(column).toHaveTextContent(/:009°/);
+});
+
+test('a day’s bar has each wet hour in its place, by how hard it rains', async () => {
+  // Tomorrow begins 12 hours after noon, and an amount is of the hour before it.
+  const mm = { 15: 0.1, 16: 0.1, 17: 3, 31: 0.1 };
+  await launchWith({
+    step: (time) => ({ totalPrecipitation: mm[(time - NOON) / HOUR] ?? 0 }),
+  });
+  const bar = within(id('day-2027-01-08')).getByTestId('precip-bar');
+  const hours = (points) => Math.round((24 * points) / styleOf(bar).width);
+  const { rain } = PALETTES.light;
+  expect(
+    bar.children
+      .map(styleOf)
+      .map((run) => [hours(run.left), hours(run.width), run.backgroundColor])
+  ).toEqual([
+    [2, 2, rain[0]],
+    [4, 1, rain[3]],
+    [18, 1, rain[0]],
+  ]);
 });
 
 test('today opens at the current hour, and the earlier ones unfold', async () => {

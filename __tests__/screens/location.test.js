@@ -274,6 +274,22 @@ describe('no wrong turn', () => {
     expect(maybe('location-problem')).toBeNull();
   });
 
+  test('typing takes back a tap on "Use my location", however late its fix', async () => {
+    let arrive;
+    await launch({ fix: new Promise((resolve) => (arrive = resolve)) });
+    await tap('choose-place');
+    await pick('viln', 'vilnius');
+    await tap('open-search');
+    await type('a');
+    await tap('use-my-location');
+    await type('al');
+    arrive(KAUNAS);
+    await pass(SECOND);
+    expect(id('search-input').props.value).toBe('al');
+    await tap('back');
+    expect(id('place-name')).toHaveTextContent('Vilnius');
+  });
+
   test('a slow first fix leaves the user typing', async () => {
     await locate({
       fix: new Promise((resolve) => setTimeout(resolve, 6 * SECOND, KAUNAS)),

@@ -40,7 +40,7 @@ export const PrecipBar = ({ hours }: { hours: (number | null)[] }) => {
     else runs.push({ backgroundColor, left: hour * cell, width: cell });
   });
   return (
-    <View style={styles.bar}>
+    <View testID="precip-bar" style={styles.bar}>
       {runs.map((run, index) => (
         <View key={index} style={[styles.run, run]} />
       ))}

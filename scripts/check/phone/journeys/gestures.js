@@ -1,5 +1,5 @@
 const assert = require('node:assert/strict');
-const { firstRun, settle } = require('./steps');
+const { firstRun, settle, stripScroll } = require('./steps');
 
 // The states of react-native-gesture-handler's State.ts.
 const [UNDETERMINED, BEGAN, ACTIVE, END] = [0, 2, 4, 5];
@@ -85,6 +85,23 @@ module.exports = {
       app.views.textOf(app.views.find('day-detail')),
       /Sausio 8 d\./
     );
+  },
+
+  'the strip is drawn two screens ahead of a scroll, to its last hour': async (
+    phone
+  ) => {
+    const { views } = await firstRun(phone);
+    const drawn = () =>
+      views.all().filter(({ props }) => props.testID === 'hour');
+    for (const [column, count] of [
+      [0, 21],
+      [10, 31],
+      [42, 48],
+    ]) {
+      views.send(...stripScroll(views, column));
+      await phone.clock.pass(20);
+      assert.equal(drawn().length, count);
+    }
   },
 
   'a swipe deletes a saved place': async (phone) => {

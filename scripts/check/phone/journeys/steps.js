@@ -48,6 +48,20 @@ const notifiedWhileClosed = async (phone) => {
   return [...phone.notifications.shown.keys()][0];
 };
 
+/** A scroll event of the hourly strip, with this column at its left edge. */
+const stripScroll = (views, column) => {
+  const { width } = views.find('hour').props;
+  return [
+    views.find('hourly-strip'),
+    'topScroll',
+    {
+      contentOffset: { x: column * width, y: 0 },
+      contentSize: { width: 48 * width, height: 100 },
+      layoutMeasurement: { width: 390, height: 100 },
+    },
+  ];
+};
+
 const isSelected = (app, tab) =>
   app.views.find(tab).props.accessibilityState.selected;
 
@@ -61,4 +75,5 @@ module.exports = {
   MINUTE,
   notifiedWhileClosed,
   settle,
+  stripScroll,
 };
