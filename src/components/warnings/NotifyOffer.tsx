@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
 import { useAppDispatch, useAppSelector, useFormat } from '@hooks/store';
 import { setNotifications } from '@store/notifications/notificationThunks';
@@ -11,7 +12,7 @@ import { showToast } from '../common/Toasts';
 const Answers = styled(Row)({ justifyContent: 'flex-end' });
 
 /** Stays on Home until it has had an answer, and never comes back. */
-export const NotifyOffer = () => {
+export const NotifyOffer = memo(() => {
   const { t } = useFormat();
   const dispatch = useAppDispatch();
   if (useAppSelector((state) => state.settings.notifyOffered)) return null;
@@ -39,4 +40,4 @@ export const NotifyOffer = () => {
       </Answers>
     </Card>
   );
-};
+});
