@@ -67,6 +67,7 @@ export const PlaceFinder = ({ first }: { first: boolean }) => {
     if (winner) pick(winner, 'add');
     else if (results.length > 0) Keyboard.dismiss();
   };
+  // Typing keeps a late fix from cutting in. The store need hear that only once.
   const hasBegun = useAppSelector(
     ({ locating }) => !locating.wanted && locating.choosingFirst === first
   );
